@@ -1,0 +1,46 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const globals = require('globals');
+
+const BARREL_IMPORTS = [
+  { name: 'lucide-react-native', message: 'Import lucide-react-native/icons/<name>.' },
+  { name: 'date-fns', message: 'Import date-fns/<function>.' },
+];
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist', '**/.expo', '.cache', 'android', 'ios', 'server', '**/*.d.ts']),
+  expoConfig,
+  {
+    rules: {
+      'no-restricted-imports': ['error', { paths: BARREL_IMPORTS }],
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+    },
+  },
+  {
+    files: ['src/screens/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: [
+            ...BARREL_IMPORTS,
+            {
+              name: 'react-native',
+              importNames: ['Alert', 'Switch', 'Text'],
+              message: 'Use the primitive from src/components.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.test.js', 'test/**'],
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+  },
+  {
+    files: ['*.config.js', 'dev/**', 'e2e/**'],
+    languageOptions: { globals: globals.node },
+  },
+]);
