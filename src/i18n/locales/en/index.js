@@ -1,0 +1,12 @@
+export { default as auth } from './auth.json';
+export { default as campaigns } from './campaigns.json';
+export { default as channels } from './channels.json';
+export { default as common } from './common.json';
+export { default as contacts } from './contacts.json';
+export { default as conversation } from './conversation.json';
+export { default as errors } from './errors.json';
+export { default as inbox } from './inbox.json';
+export { default as knowledge } from './knowledge.json';
+export { default as pipeline } from './pipeline.json';
+export { default as reports } from './reports.json';
+export { default as settings } from './settings.json';
