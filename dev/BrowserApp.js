@@ -1,0 +1,21 @@
+import { StyleSheet, View } from 'react-native';
+
+import { App } from '../src/App';
+import { NotificationTray } from './NotificationTray';
+import { createBrowserServices } from './services/browserServices';
+import './browser.css';
+
+const services = createBrowserServices();
+
+export function BrowserApp() {
+  return (
+    <View dir={services.layoutDirection.getDirection()} style={styles.phone}>
+      <App services={services} />
+      <NotificationTray push={services.push} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  phone: { flex: 1, width: '100%', maxWidth: 480, alignSelf: 'center', overflow: 'hidden' },
+});

@@ -1,0 +1,18 @@
+import { useSelector } from 'react-redux';
+
+import { selectCurrentUser } from '../redux/sessionSlice';
+
+const ROLE_RANKS = { agent: 0, manager: 1, admin: 2 };
+
+export function useCurrentUser() {
+  return useSelector(selectCurrentUser);
+}
+
+/** Each role includes the ones below it: agent, manager, admin. */
+export function hasRole(user, minimumRole) {
+  return ROLE_RANKS[user?.role] >= ROLE_RANKS[minimumRole];
+}
+
+export function useHasRole(minimumRole) {
+  return useSelector((state) => hasRole(selectCurrentUser(state), minimumRole));
+}

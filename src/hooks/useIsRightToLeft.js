@@ -1,0 +1,5 @@
+import { useLocale } from '@react-navigation/native';
+
+export function useIsRightToLeft() {
+  return useLocale().direction === 'rtl';
+}

@@ -1,0 +1,155 @@
+import { createAction } from '@reduxjs/toolkit';
+
+import { api } from '../api';
+import { cacheConversation, selectCachedConversation } from '../conversationCache';
+import { onRealtimeEvent, onReconnect, registerListener } from '../listeners';
+import { keepOffline } from '../offlineCache';
+import { cursorPaging } from '../paging';
+
+const COUNTS_REFETCH_INTERVAL_MS = 1000;
+const MAX_CATCH_UP_COUNT = 100;
+
+const countsOutdated = createAction('conversations/countsOutdated');
+
+/** Stores a Conversation that came from the server. */
+export function receiveConversation(conversation) {
+  return (dispatch) => {
+    dispatch(cacheConversation(conversation));
+    dispatch(countsOutdated());
+  };
+}
+
+/**
+ * A mutation that takes `{conversationId, ...body}` and answers with the Conversation. The result
+ * of `getChanges(body)` shows at once and is rolled back on failure.
+ */
+function buildMutation(build, { method = 'POST', path = '', getChanges = (body) => body }) {
+  return build.mutation({
+    query: ({ conversationId, ...body }) => ({
+      url: `/conversations/${conversationId}${path}`,
+      method,
+      body: Object.keys(body).length > 0 ? body : undefined,
+    }),
+    async onQueryStarted({ conversationId, ...body }, { dispatch, getState, queryFulfilled }) {
+      const previous = selectCachedConversation(getState(), conversationId);
+      if (previous) {
+        dispatch(cacheConversation({ ...previous, ...getChanges(body) }));
+      }
+      const result = await queryFulfilled.catch(() => null);
+      if (result) {
+        dispatch(receiveConversation(result.data));
+      } else if (previous) {
+        dispatch(cacheConversation(previous));
+      }
+    },
+  });
+}
+
+export const conversationsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    /** Takes `{filter, channelId, contactId, q}`, each optional. */
+    listConversations: build.infiniteQuery({
+      infiniteQueryOptions: cursorPaging,
+      query: ({ queryArg, pageParam }) => ({
+        url: '/conversations',
+        params: { ...queryArg, cursor: pageParam },
+      }),
+      providesTags: ['Conversation'],
+    }),
+    getConversationCounts: build.query({
+      query: () => '/conversations/counts',
+      providesTags: ['ConversationCounts'],
+    }),
+    getConversation: build.query({
+      query: (conversationId) => `/conversations/${conversationId}`,
+      providesTags: (_result, _error, id) => [{ type: 'Conversation', id }],
+      // The inbox row's copy lets the screen draw before the request returns.
+      onQueryStarted(conversationId, { dispatch, getState, getCacheEntry }) {
+        const value = selectCachedConversation(getState(), conversationId);
+        if (value && !getCacheEntry().data) {
+          const patches = [{ op: 'replace', path: [], value }];
+          dispatch(api.util.patchQueryData('getConversation', conversationId, patches));
+        }
+      },
+    }),
+    /** Takes a ConversationInput. */
+    startConversation: build.mutation({
+      query: (body) => ({ url: '/conversations', method: 'POST', body }),
+    }),
+    assignConversation: buildMutation(build, { path: '/assign' }),
+    setReminder: buildMutation(build, { method: 'PUT', path: '/reminder' }),
+    markConversationRead: buildMutation(build, {
+      path: '/read',
+      getChanges: () => ({ unreadCount: 0 }),
+    }),
+    takeOverConversation: buildMutation(build, {
+      path: '/take-over',
+      getChanges: () => ({ mode: 'human' }),
+    }),
+    returnConversationToAi: buildMutation(build, {
+      path: '/return-to-ai',
+      getChanges: () => ({ mode: 'ai' }),
+    }),
+    dismissConversation: buildMutation(build, {
+      path: '/dismiss',
+      getChanges: () => ({ needsReplySince: null, waitingSince: null, pendingDraftId: null }),
+    }),
+    deleteConversation: buildMutation(build, { method: 'DELETE' }),
+    restoreConversation: buildMutation(build, { path: '/restore' }),
+  }),
+});
+
+export const {
+  useListConversationsInfiniteQuery,
+  useGetConversationCountsQuery,
+  useGetConversationQuery,
+  useStartConversationMutation,
+  useAssignConversationMutation,
+  useSetReminderMutation,
+  useMarkConversationReadMutation,
+  useTakeOverConversationMutation,
+  useReturnConversationToAiMutation,
+  useDismissConversationMutation,
+  useDeleteConversationMutation,
+  useRestoreConversationMutation,
+} = conversationsApi;
+
+keepOffline('listConversations', {
+  maxEntries: 12,
+  maxPages: 5,
+  shouldKeep: ({ q, contactId }) => !q && !contactId,
+});
+keepOffline('getConversation', { maxEntries: 50 });
+keepOffline('getConversationCounts');
+
+onRealtimeEvent('conversation.updated', ({ conversation }, { dispatch }) =>
+  dispatch(receiveConversation(conversation)),
+);
+
+registerListener({
+  matcher: conversationsApi.endpoints.startConversation.matchFulfilled,
+  effect: ({ payload }, { dispatch }) => dispatch(receiveConversation(payload)),
+});
+
+// A burst of events costs one counts request an interval.
+registerListener({
+  actionCreator: countsOutdated,
+  effect: async (_action, { delay, dispatch, subscribe, unsubscribe }) => {
+    unsubscribe();
+    await delay(COUNTS_REFETCH_INTERVAL_MS);
+    subscribe();
+    dispatch(api.util.invalidateTags(['ConversationCounts']));
+  },
+});
+
+onReconnect(async ({ since }, { dispatch, extra }) => {
+  const changes = await extra.apiClient
+    .sendRequest({ url: '/conversations/changes', params: { since, limit: MAX_CATCH_UP_COUNT } })
+    .catch(() => null);
+  if (changes && !changes.nextCursor) {
+    changes.items.forEach((conversation) => dispatch(cacheConversation(conversation)));
+  } else {
+    // After a failure or a long absence, refetching the lists also leaves no gap.
+    dispatch(api.util.invalidateTags(['Conversation']));
+  }
+});

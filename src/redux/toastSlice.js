@@ -1,0 +1,23 @@
+import { createSlice, nanoid } from '@reduxjs/toolkit';
+
+import { getErrorMessage } from '../i18n/errorMessage';
+
+export const toastSlice = createSlice({
+  name: 'toast',
+  initialState: { current: null },
+  reducers: {
+    showToast: {
+      prepare: (message, tone = 'success') => ({ payload: { id: nanoid(), message, tone } }),
+      reducer: (_state, { payload }) => ({ current: payload }),
+    },
+    toastDismissed: () => ({ current: null }),
+  },
+  selectors: { selectToast: (state) => state.current },
+});
+
+export const { showToast, toastDismissed } = toastSlice.actions;
+export const { selectToast } = toastSlice.selectors;
+
+export function showErrorToast(error) {
+  return showToast(getErrorMessage(error), 'error');
+}

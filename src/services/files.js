@@ -1,0 +1,56 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { pickDocument, pickMedia, resizeImage } from './filePickers';
+
+/** @typedef {import('./filePickers').LocalFile} LocalFile */
+
+// iOS moves the document directory when the app is updated, so a kept file is found by its name.
+function openFile(file) {
+  return file.keptName ? new File(Paths.document, file.keptName) : new File(file.uri);
+}
+
+function toSafeFileName(name) {
+  return name.replace(/[^\p{L}\p{N}._ -]|^\./gu, '_');
+}
+
+export const files = {
+  pickMedia,
+  pickDocument,
+
+  /** @returns {Promise<LocalFile>} A JPEG, well under 5 MB with the default options. */
+  async shrinkImage(file, options) {
+    const image = await resizeImage(file, options);
+    return { ...image, size: openFile(image).size };
+  },
+
+  /** Copies `file` out of the cache directory, which the system may empty at any time. */
+  async keepFile(file) {
+    const source = openFile(file);
+    const keptName = `${randomUUID()}${source.extension}`;
+    const copy = new File(Paths.document, keptName);
+    await source.copy(copy);
+    return { ...file, uri: copy.uri, keptName };
+  },
+
+  async removeFile(file) {
+    const handle = openFile(file);
+    if (handle.exists) {
+      handle.delete();
+    }
+  },
+
+  async appendToFormData(formData, fieldName, file) {
+    formData.append(fieldName, { uri: openFile(file).uri, name: file.name, type: file.mime });
+  },
+
+  /** Downloads `url` as a file called `name` and opens the system share sheet for it. */
+  async shareUrl({ url, name, mime, headers }) {
+    const directory = new Directory(Paths.cache, randomUUID());
+    directory.create();
+    const destination = new File(directory, toSafeFileName(name));
+    await File.downloadFileAsync(url, destination, { headers });
+    await shareAsync(destination.uri, { mimeType: mime });
+  },
+};
