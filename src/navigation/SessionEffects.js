@@ -1,0 +1,78 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { useIsOnline } from '../hooks/useIsOnline';
+import { usePushPermission } from '../hooks/usePushPermission';
+import { useConversationCounts } from '../hooks/useConversationCounts';
+import { useGetCurrentUserQuery, useUpdateCurrentUserMutation } from '../redux/endpoints/me';
+import {
+  useGetOrganizationQuery,
+  useListChannelsQuery,
+  useListCurrenciesQuery,
+  useListStagesQuery,
+  useListUsersQuery,
+} from '../redux/endpoints/shared';
+import { registerForPush } from '../redux/notifications';
+import { connectRealtime } from '../redux/realtime';
+import { useServices } from '../services/ServicesContext';
+
+function useSharedQueries() {
+  useGetCurrentUserQuery();
+  useGetOrganizationQuery();
+  useListUsersQuery();
+  useListChannelsQuery();
+  useListStagesQuery();
+  useListCurrenciesQuery(undefined, { refetchOnReconnect: false });
+}
+
+/** Notifications and mail are written in the account's language, so it follows the app's. */
+function useAccountLocale(user, isOnline) {
+  const locale = useTranslation().i18n.language;
+  const [updateCurrentUser] = useUpdateCurrentUserMutation();
+  // `user.locale` is no dependency: two phones with different languages would take turns forever.
+  const saveLocale = useEffectEvent((appLocale) => {
+    if (appLocale !== user.locale) {
+      updateCurrentUser({ locale: appLocale });
+    }
+  });
+  useEffect(() => {
+    if (isOnline) {
+      saveLocale(locale);
+    }
+  }, [isOnline, locale]);
+}
+
+function usePushRegistration(user, isOnline) {
+  const dispatch = useDispatch();
+  const { permission } = usePushPermission();
+  const shouldRegister =
+    user.pushEnabled && isOnline && permission !== null && permission !== 'denied';
+  useEffect(() => {
+    if (shouldRegister) {
+      dispatch(registerForPush());
+    }
+  }, [dispatch, shouldRegister]);
+}
+
+function useAppIconBadge() {
+  const { push } = useServices();
+  const unreadCount = useConversationCounts().unread;
+  useEffect(() => {
+    if (unreadCount !== undefined) {
+      push.setBadgeCount(unreadCount);
+    }
+  }, [push, unreadCount]);
+}
+
+/** Runs for as long as `user` is signed in. */
+export function SessionEffects({ user }) {
+  const dispatch = useDispatch();
+  const isOnline = useIsOnline();
+  useEffect(() => dispatch(connectRealtime()), [dispatch]);
+  useSharedQueries();
+  useAccountLocale(user, isOnline);
+  usePushRegistration(user, isOnline);
+  useAppIconBadge();
+  return null;
+}

@@ -1,0 +1,2 @@
+/** @type {import('../../navigation/routes').Route[]} */
+export const routes = [];
