@@ -17,5 +17,5 @@ export function BrowserApp() {
 }
 
 const styles = StyleSheet.create({
-  phone: { flex: 1, width: '100%', maxWidth: 480, alignSelf: 'center', overflow: 'hidden' },
+  phone: { flex: 1, maxWidth: 480, marginHorizontal: 'auto', overflow: 'hidden' },
 });
