@@ -1,0 +1,51 @@
+package database
+
+import (
+	"errors"
+	"strings"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgconn"
+	"gorm.io/gorm"
+
+	"karwan/internal/apperror"
+)
+
+const uniqueViolationCode = "23505"
+
+var likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
+
+// FindOne returns the first row of query, or nil when it has none.
+func FindOne[Row any](query *gorm.DB) (*Row, error) {
+	var row Row
+	result := query.Limit(1).Find(&row)
+	if result.Error != nil || result.RowsAffected == 0 {
+		return nil, result.Error
+	}
+	return &row, nil
+}
+
+// GetByID returns the organization's row with id, or a not_found error that names resource.
+func GetByID[Row any](db *gorm.DB, resource string, organizationID, id uuid.UUID) (*Row, error) {
+	row, err := FindOne[Row](db.Where("organization_id = ? AND id = ?", organizationID, id))
+	if err == nil && row == nil {
+		return nil, apperror.NewNotFound(resource, id)
+	}
+	return row, err
+}
+
+// LockKey takes an advisory lock on key until the transaction ends.
+func LockKey(tx *gorm.DB, key string) error {
+	return tx.Exec("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", key).Error
+}
+
+// IsUniqueViolation reports whether err is a violation of a unique index.
+func IsUniqueViolation(err error) bool {
+	postgresError, ok := errors.AsType[*pgconn.PgError](err)
+	return ok && postgresError.Code == uniqueViolationCode
+}
+
+// BuildSubstringPattern returns a LIKE pattern that matches text literally, anywhere in a value.
+func BuildSubstringPattern(text string) string {
+	return "%" + likeEscaper.Replace(text) + "%"
+}

@@ -1,0 +1,84 @@
+// Package realtime delivers events to the WebSockets of every server instance through Redis pub/sub.
+package realtime
+
+import (
+	"context"
+	"encoding/json"
+	"log/slog"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/redis/go-redis/v9"
+
+	"karwan/api"
+	"karwan/internal/clock"
+)
+
+const publishTimeout = 2 * time.Second
+
+// audience selects sockets. A zero UserID or SessionID matches any.
+type audience struct {
+	OrganizationID uuid.UUID `json:"organizationId"`
+	UserID         uuid.UUID `json:"userId,omitzero"`
+	SessionID      uuid.UUID `json:"sessionId,omitzero"`
+}
+
+// envelope is a Redis message. Frame is api.RealtimeEvent when it is written, and raw JSON when it is read.
+type envelope[Frame any] struct {
+	Audience   audience `json:"audience"`
+	Frames     []Frame  `json:"frames,omitempty"`
+	Disconnect bool     `json:"disconnect,omitempty"`
+}
+
+// Bus publishes events. Publish after the commit: a failure is only logged, because clients catch
+// up from PostgreSQL.
+type Bus struct {
+	redis  redis.UniversalClient
+	topic  string
+	clock  clock.Clock
+	logger *slog.Logger
+}
+
+// NewBus returns a bus whose events stay inside namespace.
+func NewBus(client redis.UniversalClient, namespace string, clock clock.Clock, logger *slog.Logger) *Bus {
+	return &Bus{redis: client, topic: namespace + ":events", clock: clock, logger: logger}
+}
+
+// Publish sends events, in order, to every socket of the organization. It sets their At field.
+func (b *Bus) Publish(ctx context.Context, organizationID uuid.UUID, events ...api.RealtimeEvent) {
+	b.PublishToUser(ctx, organizationID, uuid.Nil, events...)
+}
+
+// PublishToUser is Publish for the sockets of one user.
+func (b *Bus) PublishToUser(ctx context.Context, organizationID, userID uuid.UUID, events ...api.RealtimeEvent) {
+	if len(events) == 0 {
+		return
+	}
+	now := b.clock.Now()
+	for index := range events {
+		events[index].At = now
+	}
+	b.send(ctx, envelope[api.RealtimeEvent]{Audience: audience{OrganizationID: organizationID, UserID: userID}, Frames: events})
+}
+
+// DisconnectUser closes the user's sockets on every instance.
+func (b *Bus) DisconnectUser(ctx context.Context, organizationID, userID uuid.UUID) {
+	b.send(ctx, envelope[api.RealtimeEvent]{Audience: audience{OrganizationID: organizationID, UserID: userID}, Disconnect: true})
+}
+
+// DisconnectSession closes the session's sockets on every instance.
+func (b *Bus) DisconnectSession(ctx context.Context, organizationID, sessionID uuid.UUID) {
+	b.send(ctx, envelope[api.RealtimeEvent]{Audience: audience{OrganizationID: organizationID, SessionID: sessionID}, Disconnect: true})
+}
+
+func (b *Bus) send(ctx context.Context, message envelope[api.RealtimeEvent]) {
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), publishTimeout)
+	defer cancel()
+	payload, err := json.Marshal(message)
+	if err == nil {
+		err = b.redis.Publish(ctx, b.topic, payload).Err()
+	}
+	if err != nil {
+		b.logger.Warn("publish failed", "organizationId", message.Audience.OrganizationID, "error", err)
+	}
+}
