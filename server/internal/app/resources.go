@@ -1,0 +1,86 @@
+package app
+
+import (
+	"cmp"
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+
+	"github.com/redis/go-redis/v9"
+
+	"karwan/internal/clock"
+	"karwan/internal/database"
+	"karwan/internal/infra"
+	"karwan/internal/jobs"
+	"karwan/internal/mail"
+	"karwan/internal/ratelimit"
+	"karwan/internal/realtime"
+	"karwan/internal/secret"
+)
+
+// connect fills a.Resources.
+func (a *App) connect(ctx context.Context) (err error) {
+	a.Resources = infra.Resources{
+		Clock:     cmp.Or[clock.Clock](a.options.Clock, clock.System{}),
+		Logger:    cmp.Or(a.options.Logger, slog.Default()),
+		Mailer:    a.options.Mailer,
+		PublicURL: a.config.PublicURL,
+	}
+	if a.Resources.Keys, err = secret.NewKeys(a.config.SecretKey); err != nil {
+		return err
+	}
+	if a.Resources.Mailer == nil {
+		if a.Resources.Mailer, err = mail.NewSMTPMailer(a.config.SMTPURL, a.config.MailFrom); err != nil {
+			return err
+		}
+	}
+	if err := a.connectPostgres(ctx); err != nil {
+		return err
+	}
+	return a.connectRedis(ctx)
+}
+
+func (a *App) connectPostgres(ctx context.Context) (err error) {
+	if a.Resources.DB, err = database.Open(a.config.DatabaseURL, a.config.DatabasePoolSize, a.Resources.Clock); err != nil {
+		return err
+	}
+	pool, err := a.Resources.DB.DB()
+	if err != nil {
+		return err
+	}
+	return database.CheckMigrated(ctx, pool)
+}
+
+func (a *App) connectRedis(ctx context.Context) error {
+	options, err := redis.ParseURL(a.config.RedisURL)
+	if err != nil {
+		// The parser's error can repeat the password.
+		return errors.New("REDIS_URL must have the form redis://user:password@host:port/database")
+	}
+	options.ContextTimeoutEnabled = true
+	a.redis = redis.NewClient(options)
+	if err := a.redis.Ping(ctx).Err(); err != nil {
+		return fmt.Errorf("connect to REDIS_URL: %w", err)
+	}
+
+	// asynq has no key prefix and pub/sub ignores the Redis database number, so the namespace is what
+	// keeps two installations on one Redis apart.
+	namespace := fmt.Sprintf("karwan:%s:%d", a.Resources.DB.WithContext(ctx).Migrator().CurrentDatabase(), options.DB)
+	a.Resources.Jobs = jobs.NewQueue(a.redis, namespace, a.Resources.Logger)
+	a.Resources.Events = realtime.NewBus(a.redis, namespace, a.Resources.Clock, a.Resources.Logger)
+	a.Resources.Limiter = ratelimit.NewLimiter(a.redis, namespace)
+	return nil
+}
+
+// Close releases the connections to PostgreSQL and Redis.
+func (a *App) Close() error {
+	var errs []error
+	if a.redis != nil {
+		errs = append(errs, a.redis.Close())
+	}
+	if a.Resources.DB != nil {
+		errs = append(errs, database.Close(a.Resources.DB))
+	}
+	return errors.Join(errs...)
+}

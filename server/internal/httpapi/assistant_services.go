@@ -1,0 +1,4 @@
+package httpapi
+
+// AssistantServices are the services behind the assistant handlers.
+type AssistantServices struct{}

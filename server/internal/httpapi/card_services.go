@@ -1,0 +1,4 @@
+package httpapi
+
+// CardServices are the services behind the card handlers.
+type CardServices struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// CRMServices are the services behind the crm handlers.
+type CRMServices struct{}

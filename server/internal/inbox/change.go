@@ -1,0 +1,141 @@
+package inbox
+
+import (
+	"context"
+	"reflect"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"karwan/api"
+	"karwan/internal/database"
+	"karwan/internal/model"
+)
+
+// FOR UPDATE would deadlock with concurrent inserts of rows that reference the conversation.
+var conversationLock = clause.Locking{Strength: "NO KEY UPDATE"}
+
+// Change is a transaction that holds one conversation's row lock. Fields of Conversation that
+// differ at the end are written and published. Run every query on Tx: a second connection taken
+// from the pool meanwhile can deadlock it.
+type Change struct {
+	Tx           *gorm.DB
+	Conversation *model.Conversation
+	Now          time.Time
+
+	service     *Service
+	events      []api.RealtimeEvent
+	afterCommit []func(context.Context)
+}
+
+// ChangeConversation runs apply in a Change and returns the conversation as it was committed.
+func (s *Service) ChangeConversation(ctx context.Context, organizationID, conversationID uuid.UUID, apply func(*Change) error) (api.Conversation, error) {
+	return s.runChange(ctx, func(tx *gorm.DB) (*model.Conversation, error) {
+		return lockConversation(tx, organizationID, conversationID)
+	}, apply)
+}
+
+// ChangeMessage runs apply in a Change of the message's conversation, with the message as it is
+// under the lock. apply calls UpdateMessage for what it changes.
+func (s *Service) ChangeMessage(ctx context.Context, organizationID, messageID uuid.UUID, apply func(*Change, *model.Message) error) (api.Message, error) {
+	unlocked, err := getMessage(s.DB.WithContext(ctx), organizationID, messageID)
+	if err != nil {
+		return api.Message{}, err
+	}
+	var presented api.Message
+	err = s.changeMessage(ctx, unlocked, func(change *Change, message *model.Message) error {
+		if err := apply(change, message); err != nil {
+			return err
+		}
+		presented, err = change.PresentMessage(message)
+		return err
+	})
+	return presented, err
+}
+
+// Publish sends event to the organization after the commit.
+func (c *Change) Publish(event api.RealtimeEvent) {
+	c.events = append(c.events, event)
+}
+
+// AfterCommit runs action after the commit and the events.
+func (c *Change) AfterCommit(action func(context.Context)) {
+	c.afterCommit = append(c.afterCommit, action)
+}
+
+func (s *Service) changeMessage(ctx context.Context, unlocked *model.Message, apply func(*Change, *model.Message) error) error {
+	_, err := s.ChangeConversation(ctx, unlocked.OrganizationID, unlocked.ConversationID, func(change *Change) error {
+		message, err := getMessage(change.Tx, unlocked.OrganizationID, unlocked.ID)
+		if err != nil {
+			return err
+		}
+		return apply(change, message)
+	})
+	return err
+}
+
+func (s *Service) runChange(ctx context.Context, lock func(*gorm.DB) (*model.Conversation, error), apply func(*Change) error) (api.Conversation, error) {
+	change := &Change{service: s}
+	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		conversation, err := lock(tx)
+		if err != nil {
+			return err
+		}
+		original := *conversation
+		change.Tx, change.Conversation, change.Now = tx, conversation, s.Clock.Now()
+		if err := apply(change); err != nil {
+			return err
+		}
+		if reflect.DeepEqual(original, *conversation) {
+			return nil
+		}
+		return change.writeConversation()
+	})
+	if err != nil {
+		return api.Conversation{}, err
+	}
+	s.Events.Publish(ctx, change.Conversation.OrganizationID, change.events...)
+	for _, action := range change.afterCommit {
+		action(ctx)
+	}
+	return PresentConversation(*change.Conversation), nil
+}
+
+func (c *Change) writeConversation() error {
+	c.Conversation.UpdatedAt = c.getNextUpdateTime(c.Conversation.UpdatedAt)
+	c.Publish(api.RealtimeEvent{Type: api.RealtimeEventTypeConversationUpdated, Conversation: new(PresentConversation(*c.Conversation))})
+	return c.Tx.Select("*").Updates(c.Conversation).Error
+}
+
+// getNextUpdateTime makes updatedAt a version number: it grows by at least a millisecond, which is
+// JavaScript's precision, even when the clocks of two instances disagree.
+func (c *Change) getNextUpdateTime(previous time.Time) time.Time {
+	return getLaterTime(c.Now, previous.Add(time.Millisecond))
+}
+
+func getLaterTime(first, second time.Time) time.Time {
+	if first.After(second) {
+		return first
+	}
+	return second
+}
+
+// SelectConversations starts a query for conversations with their ContactName.
+func SelectConversations(db *gorm.DB) *gorm.DB {
+	return db.Model(&model.Conversation{}).Select(`conversations.*,
+		COALESCE((SELECT display_name FROM contacts WHERE contacts.id = conversations.contact_id), '') AS contact_name`)
+}
+
+func lockConversation(tx *gorm.DB, organizationID, conversationID uuid.UUID) (*model.Conversation, error) {
+	return getConversation(tx.Clauses(conversationLock), organizationID, conversationID)
+}
+
+func getConversation(db *gorm.DB, organizationID, conversationID uuid.UUID) (*model.Conversation, error) {
+	return database.GetByID[model.Conversation](SelectConversations(db), "conversation", organizationID, conversationID)
+}
+
+func getMessage(db *gorm.DB, organizationID, messageID uuid.UUID) (*model.Message, error) {
+	return database.GetByID[model.Message](db.Where("NOT removed"), "message", organizationID, messageID)
+}

@@ -1,0 +1,212 @@
+package inbox
+
+import (
+	"context"
+	"errors"
+	"time"
+
+	"github.com/google/uuid"
+
+	"karwan/api"
+	"karwan/internal/apperror"
+	"karwan/internal/channel"
+	"karwan/internal/database"
+	"karwan/internal/model"
+)
+
+const (
+	platformTimeout = time.Minute
+	// claimTimeout exceeds platformTimeout, so only the claim of a crashed instance expires.
+	claimTimeout    = platformTimeout + 15*time.Second
+	maxSendAttempts = 10
+	maxRetryDelay   = 5 * time.Minute
+)
+
+// claim is the right to send the next part of a message.
+type claim struct {
+	conversation model.Conversation
+	message      model.Message
+}
+
+func (c *Change) scheduleDelivery() {
+	c.AfterCommit(func(ctx context.Context) { c.service.Jobs.Enqueue(ctx, deliveryJob, c.Conversation.ID) })
+}
+
+// deliverMessages sends a conversation's queued messages in order, one part at a time.
+func (s *Service) deliverMessages(ctx context.Context, conversationID uuid.UUID) error {
+	for {
+		next, err := database.FindOne[model.Message](s.DB.WithContext(ctx).Select("id", "organization_id", "conversation_id").
+			Where("conversation_id = ? AND is_queued", conversationID).Order("created_at, sequence"))
+		if next == nil || err != nil {
+			return err
+		}
+		var claimed *claim
+		_, err = s.ChangeConversation(ctx, next.OrganizationID, conversationID, func(change *Change) error {
+			claimed, err = change.claimNextMessage()
+			return err
+		})
+		if claimed == nil || err != nil {
+			return apperror.IgnoreNotFound(err)
+		}
+		if err := s.deliverPart(ctx, claimed); err != nil {
+			return apperror.IgnoreNotFound(err)
+		}
+	}
+}
+
+// claimNextMessage returns nil when the first queued message is in flight or not yet due. The claim
+// is committed before the platform is called, so a crash mid-call cannot send a message twice.
+func (c *Change) claimNextMessage() (*claim, error) {
+	for {
+		message, err := database.FindOne[model.Message](
+			c.Tx.Where("conversation_id = ? AND is_queued", c.Conversation.ID).Order("created_at, sequence"))
+		if message == nil || err != nil {
+			return nil, err
+		}
+		switch {
+		case message.SendStartedAt != nil && c.Now.Sub(*message.SendStartedAt) < claimTimeout:
+			return nil, nil
+		case message.SendStartedAt != nil:
+			err = c.failMessage(message, api.ErrorCodeDeliveryUnknown)
+		case c.isOvertaken(message):
+			err = c.removeMessage(message)
+		case c.Now.Before(api.ToValue(message.NextAttemptAt)):
+			return nil, nil
+		default:
+			err = c.Tx.Model(message).Update("send_started_at", c.Now).Error
+			return &claim{conversation: *c.Conversation, message: *message}, err
+		}
+		if err != nil {
+			return nil, err
+		}
+	}
+}
+
+// isOvertaken reports whether a person took over, or the customer wrote again, while an automatic reply was queued.
+func (c *Change) isOvertaken(message *model.Message) bool {
+	if message.Origin != api.MessageOriginAutomatic || message.SentPartCount > 0 {
+		return false
+	}
+	return c.Conversation.Mode != api.ConversationModeAI ||
+		api.ToValue(c.Conversation.LastInboundID) != api.ToValue(message.Details.Answer).InReplyToID
+}
+
+func (s *Service) deliverPart(ctx context.Context, claimed *claim) error {
+	// A shutdown must not abandon a call whose outcome would then be unknown.
+	ctx = context.WithoutCancel(ctx)
+	partIndex := claimed.message.SentPartCount
+	source, externalID, failure := s.sendPart(ctx, claimed)
+	if failure == nil {
+		return s.changeMessage(ctx, &claimed.message, func(change *Change, message *model.Message) error {
+			return change.recordSentPart(message, partIndex, sanitizeExternalID(externalID))
+		})
+	}
+	s.Logger.Warn("send failed", "messageId", claimed.message.ID, "code", failure.Code, "error", failure)
+	err := s.changeMessage(ctx, &claimed.message, func(change *Change, message *model.Message) error {
+		if message.Status != api.MessageStatusQueued || message.SentPartCount != partIndex {
+			return nil // An echo or a receipt has already settled this part.
+		}
+		return change.recordSendFailure(message, failure)
+	})
+	return errors.Join(err, s.channels.ReportError(ctx, source, failure))
+}
+
+// recordSentPart stores the external ID of a part, whether the send call, an echo or a receipt brought it first.
+func (c *Change) recordSentPart(message *model.Message, partIndex int, externalID string) error {
+	if err := lockExternalID(c.Tx, message.ChannelID, externalID); err != nil {
+		return err
+	}
+	err := c.Tx.Exec(`
+		INSERT INTO message_parts (channel_id, external_id, message_id, part_index, sent_at) VALUES (?, ?, ?, ?, ?)
+		ON CONFLICT DO NOTHING`, message.ChannelID, externalID, message.ID, partIndex, c.getSendTime(message)).Error
+	if err != nil || message.SentPartCount != partIndex {
+		return err
+	}
+
+	wasFailed := message.Status == api.MessageStatusFailed
+	resetDelivery(message, api.MessageStatusSent)
+	if message.SentPartCount++; message.SentPartCount < len(splitMessage(c.Conversation.ChannelType, message)) {
+		message.Status = api.MessageStatusQueued
+	}
+	if partIndex == 0 {
+		message.ExternalID = &externalID
+	}
+	if err := c.UpdateMessage(message); err != nil {
+		return err
+	}
+	if err := c.applyEarlyReceipts(message, externalID); err != nil || !wasFailed {
+		return err
+	}
+	c.scheduleDelivery()
+	return c.recomputeWaits(message.CreatedAt)
+}
+
+// getSendTime returns a time that is not after the platform's own, so that a watermark receipt covers the part.
+func (c *Change) getSendTime(message *model.Message) time.Time {
+	if message.SendStartedAt == nil {
+		return message.CreatedAt
+	}
+	return message.SendStartedAt.Truncate(time.Millisecond)
+}
+
+func (c *Change) recordSendFailure(message *model.Message, failure *channel.Error) error {
+	message.AttemptCount++
+	if failure.Class != channel.ClassRetryable || message.AttemptCount >= maxSendAttempts {
+		return c.failMessage(message, failure.Code)
+	}
+	delay := max(failure.RetryAfter, min(time.Second<<(message.AttemptCount-1), maxRetryDelay))
+	c.AfterCommit(func(ctx context.Context) { c.service.Jobs.EnqueueIn(ctx, deliveryJob, message.ConversationID, delay) })
+	return c.Tx.Model(message).Updates(map[string]any{
+		"attempt_count": message.AttemptCount, "next_attempt_at": c.Now.Add(delay), "send_started_at": nil,
+	}).Error
+}
+
+func (c *Change) failMessage(message *model.Message, code api.ErrorCode) error {
+	resetDelivery(message, api.MessageStatusFailed)
+	message.FailureCode = &code
+	if err := c.UpdateMessage(message); err != nil {
+		return err
+	}
+	return c.recomputeWaits(message.CreatedAt)
+}
+
+func resetDelivery(message *model.Message, status api.MessageStatus) {
+	message.Status, message.FailureCode = status, nil
+	message.AttemptCount, message.NextAttemptAt, message.SendStartedAt = 0, nil, nil
+}
+
+// RetryMessage queues a failed message again, at the end of the timeline. Parts that the platform
+// took are not sent again, unless it reported the whole message as failed afterwards.
+func (s *Service) RetryMessage(ctx context.Context, actor model.Actor, messageID uuid.UUID) (api.Message, error) {
+	return s.ChangeMessage(ctx, actor.OrganizationID, messageID, func(change *Change, message *model.Message) error {
+		if message.Status != api.MessageStatusFailed {
+			return nil
+		}
+		if message.Details.Template == nil && !change.IsReplyWindowOpen(message.Author) {
+			return apperror.New(api.ErrorCodeWindowClosed, "the reply window of conversation %s is closed", message.ConversationID)
+		}
+		return change.requeueMessage(message)
+	})
+}
+
+func (c *Change) requeueMessage(message *model.Message) error {
+	if message.SentPartCount >= len(splitMessage(c.Conversation.ChannelType, message)) {
+		message.SentPartCount, message.ExternalID = 0, nil
+		message.Details.ResendCount++
+		if err := c.Tx.Exec("DELETE FROM message_parts WHERE message_id = ?", message.ID).Error; err != nil {
+			return err
+		}
+	}
+	if message.Origin == api.MessageOriginAutomatic {
+		message.Origin = api.MessageOriginLive // A person has approved it, so a takeover no longer removes it.
+	}
+	failedAt := message.CreatedAt
+	message.CreatedAt = c.getTimelineEnd()
+	resetDelivery(message, api.MessageStatusQueued)
+	if err := c.UpdateMessage(message); err != nil {
+		return err
+	}
+	c.updateSummary(message)
+	c.scheduleDelivery()
+	return c.recomputeWaits(failedAt)
+}

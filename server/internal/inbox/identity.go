@@ -1,0 +1,108 @@
+package inbox
+
+import (
+	"cmp"
+	"slices"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"karwan/api"
+	"karwan/internal/channel"
+	"karwan/internal/database"
+	"karwan/internal/model"
+)
+
+var returnDisplayName = clause.Returning{Columns: []clause.Column{{Name: "display_name"}}}
+
+// lockIdentity serializes concurrent first messages of one customer. It returns the stored identity
+// of the customer's first known identifier, or nil.
+func lockIdentity(tx *gorm.DB, source model.Channel, customer channel.Customer) (*model.Identity, error) {
+	for _, externalID := range slices.Sorted(slices.Values(customer.ExternalIDs)) {
+		if err := database.LockKey(tx, "identity:"+source.OrganizationID.String()+":"+externalID); err != nil {
+			return nil, err
+		}
+	}
+	for _, externalID := range customer.ExternalIDs {
+		identity, err := database.FindOne[model.Identity](tx.Where("channel_id = ? AND external_id = ?", source.ID, externalID))
+		if identity != nil || err != nil {
+			return identity, err
+		}
+	}
+	return nil, nil
+}
+
+// saveIdentities links each new identifier of customer to the conversation, and refreshes the known ones' profile.
+func saveIdentities(tx *gorm.DB, conversation *model.Conversation, customer channel.Customer) error {
+	var conversationID *uuid.UUID
+	if !channel.GetCapabilities(conversation.ChannelType).HasThreads {
+		conversationID = &conversation.ID
+	}
+	identities := api.ToArray(customer.ExternalIDs, func(externalID string) model.Identity {
+		return model.Identity{
+			ChannelID:      conversation.ChannelID,
+			ExternalID:     externalID,
+			ChannelType:    conversation.ChannelType,
+			ContactID:      conversation.ContactID,
+			ConversationID: conversationID,
+			ProfileName:    customer.ProfileName,
+			Handle:         customer.Handle,
+		}
+	})
+	return tx.Clauses(clause.OnConflict{
+		Columns: []clause.Column{{Name: "channel_id"}, {Name: "external_id"}},
+		DoUpdates: clause.Assignments(map[string]any{
+			"profile_name": gorm.Expr("COALESCE(NULLIF(excluded.profile_name, ''), identities.profile_name)"),
+			"handle":       gorm.Expr("COALESCE(NULLIF(excluded.handle, ''), identities.handle)"),
+		}),
+	}).Create(&identities).Error
+}
+
+// syncContact returns the customer's contact, created or updated from what the platform says.
+func (s *Service) syncContact(tx *gorm.DB, organizationID uuid.UUID, identity *model.Identity, customer channel.Customer) (*model.Contact, error) {
+	contact, err := lockContact(tx, organizationID, identity, customer)
+	if err != nil {
+		return nil, err
+	}
+	now := s.Clock.Now()
+	if contact == nil {
+		contact = &model.Contact{
+			ID: model.NewID(), OrganizationID: organizationID, Source: api.ContactSourceChat, CreatedAt: now, UpdatedAt: now,
+		}
+		applyProfile(contact, customer)
+		return contact, tx.Clauses(returnDisplayName).Create(contact).Error
+	}
+	applyProfile(contact, customer)
+	contact.UpdatedAt = now
+	return contact, tx.Clauses(returnDisplayName).
+		Select("profile_name", "phone", "email", "search_text", "updated_at").Updates(contact).Error
+}
+
+// lockContact finds the identity's contact. A new identity joins a contact only through a phone or
+// address that the platform vouches for and that was not filled from chat, where anyone can claim it.
+func lockContact(tx *gorm.DB, organizationID uuid.UUID, identity *model.Identity, customer channel.Customer) (*model.Contact, error) {
+	query := tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Where("organization_id = ?", organizationID)
+	switch {
+	case identity != nil:
+		query = query.Where("id = ?", identity.ContactID)
+	case customer.Phone != "":
+		query = query.Where(`phone = ? AND phone <> '' AND (ai_fields @> '["phone"]') IS NOT TRUE`, customer.Phone)
+	case customer.Email != "":
+		query = query.Where(`email = ? AND email <> '' AND (ai_fields @> '["email"]') IS NOT TRUE`, customer.Email)
+	default:
+		return nil, nil
+	}
+	return database.FindOne[model.Contact](query)
+}
+
+func applyProfile(contact *model.Contact, customer channel.Customer) {
+	contact.ProfileName = cmp.Or(customer.ProfileName, contact.ProfileName, customer.Handle)
+	if !slices.Contains(contact.LockedFields, api.ContactFieldPhone) {
+		contact.Phone = cmp.Or(contact.Phone, customer.Phone)
+	}
+	if !slices.Contains(contact.LockedFields, api.ContactFieldEmail) {
+		contact.Email = cmp.Or(contact.Email, customer.Email)
+	}
+	contact.SearchText = contact.BuildSearchText()
+}

@@ -1,0 +1,140 @@
+package inbox
+
+import (
+	"cmp"
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"gorm.io/gorm"
+
+	"karwan/api"
+	"karwan/internal/channel"
+	"karwan/internal/model"
+)
+
+// IngestEvents stores what a connector parsed, each event in its own transaction. It is idempotent.
+// An error means that PostgreSQL failed, and that the platform must deliver the events again.
+func (s *Service) IngestEvents(ctx context.Context, source model.Channel, events ...channel.Event) error {
+	var errs []error
+	for _, event := range events {
+		if err := s.ingestEvent(ctx, source, event); err != nil {
+			errs = append(errs, fmt.Errorf("ingest %T on channel %s: %w", event, source.ID, err))
+		}
+	}
+	return errors.Join(errs...)
+}
+
+func (s *Service) ingestEvent(ctx context.Context, source model.Channel, event channel.Event) error {
+	switch event := event.(type) {
+	case channel.InboundMessage:
+		return s.ingestMessage(ctx, source, sanitizeMessage(event, s.Clock.Now()))
+	case channel.Receipt:
+		return s.ingestReceipt(ctx, source, event)
+	case channel.Reaction:
+		return s.ingestReaction(ctx, source, event)
+	case channel.Edit:
+		return s.ingestEdit(ctx, source, event)
+	case channel.Deletion:
+		return s.ingestDeletion(ctx, source, event)
+	}
+	return errors.New("unknown event type")
+}
+
+func (s *Service) ingestMessage(ctx context.Context, source model.Channel, inbound channel.InboundMessage) error {
+	if inbound.ExternalID == "" || len(inbound.Customer.ExternalIDs) == 0 {
+		s.Logger.Warn("skipped a message with no external ID or sender", "channelId", source.ID)
+		return nil
+	}
+	for _, intercept := range s.Interceptors {
+		if isConsumed, err := intercept(ctx, source, inbound); isConsumed || err != nil {
+			return err
+		}
+	}
+	_, err := s.runChange(ctx,
+		func(tx *gorm.DB) (*model.Conversation, error) { return s.lockThread(tx, source, inbound) },
+		func(change *Change) error { return change.storeInboundMessage(source, inbound) })
+	if errors.Is(err, errDuplicateMessage) {
+		return nil
+	}
+	return err
+}
+
+func (c *Change) storeInboundMessage(source model.Channel, inbound channel.InboundMessage) error {
+	if inbound.IsEcho {
+		if isOwn, err := c.matchOwnEcho(inbound); isOwn || err != nil {
+			return err
+		}
+	}
+	message, err := c.buildInboundMessage(inbound)
+	if err != nil {
+		return err
+	}
+	isInserted, err := c.insertMessage(message)
+	if err != nil {
+		return err
+	}
+	if !isInserted {
+		return c.replacePlaceholder(message)
+	}
+	switch {
+	case inbound.IsHistory:
+		c.applyHistoryMessage(message)
+	case inbound.IsEcho:
+		err = c.applyEcho(message)
+	default:
+		err = c.applyCustomerMessage(source, inbound.Customer, message)
+	}
+	if err != nil {
+		return err
+	}
+	c.updateSummary(message)
+	return c.scheduleDownload(message)
+}
+
+func (c *Change) applyCustomerMessage(source model.Channel, customer channel.Customer, message *model.Message) error {
+	conversation := c.Conversation
+	conversation.UnreadCount++
+	conversation.Deleted = false
+	if err := c.addTask(observeJob, message.ID); err != nil || message.Details.IsAutomated {
+		return err
+	}
+
+	if !message.CreatedAt.Before(api.ToValue(conversation.LastInboundAt)) {
+		conversation.LastInboundAt = &message.CreatedAt
+		conversation.RecipientID = customer.ExternalIDs[0]
+	}
+	conversation.LastInboundID = &message.ID
+	conversation.AdID = cmp.Or(message.AdID, conversation.AdID)
+	conversation.RemindAt, conversation.RemindUserID = nil, nil
+	if conversation.Mode == api.ConversationModeAI && source.AutoSend {
+		c.scheduleReply()
+	}
+	if _, err := c.CloseDraft(api.DraftStateSuperseded, nil); err != nil {
+		return err
+	}
+	if !c.isNewest(message) {
+		return c.recomputeWaits(message.CreatedAt)
+	}
+	conversation.WaitingSince = cmp.Or(conversation.WaitingSince, &message.CreatedAt)
+	return nil
+}
+
+// scheduleReply moves the reply back with each message of a burst, so that one reply covers them all.
+func (c *Change) scheduleReply() {
+	dueAt := c.Now.Add(c.service.burstDelay)
+	c.Conversation.ReplyDueAt = &dueAt
+	c.AfterCommit(func(ctx context.Context) {
+		c.service.Jobs.EnqueueIn(ctx, ReplyJob, c.Conversation.ID, dueAt.Sub(c.service.Clock.Now()))
+	})
+}
+
+// recentHistoryPeriod is how recently a person must have answered an imported chat for it to start in human mode.
+const recentHistoryPeriod = 7 * 24 * time.Hour
+
+func (c *Change) applyHistoryMessage(message *model.Message) {
+	if message.Direction == api.MessageDirectionOut && c.Now.Sub(message.CreatedAt) < recentHistoryPeriod {
+		c.Conversation.Mode, c.Conversation.ReplyDueAt = api.ConversationModeHuman, nil
+	}
+}

@@ -1,0 +1,74 @@
+package inbox
+
+import (
+	"cmp"
+	"context"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"karwan/api"
+	"karwan/internal/apperror"
+	"karwan/internal/channel"
+	"karwan/internal/database"
+	"karwan/internal/model"
+)
+
+// StartConversation opens a conversation with a contact for actor to write in.
+func (s *Service) StartConversation(ctx context.Context, actor model.Actor, input api.ConversationInput) (api.Conversation, error) {
+	source, err := database.GetByID[model.Channel](s.DB.WithContext(ctx), "channel", actor.OrganizationID, input.ChannelID)
+	if err != nil {
+		return api.Conversation{}, err
+	}
+	subject := strings.Join(strings.Fields(api.ToValue(input.Subject)), " ")
+	return s.ChangeContactConversation(ctx, *source, input.ContactID, subject, func(change *Change) error {
+		if change.Conversation.LastAuthor == "" {
+			change.Conversation.AssigneeID = cmp.Or(change.Conversation.AssigneeID, &actor.UserID)
+		}
+		change.Conversation.Deleted = false
+		return nil
+	})
+}
+
+// ChangeContactConversation runs apply in a Change of the contact's conversation on source, which
+// on e-mail is the one with subject. A missing conversation is created as deleted, so that it
+// reaches the inbox only when apply or the customer's reply restores it.
+func (s *Service) ChangeContactConversation(ctx context.Context, source model.Channel, contactID uuid.UUID, subject string, apply func(*Change) error) (api.Conversation, error) {
+	if !channel.GetCapabilities(source.Type).HasThreads {
+		subject = ""
+	}
+	return s.runChange(ctx, func(tx *gorm.DB) (*model.Conversation, error) {
+		contact, err := database.GetByID[model.Contact](tx, "contact", source.OrganizationID, contactID)
+		if err != nil {
+			return nil, err
+		}
+		conversation, err := database.FindOne[model.Conversation](SelectConversations(tx).Clauses(conversationLock).
+			Where("contact_id = ? AND channel_id = ? AND subject = ?", contactID, source.ID, subject).Order("last_message_at DESC"))
+		if conversation != nil || err != nil {
+			return conversation, err
+		}
+		return s.createContactConversation(tx, source, *contact, subject)
+	}, apply)
+}
+
+func (s *Service) createContactConversation(tx *gorm.DB, source model.Channel, contact model.Contact, subject string) (*model.Conversation, error) {
+	customer, ok := channel.BuildCustomer(source.Type, contact)
+	if !ok {
+		return nil, apperror.New(api.ErrorCodeAddressMissing, "contact %s has no address on a %s channel", contact.ID, source.Type)
+	}
+	identity, err := lockIdentity(tx, source, customer)
+	if err != nil {
+		return nil, err
+	}
+	if identity != nil && identity.ConversationID != nil {
+		return lockConversation(tx, source.OrganizationID, *identity.ConversationID)
+	}
+	conversation := s.newConversation(source, contact.ID, customer, s.Clock.Now().Truncate(time.Second))
+	conversation.ContactName, conversation.Subject, conversation.Deleted = contact.DisplayName, subject, true
+	if err := tx.Create(conversation).Error; err != nil {
+		return nil, err
+	}
+	return conversation, saveIdentities(tx, conversation, customer)
+}

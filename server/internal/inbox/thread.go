@@ -1,0 +1,110 @@
+package inbox
+
+import (
+	"cmp"
+	"errors"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"karwan/api"
+	"karwan/internal/channel"
+	"karwan/internal/database"
+	"karwan/internal/model"
+)
+
+// errDuplicateMessage rolls back the contact and conversation that a redelivered message would create.
+var errDuplicateMessage = errors.New("the message is already stored")
+
+// lockThread returns the locked conversation that inbound belongs to, creating it when it is new.
+func (s *Service) lockThread(tx *gorm.DB, source model.Channel, inbound channel.InboundMessage) (*model.Conversation, error) {
+	if conversation, err := lockKnownChat(tx, source, inbound.Customer); conversation != nil || err != nil {
+		return conversation, err
+	}
+	identity, err := lockIdentity(tx, source, inbound.Customer)
+	if err != nil {
+		return nil, err
+	}
+	conversation, err := lockExistingThread(tx, source, identity, inbound)
+	if err != nil {
+		return nil, err
+	}
+	contact, err := s.syncContact(tx, source.OrganizationID, identity, inbound.Customer)
+	if err != nil {
+		return nil, err
+	}
+	if conversation == nil {
+		if conversation, err = s.createThread(tx, source, contact.ID, inbound); err != nil {
+			return nil, err
+		}
+	}
+	conversation.ContactName = contact.DisplayName
+	return conversation, saveIdentities(tx, conversation, inbound.Customer)
+}
+
+// lockKnownChat is the usual case in one query: every identifier and the profile name are already stored.
+func lockKnownChat(tx *gorm.DB, source model.Channel, customer channel.Customer) (*model.Conversation, error) {
+	return database.FindOne[model.Conversation](SelectConversations(tx).Clauses(conversationLock).Where(`id = (
+		SELECT conversation_id FROM identities
+		WHERE channel_id = ? AND external_id IN ? AND ? IN ('', profile_name)
+		GROUP BY conversation_id HAVING count(*) = ?
+	)`, source.ID, customer.ExternalIDs, customer.ProfileName, len(customer.ExternalIDs)))
+}
+
+func lockExistingThread(tx *gorm.DB, source model.Channel, identity *model.Identity, inbound channel.InboundMessage) (*model.Conversation, error) {
+	if identity == nil {
+		return nil, nil
+	}
+	if identity.ConversationID != nil {
+		return lockConversation(tx, source.OrganizationID, *identity.ConversationID)
+	}
+	// A reference joins only a thread with the same sender: many customers can answer one campaign mail.
+	return database.FindOne[model.Conversation](SelectConversations(tx).Clauses(conversationLock).
+		Where("recipient_id = ? AND id IN (?)", identity.ExternalID,
+			selectByExternalIDs(tx, source.ID, inbound.ThreadExternalIDs...).Select("conversation_id")).
+		Order("last_message_at DESC"))
+}
+
+func (s *Service) createThread(tx *gorm.DB, source model.Channel, contactID uuid.UUID, inbound channel.InboundMessage) (*model.Conversation, error) {
+	if stored, err := findByExternalID(tx, source.ID, inbound.ExternalID); stored != nil || err != nil {
+		return nil, cmp.Or(err, errDuplicateMessage)
+	}
+	conversation := s.newConversation(source, contactID, inbound.Customer, inbound.SentAt)
+	conversation.Subject = inbound.Subject
+	return conversation, tx.Create(conversation).Error
+}
+
+func (s *Service) newConversation(source model.Channel, contactID uuid.UUID, customer channel.Customer, startedAt time.Time) *model.Conversation {
+	conversation := &model.Conversation{
+		ID:               model.NewID(),
+		OrganizationID:   source.OrganizationID,
+		ChannelID:        source.ID,
+		ChannelType:      source.Type,
+		ContactID:        contactID,
+		ExternalThreadID: customer.ExternalIDs[0],
+		RecipientID:      customer.ExternalIDs[0],
+		Mode:             api.ConversationModeAI,
+		LastMessageAt:    startedAt,
+		LastContentType:  api.ContentTypeText,
+		CreatedAt:        startedAt,
+		UpdatedAt:        s.Clock.Now(),
+	}
+	if channel.GetCapabilities(source.Type).HasThreads {
+		conversation.ExternalThreadID = conversation.ID.String()
+	}
+	return conversation
+}
+
+// selectByExternalIDs starts a query for the messages that have, or have a part with, one of externalIDs.
+func selectByExternalIDs(db *gorm.DB, channelID uuid.UUID, externalIDs ...string) *gorm.DB {
+	return db.Model(&model.Message{}).Where(`id IN (
+		SELECT id FROM messages WHERE channel_id = ? AND external_id IN ?
+		UNION ALL
+		SELECT message_id FROM message_parts WHERE channel_id = ? AND external_id IN ?
+	)`, channelID, externalIDs, channelID, externalIDs)
+}
+
+func findByExternalID(db *gorm.DB, channelID uuid.UUID, externalID string) (*model.Message, error) {
+	return database.FindOne[model.Message](selectByExternalIDs(db, channelID, externalID))
+}

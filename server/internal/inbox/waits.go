@@ -1,0 +1,82 @@
+package inbox
+
+import (
+	"cmp"
+	"time"
+
+	"karwan/api"
+	"karwan/internal/model"
+)
+
+// recomputeWaits rebuilds the WaitingSince of the conversation and of its responses after a message
+// at changedAt arrived late, failed, was retried or was removed. Nothing up to the last response
+// that ended a wait before changedAt can be affected.
+func (c *Change) recomputeWaits(changedAt time.Time) error {
+	var messages []model.Message
+	err := c.Tx.Raw(`
+		WITH preceding AS (
+			SELECT created_at, sequence FROM messages
+			WHERE conversation_id = @conversationID AND created_at < @changedAt AND waiting_since IS NOT NULL
+			ORDER BY created_at DESC, sequence DESC LIMIT 1
+		)
+		SELECT id, direction, origin, status, removed, awaits_response, waiting_since, created_at FROM messages
+		WHERE conversation_id = @conversationID AND kind = 'message' AND (created_at, sequence) > (
+			COALESCE((SELECT created_at FROM preceding), '-infinity'), COALESCE((SELECT sequence FROM preceding), 0)
+		)
+		ORDER BY created_at, sequence`,
+		map[string]any{"conversationID": c.Conversation.ID, "changedAt": changedAt}).Scan(&messages).Error
+	if err != nil {
+		return err
+	}
+
+	var waitingSince *time.Time
+	for _, message := range messages {
+		var endedWait *time.Time
+		switch {
+		case message.AwaitsResponse:
+			waitingSince = cmp.Or(waitingSince, &message.CreatedAt)
+		case message.IsResponse():
+			endedWait, waitingSince = waitingSince, nil
+		}
+		if api.ToValue(endedWait).Equal(api.ToValue(message.WaitingSince)) {
+			continue
+		}
+		if err := c.Tx.Model(&message).Update("waiting_since", endedWait).Error; err != nil {
+			return err
+		}
+	}
+	c.Conversation.WaitingSince = waitingSince
+	return nil
+}
+
+// endWait makes response, which is about to be inserted as the newest message, end the current wait.
+func (c *Change) endWait(response *model.Message) {
+	response.WaitingSince = c.Conversation.WaitingSince
+	if api.ToValue(response.Details.Answer).IsFallback {
+		c.Conversation.FollowUpSince = c.Conversation.NeedsReplySince()
+	} else if response.Origin != api.MessageOriginAutomatic {
+		// An automatic answer to another question does not deliver what the team promised.
+		c.Conversation.FollowUpSince = nil
+	}
+	c.Conversation.WaitingSince = nil
+}
+
+// DismissWait records that no reply is needed. The unanswered messages give no report sample, and
+// the pending draft is dropped without teaching the AI.
+func (c *Change) DismissWait() error {
+	if waitingSince := c.Conversation.WaitingSince; waitingSince != nil {
+		err := c.Tx.Exec(`
+			UPDATE messages SET awaits_response = false
+			WHERE conversation_id = ? AND created_at >= ? AND awaits_response AND NOT EXISTS (
+				SELECT FROM messages AS response
+				WHERE response.conversation_id = messages.conversation_id AND response.waiting_since IS NOT NULL
+					AND (response.created_at, response.sequence) > (messages.created_at, messages.sequence)
+			)`, c.Conversation.ID, *waitingSince).Error
+		if err != nil {
+			return err
+		}
+	}
+	c.Conversation.WaitingSince, c.Conversation.FollowUpSince, c.Conversation.ReplyDueAt = nil, nil, nil
+	_, err := c.CloseDraft(api.DraftStateDiscarded, nil)
+	return err
+}

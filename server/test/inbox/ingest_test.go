@@ -1,0 +1,189 @@
+package inbox_test
+
+import (
+	"strconv"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
+
+	"karwan/api"
+	"karwan/internal/channel"
+	"karwan/test/testserver"
+)
+
+func TestIngest_PublishesMessageAndConversation(t *testing.T) {
+	server := testserver.Start(t)
+	socket := server.Agent.OpenSocket()
+
+	server.ReceiveText(server.CreateChannel(api.ChannelTypeTelegram, false), "Hêvî", "سڵاو")
+
+	require.Equal(t, "سڵاو", socket.WaitForEvent(api.RealtimeEventTypeMessageNew).Message.Text)
+	conversation := socket.WaitForEvent(api.RealtimeEventTypeConversationUpdated).Conversation
+	require.Equal(t, "Hêvî", conversation.ContactName)
+	require.Equal(t, 1, conversation.UnreadCount)
+}
+
+func TestIngest_StoresConcurrentRedeliveriesOnce(t *testing.T) {
+	server := testserver.Start(t)
+	source := server.CreateChannel(api.ChannelTypeTelegram, false)
+	message := server.NewInboundText("42", "سڵاو")
+
+	runConcurrently(20, func(int) { server.Ingest(source, message) })
+
+	conversations := server.Agent.ListConversations("")
+	require.Len(t, conversations, 1)
+	require.Equal(t, 1, conversations[0].UnreadCount)
+	require.Len(t, server.Agent.ListMessages(conversations[0].ID), 1)
+}
+
+func TestIngest_ConcurrentFirstMessagesShareOneConversation(t *testing.T) {
+	server := testserver.Start(t)
+	source := server.CreateChannel(api.ChannelTypeWhatsappCloud, false)
+
+	runConcurrently(4, func(index int) { server.ReceiveText(source, "9647501234567", strconv.Itoa(index)) })
+
+	conversations := server.Agent.ListConversations("")
+	require.Len(t, conversations, 1)
+	require.Len(t, server.Agent.ListMessages(conversations[0].ID), 4)
+}
+
+func TestIngest_OrdersByPlatformTime(t *testing.T) {
+	server := testserver.Start(t)
+	source := server.CreateChannel(api.ChannelTypeWhatsappCloud, false)
+	first, second := server.NewInboundText("Dara", "first"), server.NewInboundText("Dara", "second")
+	second.SentAt = second.SentAt.Add(-3 * time.Hour)
+	first.SentAt = second.SentAt.Add(-time.Minute)
+
+	server.Ingest(source, second)
+	conversation := server.Receive(source, first)
+
+	require.Equal(t, []string{"first", "second"}, listTexts(server.Agent.ListMessages(conversation.ID)))
+	require.Equal(t, "second", conversation.LastSnippet)
+	require.Equal(t, second.SentAt.Add(24*time.Hour), conversation.ReplyWindowEndsAt.MustGet())
+	require.Equal(t, first.SentAt, conversation.WaitingSince.MustGet())
+}
+
+func TestIngest_KeepsAnAnswerInTheSameSecondAfterItsQuestion(t *testing.T) {
+	server := testserver.Start(t)
+	server.Clock.Freeze(time.Now().Truncate(time.Second).Add(500 * time.Millisecond))
+	source := server.CreateChannel(api.ChannelTypeTelegram, false)
+
+	server.Agent.SendText(server.ReceiveText(source, "Dara", "first").ID, "second")
+	conversation := server.ReceiveText(source, "Dara", "third")
+
+	require.Equal(t, []string{"first", "second", "third"}, listTexts(server.Agent.ListMessages(conversation.ID)))
+}
+
+func TestIngest_JoinsIdentifiersThatArriveTogether(t *testing.T) {
+	server := testserver.Start(t)
+	source := server.CreateChannel(api.ChannelTypeWhatsappCloud, false)
+	first := server.ReceiveText(source, "IQ.1234567890", "price?")
+	linking := server.NewInboundText("9647501234567", "hello?")
+	linking.Customer.ExternalIDs = append(linking.Customer.ExternalIDs, "IQ.1234567890")
+
+	server.Ingest(source, linking)
+
+	require.Equal(t, first.ID, server.ReceiveText(source, "9647501234567", "anyone?").ID)
+}
+
+func TestIngest_JoinsAContactByAPhoneThatThePlatformVouchesFor(t *testing.T) {
+	server := testserver.Start(t)
+	onCloud, onLinkedPhone := server.NewInboundText("9647501234567", "hi"), server.NewInboundText("111222333@lid", "hi")
+	onCloud.Customer.Phone, onLinkedPhone.Customer.Phone = "+9647501234567", "+9647501234567"
+
+	first := server.Receive(server.CreateChannel(api.ChannelTypeWhatsappCloud, false), onCloud)
+	second := server.Receive(server.CreateChannel(api.ChannelTypeWhatsappQR, false), onLinkedPhone)
+
+	require.Equal(t, first.ContactID, second.ContactID)
+}
+
+func TestIngest_DoesNotJoinAContactWhosePhoneCameFromChat(t *testing.T) {
+	server := testserver.Start(t)
+	claimant := server.ReceiveText(server.CreateChannel(api.ChannelTypeTelegram, false), "42", "hi")
+	require.NoError(t, server.DB.Exec(`UPDATE contacts SET phone = '+9647501234567', ai_fields = '["phone"]'`).Error)
+	message := server.NewInboundText("9647501234567", "hi")
+	message.Customer.Phone = "+9647501234567"
+
+	owner := server.Receive(server.CreateChannel(api.ChannelTypeWhatsappCloud, false), message)
+
+	require.NotEqual(t, claimant.ContactID, owner.ContactID)
+}
+
+func TestIngest_ThreadsMailByReferencesOfTheSameSender(t *testing.T) {
+	server := testserver.Start(t)
+	source := server.CreateChannel(api.ChannelTypeEmail, false)
+	original := server.NewInboundText("omar@example.com", "quote?")
+	thread := server.Receive(source, original)
+	receiveReply := func(sender string) api.Conversation {
+		reply := server.NewInboundText(sender, "any news?")
+		reply.ThreadExternalIDs = []string{original.ExternalID, "unknown@example.com"}
+		return server.Receive(source, reply)
+	}
+
+	require.Equal(t, thread.ID, receiveReply("omar@example.com").ID)
+	require.NotEqual(t, thread.ID, receiveReply("lana@example.com").ID)
+}
+
+func TestIngest_RemovesWhatPostgreSQLCannotStore(t *testing.T) {
+	server := testserver.Start(t)
+	message := server.NewInboundText("omar@example.com", "a\x00b\xff")
+	message.Subject = "Teklif\x00"
+
+	conversation := server.Receive(server.CreateChannel(api.ChannelTypeEmail, false), message)
+
+	require.Equal(t, "Teklif", conversation.Subject)
+	require.Equal(t, "ab\uFFFD", conversation.LastSnippet)
+}
+
+func TestIngest_ReplacesAPlaceholderWithItsRedelivery(t *testing.T) {
+	server := testserver.Start(t)
+	source := server.CreateChannel(api.ChannelTypeWhatsappQR, false)
+	decrypted := server.NewInboundText("Dara", "hello")
+	placeholder := decrypted
+	placeholder.ContentType, placeholder.Text = api.ContentTypeUnsupported, ""
+
+	server.Ingest(source, placeholder)
+	conversation := server.Receive(source, decrypted)
+
+	require.Equal(t, []string{"hello"}, listTexts(server.Agent.ListMessages(conversation.ID)))
+}
+
+func TestIngest_ShowsTheAdOfAMessage(t *testing.T) {
+	server := testserver.Start(t)
+	message := server.NewInboundText("Dara", "price?")
+	message.Ad = &channel.AdReferral{ExternalID: "7", Headline: "Oslo sofa", URL: "https://ads.example/7"}
+
+	conversation := server.Receive(server.CreateChannel(api.ChannelTypeInstagram, false), message)
+
+	ad := getLastMessage(server, conversation).Ad
+	require.Equal(t, "Oslo sofa", ad.Headline)
+	require.Equal(t, "https://ads.example/7", ad.URL)
+}
+
+func TestIngest_StoresHistoryAsReadAndAnswered(t *testing.T) {
+	server := testserver.Start(t)
+	message := server.NewInboundText("Dara", "price?")
+	message.IsHistory = true
+
+	conversation := server.Receive(server.CreateChannel(api.ChannelTypeWhatsappQR, true), message)
+	server.WaitForIdle()
+
+	conversation = server.Agent.GetConversation(conversation.ID)
+	require.Zero(t, conversation.UnreadCount)
+	require.True(t, conversation.WaitingSince.IsNull())
+	require.True(t, conversation.PendingDraftID.IsNull())
+}
+
+func TestIngest_StartsAChatAnsweredInTheLastWeekInHumanMode(t *testing.T) {
+	server := testserver.Start(t)
+	source := server.CreateChannel(api.ChannelTypeWhatsappQR, true)
+	importAnswer := func(customerID string, ageInDays int) api.Conversation {
+		message := server.NewInboundText(customerID, "It is in stock")
+		message.IsHistory, message.IsEcho, message.SentAt = true, true, message.SentAt.AddDate(0, 0, -ageInDays)
+		return server.Receive(source, message)
+	}
+
+	require.Equal(t, api.ConversationModeHuman, importAnswer("Dara", 6).Mode)
+	require.Equal(t, api.ConversationModeAI, importAnswer("Lana", 8).Mode)
+}
