@@ -18,7 +18,6 @@ import { connectRealtime } from '../redux/realtime';
 import { useServices } from '../services/ServicesContext';
 
 function useSharedQueries() {
-  useGetCurrentUserQuery();
   useGetOrganizationQuery();
   useListUsersQuery();
   useListChannelsQuery();
@@ -26,9 +25,10 @@ function useSharedQueries() {
   useListCurrenciesQuery(undefined, { refetchOnReconnect: false });
 }
 
-/** Notifications and mail are written in the account's language, so it follows the app's. */
+/** Refreshes the account and gives it the app's language, in which the server then writes. */
 function useAccountLocale(user, isOnline) {
   const locale = useTranslation().i18n.language;
+  const { fulfilledTimeStamp } = useGetCurrentUserQuery();
   const [updateCurrentUser] = useUpdateCurrentUserMutation();
   // `user.locale` is no dependency: two phones with different languages would take turns forever.
   const saveLocale = useEffectEvent((appLocale) => {
@@ -37,10 +37,10 @@ function useAccountLocale(user, isOnline) {
     }
   });
   useEffect(() => {
-    if (isOnline) {
+    if (isOnline && fulfilledTimeStamp) {
       saveLocale(locale);
     }
-  }, [isOnline, locale]);
+  }, [fulfilledTimeStamp, isOnline, locale]);
 }
 
 function usePushRegistration(user, isOnline) {

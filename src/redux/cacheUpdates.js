@@ -35,8 +35,7 @@ export function upsertItem(items, item) {
   }
 }
 
-/** Orders two RFC 3339 times. The server's have microseconds, which Date.parse drops. */
+/** Orders two RFC 3339 times. As strings they do not sort, since trailing zeros are trimmed. */
 export function compareTimestamps(first, second) {
-  const getFraction = (timestamp) => Number(/\.\d+/.exec(timestamp)?.[0] ?? 0);
-  return Date.parse(first) - Date.parse(second) || getFraction(first) - getFraction(second);
+  return Date.parse(first) - Date.parse(second);
 }

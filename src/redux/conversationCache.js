@@ -1,12 +1,25 @@
+import { shallowEqual } from 'react-redux';
+
 import { compareTimestamps, selectCachedQueries, updateCachedQueries } from './cacheUpdates';
 import { getConversationComparator, matchesFilter, matchesSearchText } from './conversationFilters';
-import { getPageItems, removePageItem, upsertPageItem } from './paging';
+import {
+  findPageItem,
+  getListItems,
+  removePageItem,
+  replacePageItem,
+  upsertPageItem,
+} from './paging';
 import { selectCurrentUser } from './sessionSlice';
 
 /** @typedef {import('../api/schema').components['schemas']['Conversation']} Conversation */
 
 function isOutdated(conversation, otherCopy) {
   return Boolean(otherCopy) && compareTimestamps(conversation.updatedAt, otherCopy.updatedAt) < 0;
+}
+
+// Storing an equal copy would re-render its row for nothing.
+function isUpdate(conversation, cachedCopy) {
+  return !isOutdated(conversation, cachedCopy) && !shallowEqual(conversation, cachedCopy);
 }
 
 /** @returns {Map<string, Conversation>} The newest of the `copies` of each conversation, by ID. */
@@ -23,7 +36,7 @@ export function indexNewestCopies(copies) {
 export function selectConversationCopies(state) {
   return [
     ...selectCachedQueries(state, 'listConversations').flatMap(({ data }) =>
-      data ? getPageItems(data) : [],
+      data ? data.pages.flatMap(getListItems) : [],
     ),
     ...selectCachedQueries(state, 'getConversation').flatMap(({ data }) => data ?? []),
   ];
@@ -36,10 +49,8 @@ export function selectCachedConversation(state, conversationId) {
 }
 
 function updateList(data, listArgs, conversation, userId) {
-  const listedCopy = data.pages
-    .flatMap(({ items }) => items)
-    .find(({ id }) => id === conversation.id);
-  if (isOutdated(conversation, listedCopy)) {
+  const listedCopy = findPageItem(data, conversation.id);
+  if (!isUpdate(conversation, listedCopy)) {
     return;
   }
   if (!matchesFilter(conversation, listArgs, userId)) {
@@ -48,7 +59,7 @@ function updateList(data, listArgs, conversation, userId) {
     upsertPageItem(data, conversation, getConversationComparator(listArgs.filter));
   } else if (listedCopy) {
     // Search results keep the server's order, in which name matches come first.
-    Object.assign(listedCopy, conversation);
+    replacePageItem(data, conversation);
   } else if (matchesSearchText(conversation, listArgs.q)) {
     data.pages[0].items.unshift(conversation);
   }
@@ -68,7 +79,7 @@ export function cacheConversation(conversation) {
     );
     dispatch(
       updateCachedQueries('getConversation', (copy) =>
-        copy.id === conversation.id && !isOutdated(conversation, copy) ? conversation : undefined,
+        copy.id === conversation.id && isUpdate(conversation, copy) ? conversation : undefined,
       ),
     );
   };

@@ -1,4 +1,4 @@
-import { createAction, createListenerMiddleware } from '@reduxjs/toolkit';
+import { createAction, createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
 
 /** The payload is a RealtimeEvent. */
 export const realtimeEventReceived = createAction('realtime/eventReceived');
@@ -6,11 +6,14 @@ export const realtimeEventReceived = createAction('realtime/eventReceived');
 /** The socket is open, and events after the server time `payload.since` may have been missed. */
 export const realtimeConnected = createAction('realtime/connected');
 
+/** Like realtimeConnected, for a socket that stayed open: a server crash can also lose an event. */
+export const catchUpRequested = createAction('realtime/catchUpRequested');
+
 const listeners = [];
 
 /**
  * Declares a listener, with the options of Redux Toolkit's `startListening`. Call it at module
- * level. Its `listenerApi.extra` is `{services, apiClient, flushPersistence}`, as in thunks.
+ * level. Its `listenerApi.extra` is the thunks' extra argument; see ./store.js.
  */
 export function registerListener(options) {
   listeners.push(options);
@@ -28,10 +31,13 @@ export function onRealtimeEvent(type, handler) {
   });
 }
 
-/** Calls `handler({since}, listenerApi)` each time the socket opens, the first time included. */
+/**
+ * Calls `handler({since}, listenerApi)` each time the socket opens, the first time included, and
+ * about every two minutes while it stays open.
+ */
 export function onReconnect(handler) {
   registerListener({
-    actionCreator: realtimeConnected,
+    matcher: isAnyOf(realtimeConnected, catchUpRequested),
     effect: ({ payload }, listenerApi) => handler(payload, listenerApi),
   });
 }

@@ -1,10 +1,10 @@
+import { fetchPages } from '../api/fetchPages';
 import { joinParts } from '../format';
 import { i18n } from '../i18n';
 import { selectIsForeground } from './connectionSlice';
 import { notificationsApi } from './endpoints/notifications';
 import { onRealtimeEvent, onReconnect, registerListener } from './listeners';
 import {
-  MAX_BATCH_SIZE,
   notificationsPresented,
   openConversationChanged,
   selectOpenConversationId,
@@ -18,8 +18,7 @@ import { showToast } from './toastSlice';
 const SUMMARY_ID = 'summary';
 const MAX_SUMMARY_TITLES = 4;
 
-const { registerDevice, fetchPendingNotifications, acknowledgeNotifications } =
-  notificationsApi.endpoints;
+const { registerDevice, acknowledgeNotifications } = notificationsApi.endpoints;
 const UNTRACKED = { track: false };
 
 /** Asks for permission and binds this installation to the session. */
@@ -85,16 +84,10 @@ onRealtimeEvent('notification.new', ({ notification }, { dispatch }) =>
   dispatch(presentNotifications([notification])),
 );
 
-onReconnect(async (_payload, { dispatch }) => {
-  const pending = [];
-  let cursor = null;
-  do {
-    const { data } = await dispatch(fetchPendingNotifications.initiate(cursor, UNTRACKED));
-    pending.push(...(data?.items ?? []));
-    cursor = data?.nextCursor;
-  } while (cursor && pending.length < MAX_BATCH_SIZE);
-  if (pending.length > 0) {
-    await dispatch(presentNotifications(pending));
+onReconnect(async (_payload, { dispatch, extra }) => {
+  const { items } = await fetchPages(extra.apiClient, { url: '/notifications' });
+  if (items.length > 0) {
+    await dispatch(presentNotifications(items));
   }
 });
 

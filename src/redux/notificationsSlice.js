@@ -1,7 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-/** The most IDs that one acknowledgement takes. */
-export const MAX_BATCH_SIZE = 500;
+const MAX_PRESENTED_IDS = 500;
 
 export const notificationsSlice = createSlice({
   name: 'notifications',
@@ -11,7 +10,10 @@ export const notificationsSlice = createSlice({
       state.openConversationId = payload;
     },
     notificationsPresented(state, { payload: ids }) {
-      state.presentedIds = [...new Set([...ids, ...state.presentedIds])].slice(0, MAX_BATCH_SIZE);
+      state.presentedIds = [...new Set([...ids, ...state.presentedIds])].slice(
+        0,
+        MAX_PRESENTED_IDS,
+      );
     },
   },
   selectors: {

@@ -1,13 +1,36 @@
 import { startRealtimeClient } from '../api/realtimeClient';
 import { api } from './api';
 import { foregroundChanged, reachabilityChanged, selectIsOnline } from './connectionSlice';
-import { realtimeConnected, realtimeEventReceived, registerListener } from './listeners';
+import {
+  catchUpRequested,
+  realtimeConnected,
+  realtimeEventReceived,
+  registerListener,
+} from './listeners';
+
+const CATCH_UP_INTERVAL_MS = 120_000;
+
+/** Tracks the server time of the last catch-up. */
+function createCheckpoint() {
+  const startTime = Date.now();
+  let checkpointAt = null;
+  return {
+    isDue: (serverTime) =>
+      Date.parse(serverTime) - Date.parse(checkpointAt) >= CATCH_UP_INTERVAL_MS,
+    advance(serverTime) {
+      // The phone's clock gives only the elapsed time, so its offset from the server is harmless.
+      const startedAt = new Date(Date.parse(serverTime) - (Date.now() - startTime));
+      const since = checkpointAt ?? startedAt.toISOString();
+      checkpointAt = serverTime;
+      return { since };
+    },
+  };
+}
 
 /** Opens the socket and dispatches its events. The thunk returns a function that closes it. */
 export function connectRealtime() {
   return (dispatch, _getState, { services, apiClient }) => {
-    const startTime = Date.now();
-    let lastEventAt = null;
+    const checkpoint = createCheckpoint();
     let latestProbe = null;
 
     async function getUrl() {
@@ -17,14 +40,13 @@ export function connectRealtime() {
 
     function handleEvent(event) {
       if (event.type === 'ready') {
-        // The phone's clock gives only the elapsed time, so its offset from the server is harmless.
-        const startedAt = new Date(Date.parse(event.at) - (Date.now() - startTime)).toISOString();
         latestProbe = null;
-        dispatch(realtimeConnected({ since: lastEventAt ?? startedAt }));
+        dispatch(realtimeConnected(checkpoint.advance(event.at)));
       } else if (event.type !== 'pong') {
         dispatch(realtimeEventReceived(event));
+      } else if (checkpoint.isDue(event.at)) {
+        dispatch(catchUpRequested(checkpoint.advance(event.at)));
       }
-      lastEventAt = event.at;
     }
 
     // A failed handshake does not tell its reason. An HTTP request does: it shows whether the

@@ -1,5 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
 
+import { fetchPages } from '../../api/fetchPages';
 import { api } from '../api';
 import { cacheConversation, selectCachedConversation } from '../conversationCache';
 import { onRealtimeEvent, onReconnect, registerListener } from '../listeners';
@@ -7,7 +8,6 @@ import { keepOffline } from '../offlineCache';
 import { cursorPaging } from '../paging';
 
 const COUNTS_REFETCH_INTERVAL_MS = 1000;
-const MAX_CATCH_UP_COUNT = 100;
 
 const countsOutdated = createAction('conversations/countsOutdated');
 
@@ -143,13 +143,12 @@ registerListener({
 });
 
 onReconnect(async ({ since }, { dispatch, extra }) => {
-  const changes = await extra.apiClient
-    .sendRequest({ url: '/conversations/changes', params: { since, limit: MAX_CATCH_UP_COUNT } })
-    .catch(() => null);
-  if (changes && !changes.nextCursor) {
-    changes.items.forEach((conversation) => dispatch(cacheConversation(conversation)));
+  const request = { url: '/conversations/changes', params: { since } };
+  const { items, isComplete } = await fetchPages(extra.apiClient, request);
+  if (isComplete) {
+    items.forEach((conversation) => dispatch(receiveConversation(conversation)));
   } else {
     // After a failure or a long absence, refetching the lists also leaves no gap.
-    dispatch(api.util.invalidateTags(['Conversation']));
+    dispatch(api.util.invalidateTags(['Conversation', 'ConversationCounts']));
   }
 });

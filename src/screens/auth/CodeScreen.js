@@ -33,18 +33,15 @@ function ResendButton({ email }) {
     }
   }
 
+  if (remainingSeconds > 0) {
+    return (
+      <Text color="textMuted" align="center" style={styles.countdown}>
+        {t('code.resendIn', { time: formatTimer(remainingSeconds) })}
+      </Text>
+    );
+  }
   return (
-    <Button
-      variant="link"
-      label={
-        remainingSeconds > 0
-          ? t('code.resendIn', { time: formatTimer(remainingSeconds) })
-          : t('code.resend')
-      }
-      disabled={remainingSeconds > 0}
-      loading={isLoading}
-      onPress={resendCode}
-    />
+    <Button variant="link" label={t('code.resend')} loading={isLoading} onPress={resendCode} />
   );
 }
 
@@ -106,5 +103,6 @@ export function CodeScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
+  countdown: { paddingVertical: spacing.lg },
   introduction: { gap: spacing.sm, marginBottom: spacing.lg },
 });

@@ -32,6 +32,9 @@ const SWIPE_PROPS = {
   swipeToOpenVelocityContribution: 2,
   directionalDistanceChangeThreshold: 10,
   friction: 12,
+  tension: 80,
+  restSpeedThreshold: 10,
+  restDisplacementThreshold: 1,
   closeOnRowPress: false,
   disableHiddenLayoutCalculation: true,
 };
@@ -87,10 +90,13 @@ export const SwipeableRow = memo(function SwipeableRow({
   const swipeProps = useIsRightToLeft() ? RIGHT_TO_LEFT_PROPS : LEFT_TO_RIGHT_PROPS;
   const swipeActions = useSwipeActions(conversation);
   const rowRef = useRef(null);
+  // SwipeRow also reports a closing animation as finished when a new swipe interrupts it.
+  const isSwipingRef = useRef(false);
   // The buttons mount only while they can be seen, which halves the cost of a row.
   const [isRevealed, setIsRevealed] = useState(false);
 
   function handleSwipeStart() {
+    isSwipingRef.current = true;
     setIsRevealed(true);
     onSwipeStart(rowRef.current);
   }
@@ -106,7 +112,8 @@ export const SwipeableRow = memo(function SwipeableRow({
       {...swipeProps}
       swipeGestureBegan={handleSwipeStart}
       onRowOpen={() => haptics.playSelection()}
-      onRowDidClose={() => setIsRevealed(false)}
+      onRowClose={() => (isSwipingRef.current = false)}
+      onRowDidClose={() => setIsRevealed(isSwipingRef.current)}
     >
       <View style={styles.actions}>
         {isRevealed &&
