@@ -1,0 +1,17 @@
+import { api } from '../api';
+import { keepOffline } from '../offlineCache';
+import { getListItems } from '../paging';
+
+const templatesApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    /** Takes a channel ID and answers with an array of Template. */
+    listTemplates: build.query({
+      query: (channelId) => `/channels/${channelId}/templates`,
+      transformResponse: getListItems,
+    }),
+  }),
+});
+
+export const { useListTemplatesQuery } = templatesApi;
+
+keepOffline('listTemplates', { maxEntries: 5 });
