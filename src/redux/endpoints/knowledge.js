@@ -1,0 +1,108 @@
+import { api } from '../api';
+import { keepOffline } from '../offlineCache';
+import { cursorPaging, getListItems } from '../paging';
+
+const LIST_TAG = { type: 'Knowledge', id: 'list' };
+const UNANSWERED_TAG = { type: 'Knowledge', id: 'unanswered' };
+
+// An entry's own query is left out: after a deletion its refetch would fail.
+const ENTRY_DEPENDENT_TAGS = [LIST_TAG, UNANSWERED_TAG, 'Ad'];
+
+const knowledgeApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    /** Takes `{q}`, which is optional. */
+    listKnowledge: build.infiniteQuery({
+      infiniteQueryOptions: cursorPaging,
+      query: ({ queryArg, pageParam }) => ({
+        url: '/knowledge',
+        params: { ...queryArg, cursor: pageParam },
+      }),
+      providesTags: [LIST_TAG],
+    }),
+    getKnowledgeSummary: build.query({
+      query: () => '/knowledge/summary',
+      providesTags: [LIST_TAG],
+    }),
+    getKnowledgeEntry: build.query({
+      query: (entryId) => `/knowledge/${entryId}`,
+      keepUnusedDataFor: 0,
+    }),
+    /** Takes a KnowledgeEntryInput. */
+    createKnowledgeEntry: build.mutation({
+      query: (body) => ({ url: '/knowledge', method: 'POST', body }),
+      invalidatesTags: ENTRY_DEPENDENT_TAGS,
+    }),
+    /** Takes `entryId` and a KnowledgeEntryPatch. */
+    updateKnowledgeEntry: build.mutation({
+      query: ({ entryId, ...body }) => ({ url: `/knowledge/${entryId}`, method: 'PATCH', body }),
+      invalidatesTags: ENTRY_DEPENDENT_TAGS,
+    }),
+    deleteKnowledgeEntry: build.mutation({
+      query: (entryId) => ({ url: `/knowledge/${entryId}`, method: 'DELETE' }),
+      invalidatesTags: ENTRY_DEPENDENT_TAGS,
+    }),
+    importKnowledge: build.mutation({
+      query: (file) => ({ url: '/knowledge/import', method: 'POST', file }),
+      invalidatesTags: ENTRY_DEPENDENT_TAGS,
+    }),
+    matchKnowledge: build.mutation({
+      query: (text) => ({ url: '/knowledge/match', method: 'POST', body: { text } }),
+    }),
+    listStarterTopics: build.query({
+      query: (locale) => ({ url: '/knowledge/starters', params: { locale } }),
+      transformResponse: getListItems,
+    }),
+    listUnansweredQuestions: build.query({
+      query: () => '/knowledge/unanswered',
+      transformResponse: getListItems,
+      providesTags: [UNANSWERED_TAG],
+    }),
+    dismissUnansweredQuestions: build.mutation({
+      query: (ids) => ({ url: '/knowledge/unanswered/dismiss', method: 'POST', body: { ids } }),
+      invalidatesTags: [UNANSWERED_TAG],
+    }),
+    /** Takes an entry's ID. */
+    listLearnedExamples: build.infiniteQuery({
+      infiniteQueryOptions: cursorPaging,
+      query: ({ queryArg, pageParam }) => ({
+        url: `/knowledge/${queryArg}/examples`,
+        params: { cursor: pageParam },
+      }),
+      providesTags: ['LearnedExample'],
+    }),
+    deleteLearnedExample: build.mutation({
+      query: (exampleId) => ({ url: `/learned-examples/${exampleId}`, method: 'DELETE' }),
+      invalidatesTags: ['LearnedExample', LIST_TAG],
+    }),
+    listAds: build.infiniteQuery({
+      infiniteQueryOptions: cursorPaging,
+      query: ({ pageParam }) => ({ url: '/ads', params: { cursor: pageParam } }),
+      providesTags: ['Ad'],
+    }),
+    /** Takes `adId` and an AdPatch. */
+    updateAd: build.mutation({
+      query: ({ adId, ...body }) => ({ url: `/ads/${adId}`, method: 'PATCH', body }),
+      invalidatesTags: ['Ad'],
+    }),
+  }),
+});
+
+keepOffline('listKnowledge', { maxEntries: 1, shouldKeep: ({ q }) => !q });
+
+export const {
+  useCreateKnowledgeEntryMutation,
+  useDeleteKnowledgeEntryMutation,
+  useDeleteLearnedExampleMutation,
+  useDismissUnansweredQuestionsMutation,
+  useGetKnowledgeEntryQuery,
+  useGetKnowledgeSummaryQuery,
+  useImportKnowledgeMutation,
+  useListAdsInfiniteQuery,
+  useListKnowledgeInfiniteQuery,
+  useListLearnedExamplesInfiniteQuery,
+  useListStarterTopicsQuery,
+  useListUnansweredQuestionsQuery,
+  useMatchKnowledgeMutation,
+  useUpdateAdMutation,
+  useUpdateKnowledgeEntryMutation,
+} = knowledgeApi;
