@@ -17,9 +17,13 @@ import (
 	"gopkg.in/gomail.v2"
 )
 
-// SystemMessageIDPrefix starts the Message-ID of Karwan's own mail, so that a connected mailbox
-// can keep that mail, and replies to it, out of the inbox.
-const SystemMessageIDPrefix = "karwan-system."
+// These mark Karwan's own mail, so that a connected mailbox can keep it out of the inbox.
+const (
+	// SystemMessageIDPrefix starts the Message-ID, which replies and bounces repeat.
+	SystemMessageIDPrefix = "karwan-system."
+	// SystemTextMarker ends the text, which is all that remains in an inline forward.
+	SystemTextMarker = "[Karwan-account-mail]"
+)
 
 const sendTimeout = 15 * time.Second
 
@@ -73,14 +77,9 @@ func (m *SMTPMailer) Send(ctx context.Context, message Message) error {
 	composed.SetHeader("Subject", message.Subject)
 	composed.SetHeader("Message-ID", "<"+SystemMessageIDPrefix+rand.Text()+"@"+domain+">")
 	composed.SetHeader("Auto-Submitted", "auto-generated")
-	composed.SetBody("text/plain", message.Text)
+	composed.SetBody("text/plain", message.Text+"\n\n"+SystemTextMarker)
 
 	ctx, cancel := context.WithTimeout(ctx, sendTimeout)
 	defer cancel()
-	session, err := m.server.Connect(ctx)
-	if err != nil {
-		return err
-	}
-	defer session.Close()
-	return session.Submit(m.from.Address, message.To, composed)
+	return m.server.SubmitMessage(ctx, m.from.Address, message.To, composed)
 }
