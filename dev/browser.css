@@ -12,3 +12,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* Otherwise the browser treats a swipe as a scroll, and delays its touch events. */
+[data-testid='conversation-row'] {
+  touch-action: pan-y;
+}

@@ -1,7 +1,23 @@
 import { toLatinDigits } from './numbers';
 
-// Letters that keyboards and writers use interchangeably.
-const EQUIVALENT_LETTERS = { ı: 'i', ک: 'ك', ی: 'ي', ى: 'ي', ة: 'ه', ە: 'ه', ھ: 'ه', ٱ: 'ا' };
+// Letters that people type for each other. The server's NormalizeText folds the same ones.
+const EQUIVALENT_LETTERS = {
+  ı: 'i',
+  ک: 'ك',
+  ی: 'ي',
+  ى: 'ي',
+  ة: 'ه',
+  ە: 'ه',
+  ھ: 'ه',
+  ٱ: 'ا',
+  ڪ: 'ك',
+  ێ: 'ي',
+  ہ: 'ه',
+  ۆ: 'و',
+  ڕ: 'ر',
+  ڵ: 'ل',
+  ڤ: 'ف',
+};
 const EQUIVALENT_LETTER_PATTERN = new RegExp(`[${Object.keys(EQUIVALENT_LETTERS).join('')}]`, 'g');
 // Combining marks, invisible format characters and the Arabic tatweel.
 const IGNORED_PATTERN = /[\p{Mn}\p{Cf}\u0640]/gu;

@@ -1,6 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import {
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from 'expo-image-picker';
 
 /**
  * @typedef {object} LocalFile A file on the device, as plain data that can be persisted.
@@ -21,6 +24,8 @@ export async function pickMedia({ limit = 10, includeVideos = true } = {}) {
     allowsMultipleSelection: limit > 1,
     selectionLimit: limit,
     orderedSelection: true,
+    // iOS would otherwise hand over HEIC and HEVC files, which the channels refuse.
+    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
   });
   return (assets ?? []).map((asset) => ({
     uri: asset.uri,

@@ -22,8 +22,8 @@ async function applyDirection(direction) {
     return;
   }
   await AsyncStorage.setItem(RELOAD_TARGET_KEY, direction);
-  // Updates.reloadAsync rejects in a build that has no update server.
-  await (Updates.isEnabled ? Updates.reloadAsync() : reloadAppAsync());
+  // Updates.reloadAsync rejects in a development build and in a build without an update server.
+  await Updates.reloadAsync().catch(() => reloadAppAsync());
 }
 
 export const layoutDirection = { getDirection, applyDirection };

@@ -101,6 +101,10 @@ export const SwipeableRow = memo(function SwipeableRow({
     onSwipeStart(rowRef.current);
   }
 
+  function handleSwipeEnd() {
+    isSwipingRef.current = false;
+  }
+
   function runAction(name) {
     rowRef.current.closeRow();
     actions[name](conversation);
@@ -112,7 +116,8 @@ export const SwipeableRow = memo(function SwipeableRow({
       {...swipeProps}
       swipeGestureBegan={handleSwipeStart}
       onRowOpen={() => haptics.playSelection()}
-      onRowClose={() => (isSwipingRef.current = false)}
+      swipeGestureEnded={handleSwipeEnd}
+      onRowClose={handleSwipeEnd}
       onRowDidClose={() => setIsRevealed(isSwipingRef.current)}
     >
       <View style={styles.actions}>
@@ -145,6 +150,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: 2,
+    paddingHorizontal: spacing.sm,
   },
 });
