@@ -1,8 +1,12 @@
 package httpapi
 
-import "github.com/gin-gonic/gin"
+import (
+	"karwan/internal/organization"
+	"karwan/internal/savedreply"
+)
 
 // TeamServices are the services behind the team handlers.
-type TeamServices struct{}
-
-func (h *Handlers) registerAppLinkRoutes(_ gin.IRouter) {}
+type TeamServices struct {
+	Organizations *organization.Service
+	SavedReplies  *savedreply.Service
+}

@@ -80,9 +80,13 @@ func NewUser(organizationID uuid.UUID, email string, role api.Role) (model.User,
 func insertUser(tx *gorm.DB, user *model.User) error {
 	err := tx.Create(user).Error
 	if database.IsUniqueViolation(err) {
-		return apperror.NewForField("email", api.ErrorCodeEmailTaken, "email %s already has an account", user.Email)
+		return newEmailTakenError(user.Email)
 	}
 	return err
+}
+
+func newEmailTakenError(email string) error {
+	return apperror.NewForField("email", api.ErrorCodeEmailTaken, "email %s already has an account", email)
 }
 
 func validateRegion(organization model.Organization) error {
