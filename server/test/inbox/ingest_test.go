@@ -156,7 +156,7 @@ func TestIngest_ShowsTheAdOfAMessage(t *testing.T) {
 
 	conversation := server.Receive(server.CreateChannel(api.ChannelTypeInstagram, false), message)
 
-	ad := getLastMessage(server, conversation).Ad
+	ad := server.Agent.ListMessages(conversation.ID)[0].Ad
 	require.Equal(t, "Oslo sofa", ad.Headline)
 	require.Equal(t, "https://ads.example/7", ad.URL)
 }
