@@ -7,6 +7,7 @@ import (
 	"mime"
 	"mime/multipart"
 	"net/http"
+	"net/url"
 	"time"
 
 	"github.com/gin-gonic/gin"
@@ -22,7 +23,7 @@ func (h *Handlers) UploadFile(ctx context.Context, request api.UploadFileRequest
 		return nil, err
 	}
 	file, err := h.Media.CreateFile(ctx, media.NewFile{
-		OrganizationID: getActor(ctx).OrganizationID, Name: part.FileName(), Content: part, MaxBytes: media.MaxUploadBytes,
+		OrganizationID: getActor(ctx).OrganizationID, Name: decodeFileName(part), Content: part, MaxBytes: media.MaxUploadBytes,
 	})
 	if err == nil && api.ToValue(request.Params.Voice) {
 		file, err = h.Media.CreateVoiceFile(ctx, file)
@@ -61,7 +62,7 @@ func readUpload(body *multipart.Reader, maxBytes int64) (name string, content []
 	if err != nil {
 		return "", nil, errors.Join(err, apperror.NewForField("file", api.ErrorCodeInvalidRequest, "the multipart field file is truncated"))
 	}
-	return part.FileName(), content, nil
+	return decodeFileName(part), content, nil
 }
 
 func findFilePart(body *multipart.Reader) (*multipart.Part, error) {
@@ -74,4 +75,12 @@ func findFilePart(body *multipart.Reader) (*multipart.Part, error) {
 			return part, nil
 		}
 	}
+}
+
+// decodeFileName undoes the percent-encoding that React Native's FormData applies to a file name.
+func decodeFileName(part *multipart.Part) string {
+	if name, err := url.PathUnescape(part.FileName()); err == nil {
+		return name
+	}
+	return part.FileName()
 }
