@@ -1,8 +1,11 @@
-import { createSlice } from '@reduxjs/toolkit';
+import './delivery';
 
-const outboxSlice = createSlice({ name: 'outbox', initialState: { items: [] }, reducers: {} });
-
-export const outboxReducer = outboxSlice.reducer;
-
-/** The number of messages that a sign-out would discard. */
-export const selectUnsentCount = (state) => state.outbox.items.length;
+export { keepAttachment } from './keptFiles';
+export {
+  itemRemoved,
+  itemRetried,
+  outboxReducer,
+  selectOutboxItems,
+  selectUnsentCount,
+} from './outboxSlice';
+export { queueMessage } from './queueMessage';
