@@ -1,8 +1,8 @@
 package httpapi
 
-import "github.com/gin-gonic/gin"
+import "karwan/internal/connection"
 
 // ChannelServices are the services behind the channel handlers.
-type ChannelServices struct{}
-
-func (h *Handlers) registerWebhookRoutes(_ gin.IRouter) {}
+type ChannelServices struct {
+	Connections *connection.Service
+}

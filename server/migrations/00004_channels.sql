@@ -1,0 +1,8 @@
+-- +goose Up
+-- Across organizations too: two pollers of one bot, or two owners of one webhook, take each other's messages.
+CREATE UNIQUE INDEX channels_account ON channels (type, external_account_id)
+    WHERE status <> 'disconnected' AND external_account_id <> '';
+CREATE INDEX channels_connected ON channels (type, credentials_updated_at) WHERE status = 'connected';
+
+-- +goose Down
+DROP INDEX channels_connected, channels_account;
