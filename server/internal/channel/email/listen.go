@@ -1,0 +1,162 @@
+package email
+
+import (
+	"context"
+	"encoding/json"
+	"errors"
+	"fmt"
+	"log/slog"
+	"time"
+
+	"github.com/emersion/go-imap/v2"
+	"github.com/emersion/go-imap/v2/imapclient"
+	"golang.org/x/sync/errgroup"
+
+	"karwan/internal/channel"
+)
+
+// pollInterval bounds the delay of mail that the server fails to announce, and keeps NAT entries alive.
+const pollInterval = time.Minute
+
+// listener reads one account's mailboxes.
+type listener struct {
+	address string
+	sink    channel.Sink
+	logger  *slog.Logger
+	// mailboxes starts with the inbox, so that a customer's mail is stored before the reply to it.
+	mailboxes []*mailbox
+	// positions is the channel's sync cursor, by mailbox name.
+	positions map[string]position
+	changes   chan struct{}
+}
+
+// Listen passes new mail of the inbox, and replies in the sent mailbox, to sink.
+func (c *Connector) Listen(ctx context.Context, account channel.Account, sink channel.Sink) error {
+	settings, err := parseSettings(account.Credentials)
+	if err != nil {
+		return err
+	}
+	ctx, cancel := context.WithCancel(ctx)
+	defer cancel()
+	reader := &listener{address: settings.address, sink: sink, logger: c.Logger.With("channelId", account.ID), changes: make(chan struct{}, 1)}
+	if reader.mailboxes, err = c.openMailboxes(ctx, settings, reader.changes); err != nil {
+		return err
+	}
+	if reader.positions, err = loadPositions(account, reader.mailboxes); err != nil {
+		return err
+	}
+	if err := reader.saveCursor(ctx); err != nil {
+		return err
+	}
+	return reader.run(ctx)
+}
+
+func (c *Connector) openMailboxes(ctx context.Context, settings settings, changes chan<- struct{}) ([]*mailbox, error) {
+	inbox, err := c.openMailbox(ctx, settings, inboxName, changes)
+	if err != nil {
+		return nil, err
+	}
+	listed, err := inbox.client.List("", "*", nil).Collect()
+	if err != nil {
+		return nil, fmt.Errorf("IMAP LIST: %w", err)
+	}
+	sentName := findSentMailbox(listed)
+	if sentName == "" {
+		return []*mailbox{inbox}, nil
+	}
+	sent, err := c.openMailbox(ctx, settings, sentName, changes)
+	return []*mailbox{inbox, sent}, err
+}
+
+func (l *listener) run(ctx context.Context) error {
+	for {
+		for _, source := range l.mailboxes {
+			if err := l.syncMailbox(ctx, source); err != nil {
+				return err
+			}
+		}
+		if err := l.waitForChange(ctx); err != nil {
+			return err
+		}
+	}
+}
+
+func (l *listener) waitForChange(ctx context.Context) error {
+	ctx, cancel := context.WithTimeout(ctx, pollInterval)
+	defer cancel()
+	group, ctx := errgroup.WithContext(ctx)
+	for _, source := range l.mailboxes {
+		group.Go(func() error { return source.idle(ctx) })
+	}
+	select {
+	case <-l.changes:
+		cancel()
+	case <-ctx.Done():
+	}
+	return group.Wait()
+}
+
+func (l *listener) syncMailbox(ctx context.Context, source *mailbox) error {
+	lastUID := l.positions[source.name].LastUID
+	listed, err := source.listMail(imap.UIDSet{{Start: lastUID + 1}})
+	if err != nil {
+		return err
+	}
+	for _, summary := range listed {
+		// The range n:* includes the last mail even when its UID is below n.
+		if summary.UID <= lastUID {
+			continue
+		}
+		if err := l.ingestMail(ctx, source, summary); err != nil {
+			return err
+		}
+		l.positions[source.name] = l.positions[source.name].advanceTo(summary)
+		if err := l.saveCursor(ctx); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// ingestMail fails only when the connection or the database does, so that no mail blocks the later ones.
+func (l *listener) ingestMail(ctx context.Context, source *mailbox, summary *imapclient.FetchMessageBuffer) error {
+	fetched, err := fetchMail(source, summary)
+	if _, isRefused := findRefusal(err); isRefused || errors.Is(err, errMailNotFound) {
+		l.logger.Warn("skipped a mail that the IMAP server did not return", "uid", summary.UID, "error", err)
+		return nil
+	}
+	if err != nil {
+		return fmt.Errorf("fetch UID %d: %w", summary.UID, err)
+	}
+	event, err := parseMail(fetched, l.address)
+	if err != nil {
+		l.logger.Warn("skipped an unreadable mail", "uid", summary.UID, "error", err)
+	}
+	if event == nil {
+		return nil
+	}
+	return l.sink.Ingest(ctx, event)
+}
+
+// fetchMail returns only the header of a mail that is too large, or whose body the server refuses.
+func fetchMail(source *mailbox, summary *imapclient.FetchMessageBuffer) (fetched fetchedMail, err error) {
+	fetched.location = location{Mailbox: source.name, UIDValidity: source.selected.UIDValidity, UID: summary.UID}
+	fetched.receivedAt = summary.InternalDate
+	if summary.RFC822Size <= maxMailBytes {
+		fetched.content, err = source.fetchSection(summary.UID, imap.FetchItemBodySection{})
+		if _, isRefused := findRefusal(err); !isRefused {
+			return fetched, err
+		}
+	}
+	fetched.isHeaderOnly = true
+	fetched.content, err = source.fetchSection(summary.UID, imap.FetchItemBodySection{Specifier: imap.PartSpecifierHeader})
+	return fetched, err
+}
+
+func (l *listener) saveCursor(ctx context.Context) error {
+	cursor, err := json.Marshal(l.positions)
+	if err != nil {
+		return err
+	}
+	return l.sink.SaveCursor(ctx, string(cursor))
+}
