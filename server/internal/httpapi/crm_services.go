@@ -1,4 +1,8 @@
 package httpapi
 
+import "karwan/internal/crm"
+
 // CRMServices are the services behind the crm handlers.
-type CRMServices struct{}
+type CRMServices struct {
+	CRM *crm.Service
+}

@@ -8,14 +8,26 @@ import (
 	"karwan/api"
 )
 
+// StageSignal is something a customer says that shows how far a sale has come.
+type StageSignal string
+
+// The stage signals.
+const (
+	StageSignalPrice       StageSignal = "price"
+	StageSignalQuote       StageSignal = "quote"
+	StageSignalNegotiation StageSignal = "negotiation"
+)
+
 // Stage is a column of the pipeline.
 type Stage struct {
 	ID             uuid.UUID
 	OrganizationID uuid.UUID
 	Name           string
 	DefaultKey     *string
-	Position       int
-	Removed        bool
+	// Signal makes the AI propose this stage. Unlike DefaultKey, it survives a rename.
+	Signal   *StageSignal
+	Position int
+	Removed  bool
 }
 
 // ToAPI converts the row to its API form.
@@ -27,9 +39,9 @@ func (s Stage) ToAPI() api.Stage {
 func NewDefaultStages(organizationID uuid.UUID) []Stage {
 	stages := []Stage{
 		{Name: "New", DefaultKey: new("new")},
-		{Name: "Qualified", DefaultKey: new("qualified")},
-		{Name: "Proposal", DefaultKey: new("proposal")},
-		{Name: "Negotiation", DefaultKey: new("negotiation")},
+		{Name: "Qualified", DefaultKey: new("qualified"), Signal: new(StageSignalPrice)},
+		{Name: "Proposal", DefaultKey: new("proposal"), Signal: new(StageSignalQuote)},
+		{Name: "Negotiation", DefaultKey: new("negotiation"), Signal: new(StageSignalNegotiation)},
 	}
 	for index := range stages {
 		stages[index].ID = NewID()
@@ -74,4 +86,28 @@ type StageEvent struct {
 	Author         api.ChangeAuthor
 	UserID         *uuid.UUID
 	At             time.Time
+}
+
+// CRMChange is a change that the AI made to a contact or a deal. Its ID is also its timeline item's.
+type CRMChange struct {
+	ID             uuid.UUID
+	OrganizationID uuid.UUID
+	ConversationID uuid.UUID
+	// SourceMessageID is the customer message that caused the change.
+	SourceMessageID uuid.UUID
+	Type            api.CRMChangeType
+	Field           *api.ContactField
+	// Value is the field's value, the deal's title or the stage's name.
+	Value       string
+	DealID      *uuid.UUID
+	Amount      *api.Money `gorm:"serializer:json"`
+	FromStageID *uuid.UUID
+	ToStageID   *uuid.UUID
+	Undone      bool
+	CreatedAt   time.Time
+}
+
+// ToAPI converts the row to its API form.
+func (c CRMChange) ToAPI() api.CRMChange {
+	return api.CRMChange{ID: c.ID, Type: c.Type, Field: c.Field, Value: c.Value, DealID: c.DealID, Amount: c.Amount, Undone: c.Undone}
 }
