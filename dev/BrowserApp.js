@@ -3,15 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { App } from '../src/App';
 import { NotificationTray } from './NotificationTray';
 import { createBrowserServices } from './services/browserServices';
+import { STORAGE_KEYS } from './services/storageKeys';
 import './browser.css';
 
 const services = createBrowserServices();
+const showsBanners = localStorage.getItem(STORAGE_KEYS.showsBanners) !== 'false';
 
 export function BrowserApp() {
   return (
     <View dir={services.layoutDirection.getDirection()} style={styles.phone}>
       <App services={services} />
-      <NotificationTray push={services.push} />
+      {showsBanners && <NotificationTray push={services.push} />}
     </View>
   );
 }

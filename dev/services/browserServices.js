@@ -4,24 +4,23 @@ import { camera } from './camera';
 import { dateTimePicker } from './dateTimePicker';
 import { createFakePush } from './fakePush';
 import { files } from './files';
+import { STORAGE_KEYS } from './storageKeys';
 
-const TOKENS_KEY = 'dev:tokens';
-const DIRECTION_KEY = 'dev:direction';
 const BANNER_DURATION_MS = 4000;
 
 const tokenStorage = {
-  load: async () => JSON.parse(localStorage.getItem(TOKENS_KEY)),
-  save: async (tokens) => localStorage.setItem(TOKENS_KEY, JSON.stringify(tokens)),
-  clear: async () => localStorage.removeItem(TOKENS_KEY),
+  load: async () => JSON.parse(localStorage.getItem(STORAGE_KEYS.tokens)),
+  save: async (tokens) => localStorage.setItem(STORAGE_KEYS.tokens, JSON.stringify(tokens)),
+  clear: async () => localStorage.removeItem(STORAGE_KEYS.tokens),
 };
 
 function createLayoutDirection() {
-  const currentDirection = localStorage.getItem(DIRECTION_KEY) ?? 'ltr';
+  const currentDirection = localStorage.getItem(STORAGE_KEYS.direction) ?? 'ltr';
   return {
     getDirection: () => currentDirection,
     async applyDirection(direction) {
       if (direction !== currentDirection) {
-        localStorage.setItem(DIRECTION_KEY, direction);
+        localStorage.setItem(STORAGE_KEYS.direction, direction);
         window.location.replace('/');
       }
     },
@@ -75,13 +74,17 @@ export function createBrowserServices() {
     layoutDirection: createLayoutDirection(),
     linking,
     network,
-    push: createFakePush({ token: getInstallationToken(), bannerDurationMs: BANNER_DURATION_MS }),
+    push: createFakePush({
+      token: getInstallationToken(),
+      permission: localStorage.getItem(STORAGE_KEYS.pushPermission) ?? 'granted',
+      bannerDurationMs: BANNER_DURATION_MS,
+    }),
     tokenStorage,
   };
 }
 
 function getInstallationToken() {
-  const key = 'dev:installation-token';
+  const key = STORAGE_KEYS.installationToken;
   if (!localStorage.getItem(key)) {
     localStorage.setItem(key, crypto.randomUUID());
   }

@@ -1,0 +1,34 @@
+const MOVE_COUNT = 12;
+const LONG_PRESS_MS = 800;
+// Lifting a moving finger starts a fling, and Chromium takes the next tap as the end of that fling.
+const REST_MS = 200;
+
+/** Touches the centre of `locator`, waits `holdMs`, moves by `dx` and `dy` points, and lifts. */
+export async function dragBy(locator, { dx = 0, dy = 0, holdMs = 0 }) {
+  const page = locator.page();
+  await locator.scrollIntoViewIfNeeded();
+  const box = await locator.boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const dispatchTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const getPoint = (progress) => ({
+    x: box.x + box.width / 2 + dx * progress,
+    y: box.y + box.height / 2 + dy * progress,
+  });
+
+  await dispatchTouch('touchStart', [getPoint(0)]);
+  // The page's own timer, so that a busy page has also seen the time pass.
+  await page.evaluate((ms) => new Promise((resolve) => setTimeout(resolve, ms)), holdMs);
+  if (dx !== 0 || dy !== 0) {
+    for (let moveIndex = 1; moveIndex <= MOVE_COUNT; moveIndex += 1) {
+      await dispatchTouch('touchMove', [getPoint(moveIndex / MOVE_COUNT)]);
+    }
+    await page.waitForTimeout(REST_MS);
+  }
+  await dispatchTouch('touchEnd', []);
+  await session.detach();
+}
+
+export function longPress(locator) {
+  return dragBy(locator, { holdMs: LONG_PRESS_MS });
+}
