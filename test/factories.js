@@ -112,3 +112,15 @@ export function createConversation(overrides) {
     ...overrides,
   };
 }
+
+export function createNotification(overrides) {
+  return {
+    id: createId(),
+    kind: 'message',
+    conversationId: createId(),
+    title: 'Daniel Morris',
+    body: 'Do you deliver to Erbil?',
+    createdAt: TIMESTAMP,
+    ...overrides,
+  };
+}

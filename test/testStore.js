@@ -22,6 +22,20 @@ export function closeStore(store) {
   store.dispatch(api.util.resetApiState());
 }
 
+/**
+ * Closes the app of createTestStore or renderScreen and waits for its writes. Resolves with the
+ * options that start it again on the same phone.
+ */
+export async function stopApp({ store, services: { storage, tokenStorage }, user, unmount }) {
+  unmount?.();
+  closeStore(store);
+  await store.dispatch((_dispatch, _getState, { flushPersistence, offlineStorage }) =>
+    // A read is queued behind the pending writes.
+    Promise.all([flushPersistence(), offlineStorage.readEntry('')]),
+  );
+  return { user, services: { storage, tokenStorage } };
+}
+
 afterEach(() => {
   cleanup();
   openStores.forEach(closeStore);
@@ -63,8 +77,7 @@ function createDefaultRoutes(user) {
  * @param {object} [options]
  * @param {object | null} [options.user] The signed-in user, or null for none.
  * @param {object} [options.routes] Routes of the fake server, over the defaults.
- * @param {object} [options.services] Services over the fakes. Passing an earlier store's `storage`
- *   and `tokenStorage` simulates a restart.
+ * @param {object} [options.services] Services over the fakes.
  */
 export async function createTestStore({
   role = 'agent',

@@ -9,7 +9,7 @@ import serveStatic from 'serve-static';
 
 import { BUNDLED_API_HOST, ROOT_DIRECTORY, setUrls } from './environment';
 
-const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/postgres?sslmode=disable';
+const DEFAULT_DATABASE_URL = 'postgres://127.0.0.1:5432';
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, '.cache', 'e2e');
 const WEB_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev', 'dist');
 const STORAGE_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'storage');

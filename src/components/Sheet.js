@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -100,23 +101,24 @@ function SheetPanel({ title, scrollable = true, contentStyle, onClose, children 
   );
 }
 
-/**
- * A bottom sheet. Its children mount only while it is visible. It draws above every screen, so
- * close it before navigating. Pass `scrollable={false}` when the children hold their own list.
- */
-export function Sheet({ visible, ...panelProps }) {
+function OpenSheet(panelProps) {
   // A layout effect runs before the panel mounts, so a field in the sheet can still take focus.
-  useLayoutEffect(() => {
-    if (visible) {
-      Keyboard.dismiss();
-    }
-  }, [visible]);
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
-  return visible ? (
+  // A tapped notification can open another screen while the sheet is open.
+  return useIsFocused() ? (
     <Portal>
       <SheetPanel {...panelProps} />
     </Portal>
   ) : null;
+}
+
+/**
+ * A bottom sheet. Its children mount only while it is visible. Pass `scrollable={false}` when they
+ * hold their own list.
+ */
+export function Sheet({ visible, ...panelProps }) {
+  return visible ? <OpenSheet {...panelProps} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
-import { useLocale } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { useIsRightToLeft } from '../hooks/useIsRightToLeft';
 import { useServices } from '../services/ServicesContext';
 import { colors, radius, TOUCH_TARGET } from '../theme';
 import { Touchable } from './Touchable';
@@ -11,7 +11,7 @@ const THUMB_TRAVEL = 20;
 /** `label` is the accessibility label. */
 export function Switch({ label, value, onValueChange, disabled }) {
   const { haptics } = useServices();
-  const travel = useLocale().direction === 'rtl' ? -THUMB_TRAVEL : THUMB_TRAVEL;
+  const travel = useIsRightToLeft() ? -THUMB_TRAVEL : THUMB_TRAVEL;
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? travel : 0, { duration: 150 }) }],
   }));

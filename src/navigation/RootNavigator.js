@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hasRole, useCurrentUser } from '../hooks/useCurrentUser';
 import { routes as authRoutes } from '../screens/auth/routes';
 import { routes } from './routes';
+import { renderErrorBoundary } from './ScreenErrorBoundary';
 import { SessionEffects } from './SessionEffects';
 import { TabNavigator } from './TabNavigator';
 import { getTab } from './tabs';
@@ -24,7 +25,7 @@ export function RootNavigator() {
   const user = useCurrentUser();
   return (
     <>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderErrorBoundary}>
         {getStackRoutes(user).map(({ name, component, options, getId }) => (
           <Stack.Screen
             key={name}

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { hasRole, useCurrentUser } from '../hooks/useCurrentUser';
 import { routes } from './routes';
+import { renderErrorBoundary } from './ScreenErrorBoundary';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
 import { useExternalNavigation } from './useExternalNavigation';
@@ -15,7 +16,7 @@ const getRootScreen = (tabName) => routes.find(({ name }) => name === tabName)?.
 
 function TabStack({ route }) {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderErrorBoundary}>
       <Stack.Screen name={`${route.name}Root`} component={getRootScreen(route.name)} />
     </Stack.Navigator>
   );

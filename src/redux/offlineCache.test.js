@@ -1,0 +1,78 @@
+import { waitFor } from '@testing-library/react-native';
+
+import { createErrorResponse } from '../../test/fakeServer';
+import { createTestStore, stopApp } from '../../test/testStore';
+import { api } from './api';
+import { signOut } from './endpoints/auth';
+import { keepOffline } from './offlineCache';
+import { selectCurrentUser } from './sessionSlice';
+
+const { getDocument } = api.injectEndpoints({
+  endpoints: (build) => ({ getDocument: build.query({ query: (id) => `/documents/${id}` }) }),
+}).endpoints;
+keepOffline('getDocument', { maxEntries: 5, shouldKeep: (id) => id !== 'search' });
+
+/** Fetches `documents`, a response by ID, then closes the app. Resolves with its restart options. */
+async function fetchAndStop(documents) {
+  const context = await createTestStore({
+    routes: { 'GET /documents/:id': ({ pathParams }) => documents[pathParams.id] },
+  });
+  await Promise.all(
+    Object.keys(documents).map((id) => context.store.dispatch(getDocument.initiate(id))),
+  );
+  return stopApp(context);
+}
+
+const selectDocument = (store, id) => getDocument.select(id)(store.getState()).data;
+const getCacheKeys = ({ storage }) =>
+  [...storage.values.keys()].filter((key) => key.startsWith('cache:'));
+
+test('shows the stored result before the request returns', async () => {
+  const restartOptions = await fetchAndStop({ quote: { text: 'stored' } });
+  const routes = { 'GET /documents/:id': () => new Promise(() => {}) };
+  const { store } = await createTestStore({ ...restartOptions, routes });
+
+  store.dispatch(getDocument.initiate('quote'));
+
+  await waitFor(() => expect(selectDocument(store, 'quote')).toEqual({ text: 'stored' }));
+});
+
+test('3 MB of cached text does not cost the session or other entries after a restart', async () => {
+  const { user, services } = await fetchAndStop({
+    mail: { text: 'x'.repeat(3_000_000) },
+    quote: { text: 'stored' },
+  });
+
+  const { store } = await createTestStore({ user: null, services, isOnline: false });
+  await store.dispatch(getDocument.initiate('mail'));
+  await store.dispatch(getDocument.initiate('quote'));
+
+  expect(selectCurrentUser(store.getState())).toEqual(user);
+  await waitFor(() => expect(selectDocument(store, 'quote')).toEqual({ text: 'stored' }));
+});
+
+test('does not store a query that its endpoint leaves out', async () => {
+  const { services } = await fetchAndStop({ search: { text: 'result' } });
+
+  expect(getCacheKeys(services)).toEqual([]);
+});
+
+test('forgets a result that the server no longer has', async () => {
+  const restartOptions = await fetchAndStop({ quote: { text: 'stored' } });
+  const routes = { 'GET /documents/:id': createErrorResponse(404, 'not_found') };
+  const { store, services } = await createTestStore({ ...restartOptions, routes });
+
+  await store.dispatch(getDocument.initiate('quote'));
+
+  await waitFor(() => expect(getCacheKeys(services)).toEqual([]));
+});
+
+test('signing out offline clears the cache and the tokens', async () => {
+  const restartOptions = await fetchAndStop({ quote: { text: 'stored' } });
+  const { store, services } = await createTestStore({ ...restartOptions, isOnline: false });
+
+  await store.dispatch(signOut());
+
+  await waitFor(() => expect(getCacheKeys(services)).toEqual([]));
+  expect(await services.tokenStorage.load()).toBeNull();
+});
