@@ -13,6 +13,7 @@ export { FormScreen } from './FormScreen';
 export { FormTextField } from './FormTextField';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
+export { ImportResultSheet } from './ImportResultSheet';
 export { LanguageSheet } from './LanguageSheet';
 export { ListRow } from './ListRow';
 export { OfflineBanner } from './OfflineBanner';

@@ -21,11 +21,17 @@ function getStrings(locale) {
   );
 }
 
-const toBaseKey = (key) => key.replace(PLURAL_SUFFIX_PATTERN, '');
 const getPlaceholders = (text) => [...new Set(text.match(/(?<=\{\{)\w+/g))].sort();
 const findMatches = (source, pattern) => [...source.matchAll(pattern)].map(([, match]) => match);
 
 const englishStrings = new Map(getStrings('en'));
+
+// A key such as `deal_assigned_to_other` only looks like a plural form.
+function toBaseKey(key) {
+  const baseKey = key.replace(PLURAL_SUFFIX_PATTERN, '');
+  return englishStrings.has(`${baseKey}_one`) ? baseKey : key;
+}
+
 const baseKeys = [...new Set([...englishStrings.keys()].map(toBaseKey))];
 
 const sourceFiles = fs

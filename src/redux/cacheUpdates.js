@@ -1,3 +1,5 @@
+import { createNextState } from '@reduxjs/toolkit';
+
 import { api } from './api';
 
 /** `{args, data}` for each cached result of a query endpoint; `data` is undefined while loading. */
@@ -8,14 +10,26 @@ export function selectCachedQueries(state, endpointName) {
 }
 
 /**
+ * Sets the data of a cache entry, also of one that is still loading. `updateQueryData` would clone
+ * each item that shifts in a list, and so re-render its row.
+ */
+export function replaceQueryData(endpointName, args, value) {
+  return api.util.patchQueryData(endpointName, args, [{ op: 'replace', path: [], value }], true);
+}
+
+/**
  * Runs the Immer `recipe(data, args)` on each cached result of a query endpoint. A response that
  * is on its way may predate the change, so the recipe runs again after it and must be idempotent.
  */
 export function updateCachedQueries(endpointName, recipe) {
   return (dispatch, getState) => {
     function applyRecipe(args) {
-      const updateData = (data) => (data === undefined ? undefined : recipe(data, args));
-      dispatch(api.util.updateQueryData(endpointName, args, updateData));
+      const { data } = api.endpoints[endpointName].select(args)(getState());
+      const nextData =
+        data === undefined ? data : createNextState(data, (draft) => recipe(draft, args));
+      if (nextData !== data) {
+        dispatch(replaceQueryData(endpointName, args, nextData));
+      }
     }
 
     selectCachedQueries(getState(), endpointName).forEach(({ args }) => {

@@ -1,4 +1,5 @@
 import { api } from './api';
+import { replaceQueryData } from './cacheUpdates';
 import { foregroundChanged } from './connectionSlice';
 import { limitPages } from './offlineStorage';
 import { selectCurrentUser, signedIn, signedOut } from './sessionSlice';
@@ -51,8 +52,7 @@ export function createOfflineCacheMiddleware(offlineStorage) {
     const data = await (unsavedQueries.get(key)?.data ?? offlineStorage.readEntry(key));
     const query = selectQueries(getState())[key];
     if (data !== undefined && query && query.data === undefined && query.error?.status !== 404) {
-      const patches = [{ op: 'replace', path: [], value: data }];
-      dispatch(api.util.patchQueryData(query.endpointName, query.originalArgs, patches, true));
+      dispatch(replaceQueryData(query.endpointName, query.originalArgs, data));
     }
   }
 

@@ -4,6 +4,8 @@ import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 
+import { video } from './video';
+
 const appState = {
   /** Calls `listener(isForeground)`. iOS reports `inactive` under a system prompt, which is ignored. */
   subscribe(listener) {
@@ -36,5 +38,6 @@ export function createPortableServices() {
     // XMLHttpRequest is the only transport that reports upload progress.
     httpAdapter: 'xhr',
     storage: AsyncStorage,
+    video,
   };
 }

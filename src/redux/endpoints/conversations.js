@@ -1,15 +1,15 @@
-import { createAction } from '@reduxjs/toolkit';
-
 import { fetchPages } from '../../api/fetchPages';
 import { api } from '../api';
+import { replaceQueryData } from '../cacheUpdates';
 import { cacheConversation, selectCachedConversation } from '../conversationCache';
 import { onRealtimeEvent, onReconnect, registerListener } from '../listeners';
 import { keepOffline } from '../offlineCache';
 import { cursorPaging } from '../paging';
+import { createThrottledInvalidation } from '../throttledInvalidation';
 
-const COUNTS_REFETCH_INTERVAL_MS = 1000;
-
-const countsOutdated = createAction('conversations/countsOutdated');
+const countsOutdated = createThrottledInvalidation('conversations/countsOutdated', [
+  'ConversationCounts',
+]);
 
 /** Stores a Conversation that came from the server. */
 export function receiveConversation(conversation) {
@@ -67,8 +67,7 @@ export const conversationsApi = api.injectEndpoints({
       onQueryStarted(conversationId, { dispatch, getState, getCacheEntry }) {
         const value = selectCachedConversation(getState(), conversationId);
         if (value && !getCacheEntry().data) {
-          const patches = [{ op: 'replace', path: [], value }];
-          dispatch(api.util.patchQueryData('getConversation', conversationId, patches));
+          dispatch(replaceQueryData('getConversation', conversationId, value));
         }
       },
     }),
@@ -129,17 +128,6 @@ onRealtimeEvent('conversation.updated', ({ conversation }, { dispatch }) =>
 registerListener({
   matcher: conversationsApi.endpoints.startConversation.matchFulfilled,
   effect: ({ payload }, { dispatch }) => dispatch(receiveConversation(payload)),
-});
-
-// A burst of events costs one counts request an interval.
-registerListener({
-  actionCreator: countsOutdated,
-  effect: async (_action, { delay, dispatch, subscribe, unsubscribe }) => {
-    unsubscribe();
-    await delay(COUNTS_REFETCH_INTERVAL_MS);
-    subscribe();
-    dispatch(api.util.invalidateTags(['ConversationCounts']));
-  },
 });
 
 onReconnect(async ({ since }, { dispatch, extra }) => {
