@@ -54,14 +54,7 @@ function useRecorder() {
  */
 function createPlayer(url, onStatus) {
   const player = createAudioPlayer({ uri: url }, { updateInterval: STATUS_INTERVAL_MS });
-  const subscription = player.addListener('playbackStatusUpdate', (status) => {
-    // A finished player stays at its end, where `play` does nothing.
-    if (status.didJustFinish) {
-      player.pause();
-      player.seekTo(0);
-    }
-    onStatus(status);
-  });
+  const subscription = player.addListener('playbackStatusUpdate', onStatus);
 
   return {
     async play() {

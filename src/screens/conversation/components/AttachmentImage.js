@@ -1,0 +1,6 @@
+import { Image } from 'expo-image';
+
+/** A file's URL changes as its signature expires, so the image is cached under the file's ID. */
+export function AttachmentImage({ attachment: { file: localFile, fileId, url }, ...imageProps }) {
+  return <Image source={{ uri: url, cacheKey: localFile ? undefined : fileId }} {...imageProps} />;
+}

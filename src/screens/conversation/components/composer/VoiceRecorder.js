@@ -1,0 +1,96 @@
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+
+import { IconButton, Skeleton, Text } from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
+import { useToast } from '../../../../hooks/useToast';
+import { replyEnded } from '../../../../redux/composerSlice';
+import { keepAttachment, queueMessage } from '../../../../redux/outbox';
+import { useServices } from '../../../../services/ServicesContext';
+import { colors, radius, spacing } from '../../../../theme';
+import { useThread } from '../../ThreadContext';
+
+// Android's recorder fails when it is stopped before it has received any audio.
+const MIN_DURATION_MS = 500;
+
+/** Records from the moment it mounts, until the voice note is sent or discarded. */
+export function VoiceRecorder({ replyTo, onClose }) {
+  const { t } = useTranslation('conversation');
+  const dispatch = useDispatch();
+  const { formatTimer } = useFormat();
+  const { showToast } = useToast();
+  const { conversationId } = useThread();
+  const { audio, haptics } = useServices();
+  const { durationMs, startRecording, stopRecording } = audio.useRecorder();
+  const [isSending, setIsSending] = useState(false);
+
+  function handleFailure() {
+    showToast(t('voice.failed'), 'error');
+    onClose();
+  }
+
+  const handleMount = useEffectEvent(() => {
+    haptics.playImpact();
+    startRecording().catch(handleFailure);
+  });
+  useEffect(() => handleMount(), []);
+
+  async function sendRecording() {
+    setIsSending(true);
+    const file = await stopRecording();
+    const attachment = await dispatch(keepAttachment(file, { kind: 'voice', durationMs }));
+    dispatch(queueMessage({ conversationId, attachments: [attachment], replyTo }));
+    dispatch(replyEnded({ conversationId }));
+  }
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.frame}>
+        <IconButton
+          icon={Trash}
+          size={20}
+          color="danger"
+          label={t('voice.discard')}
+          disabled={isSending}
+          onPress={onClose}
+        />
+        <Text color="textSecondary" numberOfLines={1} style={styles.label}>
+          {t('voice.recording')}
+        </Text>
+        <Skeleton width={10} height={10} style={styles.indicator} />
+        <Text role="timer" weight="semibold" style={styles.timer}>
+          {formatTimer(durationMs / 1000)}
+        </Text>
+      </View>
+      <IconButton
+        icon={SendHorizontal}
+        mirrored
+        variant="primary"
+        label={t('composer.send')}
+        disabled={isSending || durationMs < MIN_DURATION_MS}
+        onPress={() => sendRecording().then(onClose, handleFailure)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  frame: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingEnd: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.pill,
+    backgroundColor: colors.input,
+  },
+  label: { flex: 1 },
+  indicator: { marginHorizontal: spacing.sm, backgroundColor: colors.danger },
+  timer: { fontVariant: ['tabular-nums'] },
+});

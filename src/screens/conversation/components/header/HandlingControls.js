@@ -1,0 +1,141 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar, Icon, Text, Touchable } from '../../../../components';
+import { useCurrentUser } from '../../../../hooks/useCurrentUser';
+import { useIsOnline } from '../../../../hooks/useIsOnline';
+import { useChannel, useUser } from '../../../../hooks/useSharedData';
+import { useToast } from '../../../../hooks/useToast';
+import {
+  useReturnConversationToAiMutation,
+  useTakeOverConversationMutation,
+} from '../../../../redux/endpoints/conversations';
+import { colors, radius, spacing, TOUCH_TARGET } from '../../../../theme';
+import { useThread } from '../../ThreadContext';
+
+function AssigneeButton({ assigneeId, disabled }) {
+  const { t } = useTranslation('conversation');
+  const { openOverlay } = useThread();
+  const name = useUser(assigneeId)?.displayName ?? '';
+  const assigneeLabel = useCurrentUser()?.id === assigneeId ? t('common:you') : name.split(' ')[0];
+  const label = assigneeId ? assigneeLabel : t('common:unassigned');
+  return (
+    <Touchable
+      accessibilityLabel={t('assignee.label', { name: label })}
+      disabled={disabled}
+      style={styles.target}
+      onPress={() => openOverlay('assignee')}
+    >
+      <View style={[styles.pill, styles.assignee]}>
+        {assigneeId ? (
+          <Avatar name={name} size={22} />
+        ) : (
+          <Icon icon={CircleDashed} color="textSecondary" />
+        )}
+        <Text
+          variant="label"
+          weight="semibold"
+          color="textSecondary"
+          numberOfLines={1}
+          style={styles.text}
+        >
+          {label}
+        </Text>
+        <Icon icon={ChevronDown} size={15} color="textSecondary" />
+      </View>
+    </Touchable>
+  );
+}
+
+function AiStatus({ channelId }) {
+  const { t } = useTranslation('conversation');
+  const channel = useChannel(channelId);
+  if (!channel) {
+    return null;
+  }
+  const color = channel.autoSend ? 'ai' : 'textMuted';
+  return (
+    <>
+      <Icon icon={Sparkles} size={14} color={color} />
+      <Text variant="caption" color={color} numberOfLines={2} style={styles.text}>
+        {channel.autoSend ? t('mode.aiReplying') : t('mode.aiOff')}
+      </Text>
+    </>
+  );
+}
+
+function ModeButton({ conversation, disabled }) {
+  const { t } = useTranslation('conversation');
+  const { showError } = useToast();
+  const [takeOver] = useTakeOverConversationMutation();
+  const [returnToAi] = useReturnConversationToAiMutation();
+  const isAiMode = conversation.mode === 'ai';
+  const switchMode = isAiMode ? takeOver : returnToAi;
+  return (
+    <Touchable
+      disabled={disabled}
+      style={styles.target}
+      onPress={() => switchMode({ conversationId: conversation.id }).unwrap().catch(showError)}
+    >
+      <View style={[styles.pill, styles.mode]}>
+        <Text
+          variant="label"
+          weight="semibold"
+          color="accent"
+          numberOfLines={1}
+          style={styles.text}
+        >
+          {isAiMode ? t('mode.takeOver') : t('mode.returnToAi')}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+/** Who handles the conversation: its assignee, and the AI or a person. */
+export function HandlingControls({ conversation }) {
+  const isOffline = !useIsOnline();
+  return (
+    <View style={styles.row}>
+      <AssigneeButton assigneeId={conversation.assigneeId} disabled={isOffline} />
+      <View style={styles.status}>
+        {conversation.mode === 'ai' && <AiStatus channelId={conversation.channelId} />}
+      </View>
+      <ModeButton conversation={conversation} disabled={isOffline} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+  },
+  target: { minHeight: TOUCH_TARGET, flexShrink: 1, justifyContent: 'center' },
+  pill: {
+    minHeight: 34,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    borderWidth: 1,
+    borderRadius: radius.pill,
+  },
+  assignee: {
+    paddingStart: 6,
+    paddingEnd: 10,
+    borderColor: colors.border,
+    backgroundColor: colors.input,
+  },
+  mode: {
+    paddingHorizontal: 14,
+    borderColor: colors.accentBorder,
+    backgroundColor: colors.accentSurface,
+  },
+  status: { flex: 1, minWidth: 80, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,164 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Check from 'lucide-react-native/icons/check';
+import Info from 'lucide-react-native/icons/info';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { Button, Card, Icon, ProgressBar, Text, Touchable } from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
+import { useIsOnline } from '../../../../hooks/useIsOnline';
+import { useOrganization } from '../../../../hooks/useSharedData';
+import { revisionStarted, selectComposition } from '../../../../redux/composerSlice';
+import {
+  useApproveDraftMutation,
+  useDiscardDraftMutation,
+  useGetDraftQuery,
+} from '../../../../redux/endpoints/drafts';
+import { colors, spacing, TOUCH_TARGET } from '../../../../theme';
+import { useSendErrorHandler } from '../../hooks/useSendErrorHandler';
+import { useThread } from '../../ThreadContext';
+
+function Confidence({ confidence }) {
+  const { t } = useTranslation('conversation');
+  const { formatPercent } = useFormat();
+  const threshold = useOrganization()?.aiThreshold;
+  return (
+    <View style={styles.confidence}>
+      {threshold !== undefined && (
+        <View style={styles.meter}>
+          <ProgressBar
+            value={confidence}
+            color={colors.warning}
+            label={t('draft.threshold', { percent: formatPercent(threshold / 100) })}
+          />
+          <View style={[styles.threshold, { start: `${threshold}%` }]} />
+        </View>
+      )}
+      <Text variant="label" weight="semibold" color="warning">
+        {t('draft.confidence', { percent: formatPercent(confidence) })}
+      </Text>
+    </View>
+  );
+}
+
+function Detail({ icon, text }) {
+  return (
+    <View style={styles.detail}>
+      <Icon icon={icon} size={13} color="textMuted" />
+      <Text variant="caption" color="textMuted" style={styles.shrinkable}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+function DraftActions({ draft }) {
+  const { t } = useTranslation('conversation');
+  const dispatch = useDispatch();
+  const { conversationId, openOverlay } = useThread();
+  const isOnline = useIsOnline();
+  const handleError = useSendErrorHandler();
+  const [approveDraft, approval] = useApproveDraftMutation();
+  const [discardDraft, discarding] = useDiscardDraftMutation();
+  const disabled = !isOnline || approval.isLoading || discarding.isLoading;
+  const revision = { type: 'draft', source: draft, text: draft.text };
+
+  return (
+    <View>
+      <View style={styles.source}>
+        {draft.entryTitle && (
+          <Detail icon={BookOpen} text={t('draft.entry', { title: draft.entryTitle })} />
+        )}
+        <Touchable
+          disabled={disabled}
+          style={styles.link}
+          onPress={() => openOverlay('answers', { draft })}
+        >
+          <Text variant="caption" weight="semibold" color="accent">
+            {t('draft.chooseAnswer')}
+          </Text>
+        </Touchable>
+      </View>
+      <View style={styles.buttons}>
+        <Button
+          label={t('draft.approve')}
+          icon={Check}
+          compact
+          disabled={disabled}
+          loading={approval.isLoading}
+          style={styles.approve}
+          onPress={() => approveDraft({ draft }).unwrap().catch(handleError)}
+        />
+        <Button
+          label={t('draft.edit')}
+          variant="secondary"
+          compact
+          disabled={disabled}
+          style={styles.button}
+          onPress={() => dispatch(revisionStarted({ conversationId, revision }))}
+        />
+        <Button
+          label={t('draft.discard')}
+          variant="ghost"
+          compact
+          disabled={disabled}
+          style={styles.button}
+          onPress={() => discardDraft({ draft }).unwrap().catch(handleError)}
+        />
+      </View>
+    </View>
+  );
+}
+
+/** The pending draft `draftId`, if there is one and the composer is not editing it. */
+export const DraftCard = memo(function DraftCard({ draftId }) {
+  const { t } = useTranslation('conversation');
+  const { conversationId } = useThread();
+  const draft = useGetDraftQuery(draftId ?? skipToken).currentData;
+  const isBeingEdited = useSelector(
+    (state) => selectComposition(state, conversationId).revision?.source.id === draftId,
+  );
+  if (draft?.state !== 'pending' || isBeingEdited) {
+    return null;
+  }
+  return (
+    <Card testID="draft-card" style={styles.card}>
+      <View style={styles.header}>
+        <Icon icon={Sparkles} size={17} color="warning" />
+        <Text role="heading" variant="label" weight="semibold" style={styles.title}>
+          {t('draft.title')}
+        </Text>
+        <Confidence confidence={draft.confidence} />
+      </View>
+      <Text align="content">{draft.text}</Text>
+      <View>
+        <Detail icon={Info} text={t(`holdReasons.${draft.holdReason}`)} />
+        <DraftActions draft={draft} />
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    marginHorizontal: spacing.gutter,
+    marginVertical: spacing.xs,
+    borderColor: colors.warningBorder,
+  },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  title: { flexGrow: 1 },
+  confidence: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  meter: { width: 70, justifyContent: 'center' },
+  threshold: { position: 'absolute', width: 2, height: 12, backgroundColor: colors.textMuted },
+  detail: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 5 },
+  shrinkable: { flexShrink: 1 },
+  source: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
+  link: { minHeight: TOUCH_TARGET, maxWidth: '60%', justifyContent: 'center' },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  approve: { flexGrow: 8 },
+  button: { flexGrow: 1, paddingHorizontal: 10 },
+});

@@ -1,0 +1,44 @@
+import { find } from 'linkifyjs';
+
+import { detectDirection, isolateLeftToRight } from '../../format';
+
+const OPENABLE_URL_PATTERN = /^(https?:\/\/|mailto:)/i;
+const DIGIT_GROUPS_PATTERN = /\+?\p{Nd}+(?:[ -]\p{Nd}+)*/gu;
+const MIN_PHONE_LENGTH = 9;
+const PLACEHOLDER_PATTERN = /\{\{(.+?)\}\}/g;
+
+/** A customer's link may open a page or a mail, but not another app through its own scheme. */
+export function isOpenableUrl(url) {
+  return OPENABLE_URL_PATTERN.test(url);
+}
+
+// In right-to-left text the groups of `+964 750 123 4567` would be drawn in reverse order.
+function isolatePhoneNumbers(text) {
+  return text.replace(DIGIT_GROUPS_PATTERN, (digits) =>
+    digits.length >= MIN_PHONE_LENGTH ? isolateLeftToRight(digits) : digits,
+  );
+}
+
+/** @returns {{text: string, href?: string}[]} The runs of `text` for display; a link has an `href`. */
+export function splitMessageText(text) {
+  const isRightToLeft = detectDirection(text) === 'rtl';
+  const createPlainRun = (run) => ({ text: isRightToLeft ? isolatePhoneNumbers(run) : run });
+  const links = find(text, { defaultProtocol: 'https' }).filter(({ href }) => isOpenableUrl(href));
+  const runs = links.flatMap(({ start, value, href }, index) => [
+    createPlainRun(text.slice(links[index - 1]?.end ?? 0, start)),
+    { text: value, href },
+  ]);
+  return [...runs, createPlainRun(text.slice(links.at(-1)?.end ?? 0))].filter((run) => run.text);
+}
+
+export function fillContactName(text, contactName) {
+  return text.split('{name}').join(contactName);
+}
+
+/** A Template's text with `values` filled in. A variable without a value keeps its placeholder. */
+export function renderTemplate({ text, variables }, values) {
+  return text.replace(
+    PLACEHOLDER_PATTERN,
+    (placeholder, variable) => values[variables.indexOf(variable)] || placeholder,
+  );
+}
