@@ -19,6 +19,13 @@ async function getInstallationToken() {
   return token;
 }
 
+/** @returns {Promise<'granted' | 'denied' | 'undetermined'>} */
+async function getPermission() {
+  const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  // Android 13 reports `denied` also before the first prompt.
+  return !granted && canAskAgain ? 'undetermined' : status;
+}
+
 /** Asks for permission. Returns the device token, or null when permission is denied. */
 async function register({ channelName }) {
   // Android 13 shows the permission prompt only after a channel exists.
@@ -90,8 +97,7 @@ export function createPush() {
     display,
     dismissConversation,
     dismissAll: () => Notifications.dismissAllNotificationsAsync(),
-    /** @returns {Promise<'granted' | 'denied' | 'undetermined'>} */
-    getPermission: async () => (await Notifications.getPermissionsAsync()).status,
+    getPermission,
     setBadgeCount: (count) => Notifications.setBadgeCountAsync(count),
   };
 }

@@ -11,6 +11,7 @@ jest.mock('expo-notifications', () => ({
   clearLastNotificationResponse: jest.fn(),
   dismissNotificationAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
   getPresentedNotificationsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
@@ -47,6 +48,19 @@ test('register returns the same token each time', async () => {
 
 test('register returns null when permission is denied', async () => {
   expect(await registerWithPermission(false)).toBeNull();
+});
+
+test.each([
+  [true, 'undetermined'],
+  [false, 'denied'],
+])('a denied status with canAskAgain %s is %s', async (canAskAgain, expected) => {
+  Notifications.getPermissionsAsync.mockResolvedValue({
+    status: 'denied',
+    granted: false,
+    canAskAgain,
+  });
+
+  expect(await push.getPermission()).toBe(expected);
 });
 
 test('displays at once, on Android in the channel that register created', async () => {
