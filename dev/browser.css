@@ -17,3 +17,8 @@ textarea {
 [data-testid='conversation-row'] {
   touch-action: pan-y;
 }
+
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
