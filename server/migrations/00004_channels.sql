@@ -3,6 +3,3 @@
 CREATE UNIQUE INDEX channels_account ON channels (type, external_account_id)
     WHERE status <> 'disconnected' AND external_account_id <> '';
 CREATE INDEX channels_connected ON channels (type, credentials_updated_at) WHERE status = 'connected';
-
--- +goose Down
-DROP INDEX channels_connected, channels_account;

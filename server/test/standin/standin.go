@@ -75,4 +75,8 @@ type Platform interface {
 	MarkRead(ctx context.Context, customer Customer) error
 	// ListMessages returns the customer's chat, oldest first.
 	ListMessages(customer Customer) []Message
+
+	// ExportChats and ImportChats carry the chats across a restart, as JSON.
+	ExportChats() ([]byte, error)
+	ImportChats(exported []byte) error
 }

@@ -1,6 +1,7 @@
 package standin
 
 import (
+	"encoding/json"
 	"errors"
 	"slices"
 	"sync"
@@ -11,7 +12,7 @@ import (
 var ErrMessageNotFound = errors.New("the chat has no message with this ID")
 
 // Transcript holds one account's chats by Customer.Number. The zero value is ready, and it is safe
-// for concurrent use. Embedding it gives a Platform its ListMessages method.
+// for concurrent use. Embedding it gives a Platform the methods that read and restore chats.
 type Transcript struct {
 	mutex     sync.Mutex
 	customers map[string]Customer
@@ -69,4 +70,28 @@ func (t *Transcript) HasWrittenSince(customer Customer, instant time.Time) bool 
 	return slices.ContainsFunc(t.ListMessages(customer), func(message Message) bool {
 		return !message.IsFromBusiness && message.SentAt.After(instant)
 	})
+}
+
+type exportedTranscript struct {
+	Customers map[string]Customer  `json:"customers"`
+	Chats     map[string][]Message `json:"chats"`
+}
+
+// ExportChats returns every chat as JSON.
+func (t *Transcript) ExportChats() ([]byte, error) {
+	t.mutex.Lock()
+	defer t.mutex.Unlock()
+	return json.Marshal(exportedTranscript{Customers: t.customers, Chats: t.chats})
+}
+
+// ImportChats replaces every chat with the result of ExportChats.
+func (t *Transcript) ImportChats(exported []byte) error {
+	var imported exportedTranscript
+	if err := json.Unmarshal(exported, &imported); err != nil {
+		return err
+	}
+	t.mutex.Lock()
+	defer t.mutex.Unlock()
+	t.customers, t.chats = imported.Customers, imported.Chats
+	return nil
 }

@@ -4,6 +4,7 @@ package platformhttp
 
 import (
 	"bytes"
+	"cmp"
 	"context"
 	"errors"
 	"io"
@@ -116,7 +117,7 @@ func AttributeError(err error, field string) error {
 	if failure.Class == channel.ClassPermanent {
 		failure.Code = api.ErrorCodeCredentialsInvalid
 	}
-	failure.Field = field
+	failure.Field = cmp.Or(failure.Field, field)
 	return failure
 }
 
