@@ -45,6 +45,28 @@ func (t *Transcript) UpdateMessage(customer Customer, messageID string, update f
 	return chat[index], nil
 }
 
+// RecordEdit replaces the text of a message.
+func (t *Transcript) RecordEdit(customer Customer, messageID, text string) (Message, error) {
+	return t.UpdateMessage(customer, messageID, func(message *Message) { message.Text, message.IsEdited = text, true })
+}
+
+// RecordDeletion erases the content of a message.
+func (t *Transcript) RecordDeletion(customer Customer, messageID string) (Message, error) {
+	return t.UpdateMessage(customer, messageID, func(message *Message) { message.Text, message.Files, message.IsDeleted = "", nil, true })
+}
+
+// RecordCustomerReaction replaces the customer's reaction to a message.
+func (t *Transcript) RecordCustomerReaction(customer Customer, messageID, emoji string) error {
+	_, err := t.UpdateMessage(customer, messageID, func(message *Message) { message.CustomerReaction = emoji })
+	return err
+}
+
+// RecordBusinessReaction replaces the business's reaction to a message.
+func (t *Transcript) RecordBusinessReaction(customer Customer, messageID, emoji string) error {
+	_, err := t.UpdateMessage(customer, messageID, func(message *Message) { message.BusinessReaction = emoji })
+	return err
+}
+
 // GetMessage returns one message of the customer's chat.
 func (t *Transcript) GetMessage(customer Customer, messageID string) (Message, error) {
 	return t.UpdateMessage(customer, messageID, func(*Message) {})

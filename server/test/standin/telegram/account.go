@@ -5,9 +5,7 @@ import (
 	"context"
 	"crypto/rand"
 	"encoding/json"
-	"regexp"
 	"strconv"
-	"strings"
 	"sync"
 	"sync/atomic"
 	"time"
@@ -16,8 +14,6 @@ import (
 	"karwan/internal/clock"
 	"karwan/test/standin"
 )
-
-var nonUsernamePattern = regexp.MustCompile(`\W+`)
 
 // Account is a bot. It implements standin.Platform.
 type Account struct {
@@ -75,7 +71,7 @@ func (a *Account) SendMessage(_ context.Context, customer standin.Customer, mess
 
 // EditMessage implements standin.Platform.
 func (a *Account) EditMessage(_ context.Context, customer standin.Customer, messageID, text string) error {
-	message, err := a.UpdateMessage(customer, messageID, func(message *standin.Message) { message.Text, message.IsEdited = text, true })
+	message, err := a.RecordEdit(customer, messageID, text)
 	if err != nil {
 		return err
 	}
@@ -92,7 +88,7 @@ func (a *Account) DeleteMessage(context.Context, standin.Customer, string) error
 
 // SetReaction implements standin.Platform.
 func (a *Account) SetReaction(_ context.Context, customer standin.Customer, messageID, emoji string) error {
-	if _, err := a.UpdateMessage(customer, messageID, func(message *standin.Message) { message.CustomerReaction = emoji }); err != nil {
+	if err := a.RecordCustomerReaction(customer, messageID, emoji); err != nil {
 		return err
 	}
 	reactions := []standin.Object{}
@@ -115,7 +111,7 @@ func (a *Account) storeMessage(customer standin.Customer, message standin.Messag
 }
 
 func (a *Account) encodeBot() standin.Object {
-	username := nonUsernamePattern.ReplaceAllString(strings.ToLower(a.name), "_") + "_bot"
+	username := standin.DeriveUsername(a.name) + "_bot"
 	return standin.Object{"id": json.Number(standin.DeriveID(a.name, "bot")), "is_bot": true, "first_name": a.name, "username": username}
 }
 
