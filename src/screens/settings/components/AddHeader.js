@@ -1,0 +1,13 @@
+import Plus from 'lucide-react-native/icons/plus';
+
+import { IconButton, StackHeader } from '../../../components';
+
+/** A StackHeader with an add button, whose accessibility label is `addLabel`. */
+export function AddHeader({ title, addLabel, onAdd }) {
+  return (
+    <StackHeader
+      title={title}
+      actions={<IconButton icon={Plus} color="accent" label={addLabel} onPress={() => onAdd()} />}
+    />
+  );
+}

@@ -1,0 +1,10 @@
+import { QueryContent, Screen, StackHeader } from '../../../components';
+
+/** Shows the skeleton or the error of `query`, for a form that cannot mount without its data. */
+export function PendingScreen({ title, query }) {
+  return (
+    <Screen header={<StackHeader title={title} />}>
+      <QueryContent query={query} />
+    </Screen>
+  );
+}
