@@ -7,11 +7,15 @@ import (
 )
 
 // ChannelOptions replaces parts of the channel wiring.
-type ChannelOptions struct{}
+type ChannelOptions struct {
+	EmailOptions
+	WhatsAppQROptions
+}
 
 func (a *App) wireChannel() error {
 	a.Connections = connection.NewService(a.Resources, a.Registry, a.Inbox)
 	a.runners = append(a.runners, func(ctx context.Context) error { return a.Connections.RunListeners(ctx, a.config.DatabaseURL) })
 	a.wireHTTPConnectors()
-	return nil
+	a.wireEmail()
+	return a.wireWhatsAppQR()
 }

@@ -6,6 +6,7 @@ import (
 	"crypto/x509"
 	"log/slog"
 	"net"
+	"strings"
 	"time"
 
 	"karwan/internal/channel"
@@ -37,7 +38,9 @@ func (c *Connector) ValidateAccount(ctx context.Context, account channel.Account
 	if err := c.newSMTPServer(settings).CheckLogin(ctx); err != nil {
 		return channel.Profile{}, classifySMTPError(err)
 	}
-	return channel.Profile{ExternalAccountID: settings.address, AccountName: settings.address}, nil
+	// The login is what was proven. Anybody with a server of their own could claim the address.
+	accountID := strings.ToLower(settings.imap.host + "/" + settings.username)
+	return channel.Profile{ExternalAccountID: accountID, AccountName: settings.address}, nil
 }
 
 // SendMessage submits one mail and returns its Message-ID.

@@ -3,7 +3,6 @@ package email
 import (
 	"cmp"
 	"strconv"
-	"strings"
 
 	"karwan/api"
 	"karwan/internal/apperror"
@@ -42,38 +41,27 @@ type settings struct {
 }
 
 func parseSettings(credentials api.ChannelCredentials) (settings, error) {
-	address, err := apperror.RequireText("credentials.address", api.ToValue(credentials.Address))
-	if err != nil {
-		return settings{}, err
-	}
-	address, ok := mail.NormalizeAddress(address)
+	address, ok := mail.NormalizeAddress(api.ToValue(credentials.Address))
 	if !ok {
 		return settings{}, apperror.NewForField("credentials.address", api.ErrorCodeInvalidEmail, "credentials.address must be an e-mail address")
 	}
-	parsed := settings{
+	return settings{
 		address:  address,
-		username: cmp.Or(strings.TrimSpace(api.ToValue(credentials.Username)), address),
+		username: cmp.Or(api.ToValue(credentials.Username), address),
 		password: api.ToValue(credentials.Password),
-	}
-	if _, err := apperror.RequireText(passwordField, parsed.password); err != nil {
-		return settings{}, err
-	}
-	if parsed.imap, err = imapProtocol.parseEndpoint(credentials.IMAPHost, credentials.IMAPPort, credentials.IMAPSecurity); err != nil {
-		return settings{}, err
-	}
-	parsed.smtp, err = smtpProtocol.parseEndpoint(credentials.SMTPHost, credentials.SMTPPort, credentials.SMTPSecurity)
-	return parsed, err
+		imap:     imapProtocol.parseEndpoint(credentials.IMAPHost, credentials.IMAPPort, credentials.IMAPSecurity),
+		smtp:     smtpProtocol.parseEndpoint(credentials.SMTPHost, credentials.SMTPPort, credentials.SMTPSecurity),
+	}, nil
 }
 
 // parseEndpoint derives a missing security from the port, and a missing port from the security.
-func (p protocol) parseEndpoint(host *string, port *int, security *api.MailSecurity) (endpoint, error) {
-	hostName, err := apperror.RequireText(p.hostField, api.ToValue(host))
+func (p protocol) parseEndpoint(host *string, port *int, security *api.MailSecurity) endpoint {
 	hasImplicitTLS := cmp.Or(api.ToValue(security), p.getPortSecurity(api.ToValue(port))) == api.MailSecurityTLS
 	defaultPort := p.startTLSPort
 	if hasImplicitTLS {
 		defaultPort = p.implicitTLSPort
 	}
-	return endpoint{host: hostName, port: strconv.Itoa(cmp.Or(api.ToValue(port), defaultPort)), hasImplicitTLS: hasImplicitTLS}, err
+	return endpoint{host: api.ToValue(host), port: strconv.Itoa(cmp.Or(api.ToValue(port), defaultPort)), hasImplicitTLS: hasImplicitTLS}
 }
 
 func (p protocol) getPortSecurity(port int) api.MailSecurity {

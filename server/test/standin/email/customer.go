@@ -49,7 +49,7 @@ func (p *Platform) SendMessage(_ context.Context, customer standin.Customer, mes
 	if err != nil {
 		return "", err
 	}
-	p.transcript.AddMessage(getChatKey(customer), message)
+	p.AddMessage(getChatKey(customer), message)
 	return message.ID, p.AppendMail(mailbox, content, message.SentAt)
 }
 
@@ -73,7 +73,7 @@ func encodeMail(from, to netmail.Address, message standin.Message) (string, erro
 
 // ListMessages implements standin.Platform.
 func (p *Platform) ListMessages(customer standin.Customer) []standin.Message {
-	return p.transcript.ListMessages(getChatKey(customer))
+	return p.Transcript.ListMessages(getChatKey(customer))
 }
 
 // EditMessage returns standin.ErrUnsupported.

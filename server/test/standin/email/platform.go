@@ -16,6 +16,8 @@ import (
 	"sync"
 	"time"
 
+	"github.com/emersion/go-imap/v2/imapserver"
+
 	"karwan/api"
 	"karwan/test/standin"
 )
@@ -38,8 +40,10 @@ type Options struct {
 
 // Faults are the ways in which the provider misbehaves. The zero value is a healthy provider.
 type Faults struct {
-	// LoginError and BodyFetchError answer IMAP LOGIN and the FETCH of a whole mail.
-	LoginError, BodyFetchError error
+	// LoginError answers IMAP LOGIN, and makes SMTP AUTH fail.
+	LoginError error
+	// BodyFetchError answers the FETCH of a whole mail.
+	BodyFetchError error
 	// RecipientError and DataError answer SMTP RCPT and the end of DATA.
 	RecipientError, DataError error
 	// DropsConnectionAfterData takes the mail, and closes the connection instead of replying.
@@ -49,14 +53,14 @@ type Faults struct {
 
 // Platform implements standin.Platform.
 type Platform struct {
+	standin.Transcript
 	// RootCAs holds the certificate of both servers.
 	RootCAs *x509.CertPool
 
-	options    Options
-	password   string
-	store      *mailStore
-	transcript standin.Transcript
-	closers    []io.Closer
+	options  Options
+	password string
+	store    *mailStore
+	closers  []io.Closer
 
 	mutex      sync.Mutex
 	faults     Faults
@@ -123,6 +127,16 @@ func (p *Platform) SetFaults(faults Faults) {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
 	p.faults = faults
+}
+
+// RevokeCredentials makes both servers refuse the password.
+func (p *Platform) RevokeCredentials() {
+	p.SetFaults(Faults{LoginError: imapserver.ErrAuthFailed})
+}
+
+// RestoreCredentials undoes RevokeCredentials.
+func (p *Platform) RestoreCredentials() {
+	p.SetFaults(Faults{})
 }
 
 func (p *Platform) getFaults() Faults {

@@ -46,7 +46,7 @@ func (p *Platform) recordSubmission(recipient string, envelope *enmime.Envelope)
 	p.mutex.Lock()
 	p.lastHeader = envelope.Root.Header
 	p.mutex.Unlock()
-	p.transcript.AddMessage(getChatKey(standin.Customer{Email: recipient}), standin.Message{
+	p.AddMessage(getChatKey(standin.Customer{Email: recipient}), standin.Message{
 		ID:             strings.Trim(envelope.GetHeader("Message-ID"), "<>"),
 		IsFromBusiness: true,
 		Subject:        envelope.GetHeader("Subject"),
@@ -93,7 +93,7 @@ func (s *smtpSession) Auth(mechanism string) (sasl.Server, error) {
 }
 
 func (s *smtpSession) checkPassword(username, password string) error {
-	if s.platform.store.user.Login(username, password) != nil {
+	if s.platform.store.user.Login(username, password) != nil || s.platform.getFaults().LoginError != nil {
 		return smtp.ErrAuthFailed
 	}
 	s.isAuthenticated = true
