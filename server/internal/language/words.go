@@ -34,6 +34,12 @@ const (
 	classNegatedVerb
 )
 
+// The concepts that code refers to. Question words express them too: "where", "when".
+const (
+	ConceptLocation = "location"
+	ConceptTime     = "when"
+)
+
 const (
 	grammarClasses = ClassFunction | ClassQuestion | ClassConjunction | ClassReference | ClassNegation
 	maxPhraseWords = 4

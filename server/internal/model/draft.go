@@ -23,7 +23,9 @@ type Draft struct {
 	EntryTitle *string
 	HoldReason api.HoldReason
 	DecidedBy  *uuid.UUID
-	CreatedAt  time.Time
+	// IsQuestionDismissed hides Question from the unanswered questions.
+	IsQuestionDismissed bool
+	CreatedAt           time.Time
 }
 
 // ToAPI converts the row to its API form.

@@ -13,7 +13,7 @@ const keywordLength = 4
 // getKeyword returns what a word shares with its inflections and synonyms, or "" for a word with no topic.
 func getKeyword(word language.Word) string {
 	switch {
-	case word.Concept != "" && word.Concept != "when":
+	case word.Concept != "" && word.Concept != language.ConceptTime:
 		return "#" + word.Concept
 	case !word.IsContent():
 		return ""

@@ -1,0 +1,119 @@
+package assistant
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+
+	"karwan/api"
+	"karwan/internal/apperror"
+	"karwan/internal/inbox"
+	"karwan/internal/model"
+)
+
+// replyLease is how long a model may take before the recovery sweep gives its reply to another worker.
+const replyLease = time.Minute
+
+// routeReply sends or drafts the reply that a conversation is due. The model runs outside the conversation's lock.
+func (s *Service) routeReply(ctx context.Context, conversationID uuid.UUID) error {
+	claimed, err := s.claimReply(ctx, conversationID)
+	if err != nil || claimed == nil {
+		return err
+	}
+	question, err := loadQuestion(s.DB.WithContext(ctx), *claimed)
+	if err != nil {
+		return err
+	}
+	reply, err := s.composeReply(ctx, question)
+	if err != nil {
+		return err
+	}
+	_, err = s.inbox.ChangeConversation(ctx, claimed.OrganizationID, claimed.ID, func(change *inbox.Change) error {
+		if !isClaimCurrent(*claimed, *change.Conversation) {
+			return nil
+		}
+		change.Conversation.ReplyDueAt = nil
+		if isActive, err := isAIActive(change); err != nil || !isActive {
+			return err
+		}
+		return s.storeReply(change, question, reply)
+	})
+	return apperror.IgnoreNotFound(err)
+}
+
+// claimReply moves a ReplyDueAt that has passed into the future, so that one worker calls the
+// model, and returns nil when no reply is due. Clients never see the column, so no Change is needed.
+func (s *Service) claimReply(ctx context.Context, conversationID uuid.UUID) (*model.Conversation, error) {
+	now := s.Clock.Now()
+	var claimed model.Conversation
+	result := s.DB.WithContext(ctx).Raw("UPDATE conversations SET reply_due_at = ? WHERE id = ? AND reply_due_at <= ? RETURNING *",
+		now.Add(replyLease), conversationID, now).Scan(&claimed)
+	if result.Error != nil || result.RowsAffected == 0 {
+		return nil, result.Error
+	}
+	return &claimed, nil
+}
+
+// isClaimCurrent is false once the customer has written again, or a person has replied or taken over.
+func isClaimCurrent(claimed, current model.Conversation) bool {
+	return api.ToValue(current.ReplyDueAt).Equal(*claimed.ReplyDueAt) && api.ToValue(current.LastInboundID) == api.ToValue(claimed.LastInboundID)
+}
+
+func isAIActive(change *inbox.Change) (bool, error) {
+	var source model.Channel
+	err := change.Tx.Select("auto_send").Take(&source, "id = ?", change.Conversation.ChannelID).Error
+	return source.AutoSend && change.Conversation.Mode == api.ConversationModeAI, err
+}
+
+func (s *Service) storeReply(change *inbox.Change, question Question, reply Reply) (err error) {
+	rememberLanguage(change, question)
+	draft := buildDraft(question, reply)
+	draft.InReplyToID = api.ToValue(change.Conversation.LastInboundID)
+	if draft.HoldReason == "" {
+		if draft.HoldReason, err = findConversationHold(change, draft); err != nil {
+			return err
+		}
+		if draft.HoldReason == "" {
+			return sendAutomatically(change, draft)
+		}
+		draft.Question = "" // The entry fits, so discarding this draft is no lesson.
+	}
+	if err := openDraft(change, &draft); err != nil {
+		return err
+	}
+	for _, hook := range s.DraftHooks {
+		if err := hook(change, draft); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func rememberLanguage(change *inbox.Change, question Question) {
+	if question.Language.IsCertain() {
+		change.Conversation.Language = question.Language.Locale
+	}
+}
+
+func sendAutomatically(change *inbox.Change, draft model.Draft) error {
+	message, err := queueAnswer(change, draft, api.MessageOriginAutomatic)
+	if err != nil {
+		return err
+	}
+	return change.LogAIEvent(model.AIEvent{Kind: api.AIEventKindAutoSent, Confidence: &draft.Confidence, Text: draft.Text, MessageID: &message.ID})
+}
+
+func openDraft(change *inbox.Change, draft *model.Draft) error {
+	if err := change.OpenDraft(draft); err != nil {
+		return err
+	}
+	return change.LogAIEvent(model.AIEvent{Kind: api.AIEventKindDrafted, Confidence: &draft.Confidence, Text: draft.Text})
+}
+
+func queueAnswer(change *inbox.Change, draft model.Draft, origin api.MessageOrigin) (*model.Message, error) {
+	answer := model.Answer{InReplyToID: draft.InReplyToID, Question: draft.Question, EntryID: draft.EntryID, IsFallback: isFallbackText(draft.Text)}
+	return change.QueueMessage(inbox.Outbound{
+		Author: api.MessageAuthorAI, Origin: origin, Text: draft.Text, Details: model.MessageDetails{Answer: &answer},
+	})
+}

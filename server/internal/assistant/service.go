@@ -1,0 +1,28 @@
+// Package assistant answers customers: it sends a confident reply, drafts any other, and carries out
+// the team's decisions on drafts.
+package assistant
+
+import (
+	"karwan/internal/inbox"
+	"karwan/internal/infra"
+	"karwan/internal/knowledge"
+	"karwan/internal/model"
+)
+
+// Service routes replies. Other packages add their hooks during wiring, before the server starts.
+type Service struct {
+	infra.Resources
+	// DraftHooks run inside the Change in which routing opened a draft. A suggestion runs none.
+	DraftHooks []func(*inbox.Change, model.Draft) error
+
+	inbox      *inbox.Service
+	knowledge  *knowledge.Service
+	replyModel ReplyModel
+}
+
+// NewService returns the service and registers its job.
+func NewService(resources infra.Resources, inboxService *inbox.Service, knowledgeService *knowledge.Service, replyModel ReplyModel) *Service {
+	service := &Service{Resources: resources, inbox: inboxService, knowledge: knowledgeService, replyModel: replyModel}
+	resources.Jobs.Handle(inbox.ReplyJob, service.routeReply)
+	return service
+}
