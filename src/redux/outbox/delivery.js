@@ -61,16 +61,23 @@ function createSendRequest(item) {
   };
 }
 
-async function uploadAttachment({ clientId, attachments }, index, { dispatch, extra }) {
+async function uploadAttachment({ clientId, attachments }, index, { dispatch, extra, getState }) {
+  const controller = new AbortController();
   function reportProgress(ratio) {
+    if (!selectOutboxItems(getState()).some((item) => item.clientId === clientId)) {
+      controller.abort();
+    }
     const stepCount = Math.floor(((index + ratio) / attachments.length) * PROGRESS_STEP_COUNT);
     dispatch(uploadProgressed({ clientId, progress: stepCount / PROGRESS_STEP_COUNT }));
   }
   const { file, kind } = attachments[index];
   reportProgress(0);
-  const { fileId } = await extra.apiClient.sendRequest(
-    createUploadRequest({ file, isVoice: kind === 'voice', onProgress: reportProgress }),
-  );
+  const request = createUploadRequest({
+    file,
+    isVoice: kind === 'voice',
+    onProgress: reportProgress,
+  });
+  const { fileId } = await extra.apiClient.sendRequest({ ...request, signal: controller.signal });
   dispatch(attachmentUploaded({ clientId, index, fileId }));
 }
 

@@ -4,10 +4,16 @@ import { isInbound } from './messageRules';
 
 /** @typedef {import('../../api/schema').components['schemas']['Message']} Message */
 
-const FAILED_ACTIONS = [{ type: 'retry' }, { type: 'remove' }];
-
 // An unchanged outbox item maps to the same object, so that its bubble does not re-render.
 const unsentMessages = new WeakMap();
+
+function listUnsentActions({ attachments, failureCode }) {
+  if (failureCode) {
+    return [{ type: 'retry' }, { type: 'remove' }];
+  }
+  // Only a message that still lacks an upload has certainly not reached the server.
+  return attachments.some(({ fileId }) => !fileId) ? [{ type: 'remove' }] : [];
+}
 
 /** @param {import('../../redux/outbox/outboxSlice').OutboxItem} item */
 function createUnsentMessage(item) {
@@ -22,7 +28,7 @@ function createUnsentMessage(item) {
     contentType: item.template ? 'template' : (item.attachments[0]?.kind ?? 'text'),
     replyToId: item.replyTo?.id ?? null,
     reactions: {},
-    actions: item.failureCode ? FAILED_ACTIONS : [],
+    actions: listUnsentActions(item),
   };
 }
 

@@ -5,14 +5,15 @@ import { ConfirmSheet } from '../../../../components';
 import { useToast } from '../../../../hooks/useToast';
 import { useDeleteMessageMutation } from '../../../../redux/endpoints/messages';
 import { itemRemoved } from '../../../../redux/outbox';
+import { allowsAction } from '../../messageRules';
 
-/** Deletes a sent message on its platform, or removes a failed one. */
+/** Deletes a sent message on its platform, or removes an unsent one. */
 export function DeleteMessageSheet({ message, onClose }) {
   const { t } = useTranslation('conversation');
   const dispatch = useDispatch();
   const { showError } = useToast();
   const [deleteMessage, { isLoading }] = useDeleteMessageMutation();
-  const action = message.status === 'failed' ? 'remove' : 'delete';
+  const action = allowsAction(message, 'remove') ? 'remove' : 'delete';
 
   async function handleConfirm() {
     if (message.isUnsent) {

@@ -1,0 +1,28 @@
+import { fillContactName, renderTemplate, splitMessageText } from './messageText';
+
+it('finds a link without the punctuation after it', () => {
+  expect(splitMessageText('size <M> https://shop.example/a_b.')).toEqual([
+    { text: 'size <M> ' },
+    { text: 'https://shop.example/a_b', href: 'https://shop.example/a_b' },
+    { text: '.' },
+  ]);
+});
+
+it('leaves a URL with another scheme as plain text', () => {
+  expect(splitMessageText('file:///data/app')).toEqual([{ text: 'file:///data/app' }]);
+});
+
+it('keeps the digit groups of a phone number in order in right-to-left text', () => {
+  expect(splitMessageText('ژمارەکەم +964 750 123 4567 یە')).toEqual([
+    { text: 'ژمارەکەم \u2066+964 750 123 4567\u2069 یە' },
+  ]);
+});
+
+it('inserts a contact name literally, wherever the placeholder is', () => {
+  expect(fillContactName('{name}, hello {name}', 'A$&B')).toBe('A$&B, hello A$&B');
+});
+
+it('fills template variables by name and keeps the placeholder of an empty one', () => {
+  const template = { text: 'Hi {{1}}, order {{order}}', variables: ['1', 'order'] };
+  expect(renderTemplate(template, ['Dana', ''])).toBe('Hi Dana, order {{order}}');
+});
