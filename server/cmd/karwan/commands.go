@@ -6,11 +6,10 @@ import (
 	"errors"
 	"flag"
 	"fmt"
-	"log/slog"
-	"net"
 	"os"
 
 	"github.com/caarlos0/env/v11"
+	"github.com/prometheus/client_golang/prometheus/promhttp"
 	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
@@ -72,15 +71,13 @@ func runServe(ctx context.Context, arguments []string) error {
 	if err != nil {
 		return err
 	}
-	listener, err := net.Listen("tcp", settings.HTTPAddr)
-	if err != nil {
-		return errors.Join(fmt.Errorf("listen on HTTP_ADDR: %w", err), server.Close())
-	}
-	slog.Info("listening", "address", listener.Addr().String())
-
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return server.Run(ctx) })
-	group.Go(func() error { return app.ServeHTTP(ctx, listener, server.Router) })
+	group.Go(func() error { return app.ListenAndServe(ctx, "HTTP_ADDR", settings.HTTPAddr, server.Router) })
+	if settings.MetricsAddr != "" {
+		metrics := promhttp.HandlerFor(server.Metrics, promhttp.HandlerOpts{})
+		group.Go(func() error { return app.ListenAndServe(ctx, "METRICS_ADDR", settings.MetricsAddr, metrics) })
+	}
 	return errors.Join(group.Wait(), server.Close())
 }
 

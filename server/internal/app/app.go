@@ -25,6 +25,7 @@ import (
 	"karwan/internal/infra"
 	"karwan/internal/mail"
 	"karwan/internal/media"
+	"karwan/internal/ratelimit"
 	"karwan/internal/realtime"
 )
 
@@ -106,6 +107,10 @@ func (a *App) wire(ctx context.Context) (err error) {
 	}
 	a.runners = append(a.runners, a.Hub.Run, a.Resources.Jobs.Run)
 	a.CheckHealth = a.pingStores
+	a.UserLimiter = &ratelimit.UserLimiter{RequestsPerMinute: a.config.UserRequestsPerMinute}
+	if err := a.wireMetrics(); err != nil {
+		return err
+	}
 	a.Router, err = httpapi.NewRouter(&a.Handlers, a.config.TrustedProxies, a.Resources.Logger)
 	return err
 }

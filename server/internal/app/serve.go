@@ -3,6 +3,8 @@ package app
 import (
 	"context"
 	"errors"
+	"fmt"
+	"log/slog"
 	"net"
 	"net/http"
 	"time"
@@ -17,6 +19,16 @@ const (
 	idleTimeout     = 2 * time.Minute
 	shutdownTimeout = 20 * time.Second
 )
+
+// ListenAndServe is ServeHTTP on address, the value of the environment variable settingName.
+func ListenAndServe(ctx context.Context, settingName, address string, handler http.Handler) error {
+	listener, err := net.Listen("tcp", address)
+	if err != nil {
+		return fmt.Errorf("listen on %s: %w", settingName, err)
+	}
+	slog.Info("listening", "setting", settingName, "address", listener.Addr().String())
+	return ServeHTTP(ctx, listener, handler)
+}
 
 // ServeHTTP serves handler until ctx is cancelled, and then lets the running requests finish.
 func ServeHTTP(ctx context.Context, listener net.Listener, handler http.Handler) error {

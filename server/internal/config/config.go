@@ -32,6 +32,7 @@ type Config struct {
 	InstagramGraphURL      string         `env:"INSTAGRAM_GRAPH_URL"      envDefault:"https://graph.instagram.com/v23.0"`
 	AllowedPrivateNetworks []netip.Prefix `env:"ALLOWED_PRIVATE_NETWORKS"`
 	TrustedProxies         []string       `env:"TRUSTED_PROXIES"`
+	UserRequestsPerMinute  int            `env:"USER_REQUESTS_PER_MINUTE" envDefault:"12000"`
 	LLMURL                 string         `env:"LLM_URL"`
 	LLMModel               string         `env:"LLM_MODEL"`
 }

@@ -10,12 +10,14 @@ import (
 	"sync"
 
 	"github.com/gin-gonic/gin"
+	"github.com/prometheus/client_golang/prometheus"
 
 	"karwan/api"
 	"karwan/internal/apperror"
 	"karwan/internal/auth"
 	"karwan/internal/inbox"
 	"karwan/internal/media"
+	"karwan/internal/ratelimit"
 	"karwan/internal/realtime"
 )
 
@@ -33,6 +35,8 @@ type Handlers struct {
 	Inbox       *inbox.Service
 	Media       *media.Store
 	Hub         *realtime.Hub
+	UserLimiter *ratelimit.UserLimiter
+	Metrics     *prometheus.Registry
 	CheckHealth func(context.Context) error
 }
 
@@ -53,7 +57,7 @@ func NewRouter(handlers *Handlers, trustedProxies []string, logger *slog.Logger)
 	if err := router.SetTrustedProxies(trustedProxies); err != nil {
 		return nil, fmt.Errorf("TRUSTED_PROXIES must list addresses or CIDR ranges: %w", err)
 	}
-	router.Use(logRequests(logger), recoverPanics())
+	router.Use(logRequests(logger), measureRequests(handlers.Metrics), recoverPanics())
 	router.NoRoute(func(c *gin.Context) {
 		abortWithError(c, apperror.New(api.ErrorCodeNotFound, "no route matches this method and path"))
 	})
