@@ -2,16 +2,24 @@ package channel
 
 import (
 	"context"
+	"errors"
+
+	"github.com/google/uuid"
 
 	"karwan/api"
 	"karwan/internal/model"
 )
 
-// Linker is a connector whose account is linked by pairing instead of credentials. Its channel is
-// created disconnected, and reconnected once the pairing succeeds.
+// ErrDisconnected is the cause with which a Listener's context is cancelled when its channel is disconnected.
+var ErrDisconnected = errors.New("the channel is disconnected")
+
+// Linker is a Listener whose account is linked by pairing. Until then, its ValidateAccount returns
+// an empty Profile and the channel stays disconnected.
 type Linker interface {
-	// ReleaseAccount ends the session of a channel that is about to be disconnected.
-	ReleaseAccount(ctx context.Context, stored model.Channel) error
+	// ListPairingChannelIDs returns the channels that need Listen to run whatever their status.
+	ListPairingChannelIDs(ctx context.Context) ([]uuid.UUID, error)
+	// UnlinkAccount deletes the session of a channel that was just disconnected.
+	UnlinkAccount(ctx context.Context, disconnected model.Channel) error
 }
 
 // CustomerFetcher is a WebhookReceiver whose webhooks do not name the customer.

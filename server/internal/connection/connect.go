@@ -25,49 +25,27 @@ const (
 // CreateChannel validates input.Credentials with the platform and stores the channel. An account
 // that the organization disconnected earlier gets its old channel back, with its conversations.
 func (s *Service) CreateChannel(ctx context.Context, actor model.Actor, input api.ChannelInput) (api.Channel, error) {
-	row := model.Channel{
-		ID:                   model.NewID(),
-		OrganizationID:       actor.OrganizationID,
-		Type:                 input.Type,
-		Label:                strings.TrimSpace(api.ToValue(input.Label)),
-		Status:               api.ChannelStatusDisconnected,
-		AutoSend:             api.ToValue(input.AutoSend),
-		CredentialsUpdatedAt: s.Clock.Now(),
-	}
-	var err error
-	if _, needsPairing := s.channels.Connectors[row.Type].(channel.Linker); needsPairing {
-		row, err = s.insertChannel(ctx, row)
-	} else {
-		row, err = s.connectNewChannel(ctx, row, api.ToValue(input.Credentials))
-	}
-	return s.presentChannel(actor, row), err
-}
-
-func (s *Service) connectNewChannel(ctx context.Context, row model.Channel, input api.ChannelCredentials) (model.Channel, error) {
-	credentials, profile, err := s.validateCredentials(ctx, row, input)
+	row := model.Channel{ID: model.NewID(), OrganizationID: actor.OrganizationID, Type: input.Type}
+	credentials, profile, err := s.validateCredentials(ctx, row, api.ToValue(input.Credentials))
 	if err != nil {
-		return row, err
+		return api.Channel{}, err
+	}
+	apply := func(row *model.Channel) error {
+		row.Label, row.AutoSend = cmp.Or(strings.TrimSpace(api.ToValue(input.Label)), row.Label), api.ToValue(input.AutoSend)
+		return s.applyCredentials(row, credentials, profile)
 	}
 	previous, err := database.FindOne[model.Channel](s.DB.WithContext(ctx).
-		Where("organization_id = ? AND type = ? AND external_account_id = ? AND status = 'disconnected'",
-			row.OrganizationID, row.Type, profile.ExternalAccountID))
+		Where("organization_id = ? AND type = ? AND status = 'disconnected'", row.OrganizationID, row.Type).
+		Where("external_account_id = ? AND external_account_id <> ''", profile.ExternalAccountID))
 	if err != nil {
-		return row, err
+		return api.Channel{}, err
 	}
 	if previous != nil {
-		return s.changeChannel(ctx, row.OrganizationID, previous.ID, func(previous *model.Channel) error {
-			previous.Label, previous.AutoSend = cmp.Or(row.Label, previous.Label), row.AutoSend
-			return s.applyCredentials(previous, credentials, profile)
-		})
+		row, err = s.changeChannel(ctx, row.OrganizationID, previous.ID, apply)
+	} else if err = apply(&row); err == nil {
+		row, err = s.writeChannel(ctx, func(tx *gorm.DB) (*model.Channel, error) { return &row, tx.Create(&row).Error })
 	}
-	if err := s.applyCredentials(&row, credentials, profile); err != nil {
-		return row, err
-	}
-	return s.insertChannel(ctx, row)
-}
-
-func (s *Service) insertChannel(ctx context.Context, row model.Channel) (model.Channel, error) {
-	return s.writeChannel(ctx, func(tx *gorm.DB) (*model.Channel, error) { return &row, tx.Create(&row).Error })
+	return s.presentChannel(actor, row), err
 }
 
 // ReconnectChannel validates input.Credentials, or the stored ones when there are none, and clears the channel's error.
@@ -93,6 +71,18 @@ func (s *Service) ReconnectChannel(ctx context.Context, actor model.Actor, chann
 	return s.presentChannel(actor, row), err
 }
 
+// CompletePairing connects a Linker's channel to the account that was just paired. The running
+// listener is not restarted.
+func (s *Service) CompletePairing(ctx context.Context, paired model.Channel, profile channel.Profile) error {
+	_, err := s.changeChannel(ctx, paired.OrganizationID, paired.ID, func(row *model.Channel) (err error) {
+		if row.EncryptedCredentials, err = s.channels.EncryptCredentials(row.ID, api.ChannelCredentials{}); err != nil {
+			return err
+		}
+		return applyProfile(row, profile)
+	})
+	return err
+}
+
 func (s *Service) validateCredentials(ctx context.Context, row model.Channel, input api.ChannelCredentials) (api.ChannelCredentials, channel.Profile, error) {
 	credentials, err := normalizeCredentials(row.Type, input)
 	if err != nil {
@@ -104,14 +94,25 @@ func (s *Service) validateCredentials(ctx context.Context, row model.Channel, in
 	return credentials, profile, err
 }
 
-// applyCredentials refuses another account, because the customer IDs of a channel's conversations belong to its first one.
 func (s *Service) applyCredentials(row *model.Channel, credentials api.ChannelCredentials, profile channel.Profile) (err error) {
+	row.CredentialsUpdatedAt = s.Clock.Now()
+	if isUnpaired := profile.ExternalAccountID == ""; isUnpaired {
+		row.Status, row.LastError = api.ChannelStatusDisconnected, nil
+		return nil
+	}
+	if row.EncryptedCredentials, err = s.channels.EncryptCredentials(row.ID, credentials); err != nil {
+		return err
+	}
+	return applyProfile(row, profile)
+}
+
+// applyProfile refuses another account, because the customer IDs of a channel's conversations belong to its first one.
+func applyProfile(row *model.Channel, profile channel.Profile) error {
 	if row.ExternalAccountID != "" && row.ExternalAccountID != profile.ExternalAccountID {
 		return apperror.New(api.ErrorCodeAccountMismatch, "channel %s belongs to account %q, got %q", row.ID, row.AccountName, profile.AccountName)
 	}
 	row.ExternalAccountID, row.AccountName = profile.ExternalAccountID, language.SanitizeText(profile.AccountName)
 	row.Label = cmp.Or(row.Label, language.TruncateText(row.AccountName, maxLabelLength))
-	row.Status, row.LastError, row.CredentialsUpdatedAt = api.ChannelStatusConnected, nil, s.Clock.Now()
-	row.EncryptedCredentials, err = s.channels.EncryptCredentials(row.ID, credentials)
-	return err
+	row.Status, row.LastError = api.ChannelStatusConnected, nil
+	return nil
 }

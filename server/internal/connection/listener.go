@@ -6,6 +6,7 @@ import (
 	"runtime/debug"
 	"time"
 
+	"karwan/api"
 	"karwan/internal/channel"
 	"karwan/internal/model"
 )
@@ -48,9 +49,16 @@ func (s *Service) listenOnce(ctx context.Context, source model.Channel) (err err
 			err = fmt.Errorf("panic: %v\n%s", recovered, debug.Stack())
 		}
 	}()
-	account, connector, err := s.channels.OpenChannel(ctx, source.OrganizationID, source.ID)
+	current, err := s.getChannel(ctx, source.OrganizationID, source.ID)
 	if err != nil {
 		return err
+	}
+	connector := s.channels.Connectors[current.Type]
+	account := s.channels.NewAccount(*current, api.ChannelCredentials{})
+	if _, isLinkedByPairing := connector.(channel.Linker); !isLinkedByPairing {
+		if account, err = s.channels.DecryptAccount(*current); err != nil {
+			return err
+		}
 	}
 	return connector.(channel.Listener).Listen(ctx, account, listenerSink{service: s, source: source})
 }

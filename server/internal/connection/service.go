@@ -63,22 +63,14 @@ func (s *Service) UpdateChannel(ctx context.Context, actor model.Actor, channelI
 
 // DisconnectChannel deletes a channel's credentials and keeps its conversations.
 func (s *Service) DisconnectChannel(ctx context.Context, actor model.Actor, channelID uuid.UUID) (api.Channel, error) {
-	stored, err := s.getChannel(ctx, actor.OrganizationID, channelID)
-	if err != nil {
-		return api.Channel{}, err
-	}
-	// Once the session has ended, the row must follow even if the client goes away.
-	ctx = context.WithoutCancel(ctx)
-	if linker, ok := s.channels.Connectors[stored.Type].(channel.Linker); ok {
-		if err := linker.ReleaseAccount(ctx, *stored); err != nil {
-			return api.Channel{}, err
-		}
-	}
 	row, err := s.changeChannel(ctx, actor.OrganizationID, channelID, func(row *model.Channel) error {
 		row.Status, row.LastError, row.SyncCursor = api.ChannelStatusDisconnected, nil, ""
 		row.EncryptedCredentials, row.CredentialsUpdatedAt = nil, s.Clock.Now()
 		return nil
 	})
+	if linker, ok := s.channels.Connectors[row.Type].(channel.Linker); ok && err == nil {
+		err = linker.UnlinkAccount(context.WithoutCancel(ctx), row)
+	}
 	return s.presentChannel(actor, row), err
 }
 

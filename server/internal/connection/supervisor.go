@@ -2,12 +2,14 @@ package connection
 
 import (
 	"context"
+	"errors"
 	"maps"
 	"slices"
 	"time"
 
 	"github.com/google/uuid"
 
+	"karwan/api"
 	"karwan/internal/channel"
 	"karwan/internal/model"
 )
@@ -24,7 +26,7 @@ type supervisor struct {
 
 type runningListener struct {
 	source model.Channel
-	cancel context.CancelFunc
+	cancel context.CancelCauseFunc
 	done   chan struct{}
 }
 
@@ -66,8 +68,7 @@ func (s *supervisor) reconcile(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	s.cancelOutdated(expected)
-	if err := s.releaseStopped(queryContext); err != nil {
+	if err := errors.Join(s.cancelOutdated(queryContext, expected), s.releaseStopped(queryContext)); err != nil {
 		return err
 	}
 	candidateIDs := slices.DeleteFunc(slices.Collect(maps.Keys(expected)), func(id uuid.UUID) bool { return s.running[id] != nil })
@@ -81,10 +82,18 @@ func (s *supervisor) reconcile(ctx context.Context) error {
 
 // listExpectedChannels returns the channels that some instance must listen to.
 func (s *supervisor) listExpectedChannels(ctx context.Context) (map[uuid.UUID]model.Channel, error) {
+	var pairingIDs []uuid.UUID
+	for _, linker := range selectConnectors[channel.Linker](s.service.channels) {
+		ids, err := linker.ListPairingChannelIDs(ctx)
+		if err != nil {
+			return nil, err
+		}
+		pairingIDs = append(pairingIDs, ids...)
+	}
 	types := slices.Collect(maps.Keys(selectConnectors[channel.Listener](s.service.channels)))
 	var rows []model.Channel
 	err := s.service.DB.WithContext(ctx).Select("id", "organization_id", "credentials_updated_at").
-		Where("type IN ? AND status = 'connected'", types).Find(&rows).Error
+		Where("(type IN ? AND status = 'connected') OR id IN ?", types, pairingIDs).Find(&rows).Error
 	expected := make(map[uuid.UUID]model.Channel, len(rows))
 	for _, row := range rows {
 		expected[row.ID] = row
@@ -93,12 +102,22 @@ func (s *supervisor) listExpectedChannels(ctx context.Context) (map[uuid.UUID]mo
 }
 
 // cancelOutdated cancels each listener that is no longer expected, or whose credentials were replaced.
-func (s *supervisor) cancelOutdated(expected map[uuid.UUID]model.Channel) {
+func (s *supervisor) cancelOutdated(ctx context.Context, expected map[uuid.UUID]model.Channel) error {
 	for id, listener := range s.running {
-		if row, ok := expected[id]; !ok || !row.CredentialsUpdatedAt.Equal(listener.source.CredentialsUpdatedAt) {
-			listener.cancel()
+		if row, ok := expected[id]; ok && row.CredentialsUpdatedAt.Equal(listener.source.CredentialsUpdatedAt) {
+			continue
 		}
+		current, err := s.service.getChannel(ctx, listener.source.OrganizationID, id)
+		if err != nil {
+			return err
+		}
+		cause := context.Canceled
+		if current.Status == api.ChannelStatusDisconnected {
+			cause = channel.ErrDisconnected
+		}
+		listener.cancel(cause)
 	}
+	return nil
 }
 
 // releaseStopped does not wait for a cancelled listener, so a slow one delays no other channel.
@@ -117,19 +136,19 @@ func (s *supervisor) releaseStopped(ctx context.Context) error {
 }
 
 func (s *supervisor) startListener(ctx context.Context, source model.Channel) {
-	ctx, cancel := context.WithCancel(ctx)
+	ctx, cancel := context.WithCancelCause(ctx)
 	listener := &runningListener{source: source, cancel: cancel, done: make(chan struct{})}
 	s.running[source.ID] = listener
 	go func() {
 		defer close(listener.done)
-		defer cancel()
+		defer cancel(nil)
 		s.service.listenWithBackoff(ctx, source)
 	}()
 }
 
 func (s *supervisor) stopAll() {
 	for _, listener := range s.running {
-		listener.cancel()
+		listener.cancel(nil)
 	}
 	for _, listener := range s.running {
 		<-listener.done
