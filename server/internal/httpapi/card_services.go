@@ -1,4 +1,8 @@
 package httpapi
 
+import "karwan/internal/cardscan"
+
 // CardServices are the services behind the card handlers.
-type CardServices struct{}
+type CardServices struct {
+	Cards *cardscan.Service
+}
