@@ -1,11 +1,16 @@
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen, FormTextField } from '../../components';
+import { FormScreen, FormTextField, QueryContent, Screen, StackHeader } from '../../components';
 import { useOrganization, useStages } from '../../hooks/useSharedData';
 import { useToast } from '../../hooks/useToast';
 import { useValidationRules } from '../../hooks/useValidationRules';
 import { useCreateDealMutation, useUpdateDealMutation } from '../../redux/endpoints/deals';
+import {
+  useGetOrganizationQuery,
+  useListCurrenciesQuery,
+  useListStagesQuery,
+} from '../../redux/endpoints/shared';
 import { ContactField } from './components/ContactField';
 import { MoneyFields } from './components/MoneyFields';
 import { SourceField } from './components/SourceField';
@@ -24,10 +29,8 @@ function buildPatch(deal, { title, stageId, valueMinor, currency }) {
   };
 }
 
-/** Edits `params.deal`, or creates a deal from the optional `contactId`, `conversationId` and `stageId`. */
-export function DealFormScreen({ route }) {
+function DealForm({ title, deal, contactId, conversationId, stageId }) {
   const { t } = useTranslation('pipeline');
-  const { deal, contactId, conversationId, stageId } = route.params ?? {};
   const { showToast } = useToast();
   const rules = useValidationRules();
   const organization = useOrganization();
@@ -67,7 +70,7 @@ export function DealFormScreen({ route }) {
   }
 
   return (
-    <FormScreen title={deal ? t('form.editTitle') : t('newDeal')} form={form} onSubmit={saveDeal}>
+    <FormScreen title={title} form={form} onSubmit={saveDeal}>
       {!deal && <ContactField control={form.control} disabled={Boolean(conversationId)} />}
       <FormTextField
         control={form.control}
@@ -94,5 +97,21 @@ export function DealFormScreen({ route }) {
       )}
       {!deal && !conversationId && <SourceField control={form.control} />}
     </FormScreen>
+  );
+}
+
+/** Edits `params.deal`, or creates a deal from the optional `contactId`, `conversationId` and `stageId`. */
+export function DealFormScreen({ route }) {
+  const { t } = useTranslation('pipeline');
+  const title = route.params?.deal ? t('form.editTitle') : t('newDeal');
+  // The form reads its default values once, so it waits for what they come from.
+  const queries = [useGetOrganizationQuery(), useListStagesQuery(), useListCurrenciesQuery()];
+  const pendingQuery = queries.find((query) => !query.currentData);
+  return pendingQuery ? (
+    <Screen header={<StackHeader title={title} />}>
+      <QueryContent query={pendingQuery} />
+    </Screen>
+  ) : (
+    <DealForm title={title} {...route.params} />
   );
 }
