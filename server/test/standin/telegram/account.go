@@ -56,6 +56,9 @@ func (a *Account) PushUpdate(kind string, content standin.Object) { a.queue.push
 // IsPolled reports whether a getUpdates call is open.
 func (a *Account) IsPolled() bool { return a.openPollCount.Load() > 0 }
 
+// CountPendingUpdates returns how many updates no poll has confirmed.
+func (a *Account) CountPendingUpdates() int { return a.queue.countUpdates() }
+
 // CountConflicts returns how many polls were ended by another one.
 func (a *Account) CountConflicts() int { return a.queue.countConflicts() }
 

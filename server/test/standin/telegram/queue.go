@@ -78,3 +78,9 @@ func (q *updateQueue) countConflicts() int {
 	defer q.mutex.Unlock()
 	return q.conflictCount
 }
+
+func (q *updateQueue) countUpdates() int {
+	q.mutex.Lock()
+	defer q.mutex.Unlock()
+	return len(q.updates)
+}
