@@ -28,16 +28,19 @@ async function openSample(app, timelineNames, conversationFields) {
     .flatMap((name) => samples.timelines[name])
     .map((message) => ({ ...message, createdAt }));
   const responses = {
-    [`**/conversations/${CONVERSATION_ID}`]: conversation,
-    [`**/conversations/${CONVERSATION_ID}/messages*`]: createList(messages.reverse()),
-    [`**/drafts/${draft.id}`]: draft,
-    [`**/contacts/${conversation.contactId}`]: { company: 'Citadel Hotel' },
-    '**/deals?*': createList([
+    [`/conversations/${CONVERSATION_ID}`]: conversation,
+    [`/conversations/${CONVERSATION_ID}/messages`]: createList(messages.reverse()),
+    [`/drafts/${draft.id}`]: draft,
+    [`/contacts/${conversation.contactId}`]: { company: 'Citadel Hotel' },
+    '/deals': createList([
       { title: '40 chairs', stageId: stage.id, valueMinor: 480_000, currency: 'USD' },
     ]),
   };
-  for (const [pattern, json] of Object.entries(responses)) {
-    await page.route(pattern, (route) => route.fulfill({ json }));
+  for (const [path, json] of Object.entries(responses)) {
+    await page.route(
+      ({ pathname }) => pathname === path,
+      (route) => route.fulfill({ json }),
+    );
   }
   await app.openConversation(CONVERSATION_ID);
   await app.getButton(app.t('actions.more')).waitFor();
@@ -144,12 +147,14 @@ test('a closed reply window', async ({ openApp, saveScreenshot }) => {
 test('loading and failing', async ({ openApp, saveScreenshot }) => {
   const app = await openApp();
   const [conversation] = (await app.api.get('/conversations')).items;
-  const heldRoute = new Promise((resolve) => app.page.route('**/messages', resolve));
+  let failRequests;
+  const failure = new Promise((resolve) => (failRequests = resolve));
+  await app.page.route('**/messages*', (route) => failure.then(() => route.abort()));
   await app.openConversation(conversation.id);
-  const route = await heldRoute;
+  await app.getButton(app.t('actions.more')).waitFor();
   await saveScreenshot(app, 'loading');
 
-  await route.abort();
+  failRequests();
   await app.getButton(app.t('actions.retry')).waitFor();
   await saveScreenshot(app, 'error');
 });
