@@ -25,6 +25,7 @@ type Capabilities struct {
 	MaxTextLength int
 	// MaxCaptionLength is zero where a file cannot have a caption.
 	MaxCaptionLength int
+	CanEditCaption   bool
 	// SendsWholeMessage is set where text and files go out together and are never split.
 	SendsWholeMessage bool
 	// HasThreads is set where one customer can have several conversations.
@@ -60,8 +61,8 @@ var capabilitiesByType = map[api.ChannelType]Capabilities{
 	},
 	api.ChannelTypeTelegram: {
 		ChannelCapabilities: api.ChannelCapabilities{CanEdit: true, CanDelete: true, CanRunCampaigns: true},
-		DeleteWindow:        2 * day,
-		MeasureText:         countUTF16Units, MaxTextLength: 4096, MaxCaptionLength: 1024, NeedsOpusVoice: true,
+		DeleteWindow:        2 * day, CanEditCaption: true,
+		MeasureText: countUTF16Units, MaxTextLength: 4096, MaxCaptionLength: 1024, NeedsOpusVoice: true,
 	},
 	api.ChannelTypeEmail: {
 		ChannelCapabilities: api.ChannelCapabilities{CanStartConversation: true, CanRunCampaigns: true},

@@ -40,17 +40,21 @@ func listActions(capabilities channel.Capabilities, message model.Message) []api
 	addAction(api.MessageActionTypeRemove, isFailed, 0)
 	addAction(api.MessageActionTypeReply, isOnPlatform, 0)
 	addAction(api.MessageActionTypeReact, isOnPlatform && capabilities.CanReact, capabilities.ReactWindow)
-	addAction(api.MessageActionTypeEdit, isSent && capabilities.CanEdit && isTextInLastPart(capabilities, message), capabilities.EditWindow)
+	addAction(api.MessageActionTypeEdit, isSent && isEditable(capabilities, message), capabilities.EditWindow)
 	addAction(api.MessageActionTypeDelete, isSent && capabilities.CanDelete, capabilities.DeleteWindow)
 	addAction(api.MessageActionTypeCorrect, isSent && capabilities.CanCorrect, 0)
 	addAction(api.MessageActionTypeMarkWrong, isSent && isAutomaticAnswer, 0)
 	return actions
 }
 
-// isTextInLastPart reports whether one edit on the platform can replace the message's whole text.
-func isTextInLastPart(capabilities channel.Capabilities, message model.Message) bool {
-	parts := capabilities.SplitMessage(message.Text, message.Attachments)
-	return message.Text != "" && len(parts) > 0 && parts[len(parts)-1].Text == message.Text
+// isEditable reports whether one edit on the platform can replace the message's whole text.
+func isEditable(capabilities channel.Capabilities, message model.Message) bool {
+	if !capabilities.CanEdit || message.Text == "" {
+		return false
+	}
+	return slices.ContainsFunc(capabilities.SplitMessage(message.Text, message.Attachments), func(part channel.Part) bool {
+		return part.Text == message.Text && (len(part.Attachments) == 0 || capabilities.CanEditCaption)
+	})
 }
 
 func checkAction(channelType api.ChannelType, message model.Message, actionType api.MessageActionType, now time.Time) error {

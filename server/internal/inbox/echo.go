@@ -15,8 +15,12 @@ const maxEchoDelay = time.Hour
 // matchOwnEcho reports whether echo is a message that Karwan sent. An echo can arrive before the
 // send call returns its external ID, or after that call timed out; it is then matched by content.
 func (c *Change) matchOwnEcho(echo channel.InboundMessage) (isOwn bool, err error) {
-	if stored, err := findByExternalID(c.Tx, c.Conversation.ChannelID, echo.ExternalID); stored != nil || err != nil {
-		return true, err
+	stored, err := findByExternalID(c.Tx, c.Conversation.ChannelID, echo.ExternalID)
+	if err != nil {
+		return false, err
+	}
+	if stored != nil {
+		return stored.Origin != api.MessageOriginEcho, nil
 	}
 	var candidates []model.Message
 	err = c.Tx.

@@ -155,7 +155,7 @@ func (c *Change) linkAd(message *model.Message, referral *channel.AdReferral) er
 
 // replacePlaceholder gives a stored unsupported message the content of its redelivery. WhatsApp
 // sends a message that could not be decrypted again under the same ID.
-func (c *Change) replacePlaceholder(redelivered *model.Message) error {
+func (c *Change) replacePlaceholder(source model.Channel, redelivered *model.Message) error {
 	stored, err := findByExternalID(c.Tx, redelivered.ChannelID, *redelivered.ExternalID)
 	if err != nil || stored == nil || stored.ConversationID != redelivered.ConversationID ||
 		stored.ContentType != api.ContentTypeUnsupported || redelivered.ContentType == api.ContentTypeUnsupported {
@@ -169,5 +169,11 @@ func (c *Change) replacePlaceholder(redelivered *model.Message) error {
 	if err := c.scheduleDownload(stored); err != nil {
 		return err
 	}
-	return c.refreshSummary()
+	if err := c.refreshSummary(); err != nil || !stored.AwaitsResponse {
+		return err
+	}
+	if err := c.addTask(observeJob, stored.ID); err != nil || c.Conversation.WaitingSince == nil {
+		return err
+	}
+	return c.routeToAI(source)
 }

@@ -76,7 +76,7 @@ func (c *Change) storeInboundMessage(source model.Channel, inbound channel.Inbou
 		return err
 	}
 	if !isInserted {
-		return c.replacePlaceholder(message)
+		return c.replacePlaceholder(source, message)
 	}
 	switch {
 	case inbound.IsHistory:
@@ -108,10 +108,7 @@ func (c *Change) applyCustomerMessage(source model.Channel, customer channel.Cus
 	conversation.LastInboundID = &message.ID
 	conversation.AdID = cmp.Or(message.AdID, conversation.AdID)
 	conversation.RemindAt, conversation.RemindUserID = nil, nil
-	if conversation.Mode == api.ConversationModeAI && source.AutoSend {
-		c.scheduleReply()
-	}
-	if _, err := c.CloseDraft(api.DraftStateSuperseded, nil); err != nil {
+	if err := c.routeToAI(source); err != nil {
 		return err
 	}
 	if !c.isNewest(message) {
@@ -119,6 +116,15 @@ func (c *Change) applyCustomerMessage(source model.Channel, customer channel.Cus
 	}
 	conversation.WaitingSince = cmp.Or(conversation.WaitingSince, &message.CreatedAt)
 	return nil
+}
+
+// routeToAI supersedes the pending draft, and asks the AI for a reply when it is in charge.
+func (c *Change) routeToAI(source model.Channel) error {
+	if c.Conversation.Mode == api.ConversationModeAI && source.AutoSend {
+		c.scheduleReply()
+	}
+	_, err := c.CloseDraft(api.DraftStateSuperseded, nil)
+	return err
 }
 
 // scheduleReply moves the reply back with each message of a burst, so that one reply covers them all.

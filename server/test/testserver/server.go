@@ -20,6 +20,7 @@ import (
 	"karwan/internal/channel"
 	"karwan/internal/config"
 	"karwan/test/fakes"
+	"karwan/test/standin/whatsappqr"
 	"karwan/test/testdb"
 )
 
@@ -63,6 +64,7 @@ func Start(t testing.TB, configure ...func(*Settings)) *Server {
 	t.Cleanup(httpServer.Close)
 	server.URL = httpServer.URL
 	server.Settings = server.createDefaultSettings()
+	server.Settings.Options.NewWhatsAppClient = (&whatsappqr.Network{}).NewClient
 	for _, apply := range configure {
 		apply(&server.Settings)
 	}

@@ -1,0 +1,79 @@
+// Package simulator plays the outside world for the dev server: the platforms, their customers and the mail server.
+package simulator
+
+import (
+	"bytes"
+	"context"
+	"crypto/rand"
+	"encoding/json"
+	"fmt"
+	"io"
+	"net/http"
+	"regexp"
+	"sync"
+
+	"karwan/api"
+	"karwan/internal/app"
+	"karwan/internal/auth"
+	"karwan/test/fakes"
+)
+
+var codePattern = regexp.MustCompile(`(?m)^\d{6}\b`)
+
+// Server is the running Karwan server.
+type Server struct {
+	App *app.App
+	// LoopbackURL reaches it from this machine, whatever PUBLIC_URL is.
+	LoopbackURL string
+
+	// signInMutex orders sign-ins, since a user has one code at a time.
+	signInMutex sync.Mutex
+}
+
+// SignIn starts a session for email without sending mail.
+func (s *Server) SignIn(ctx context.Context, email string) (api.Session, error) {
+	s.signInMutex.Lock()
+	defer s.signInMutex.Unlock()
+	mailer, service, clientAddress := &fakes.Mailer{}, auth.Service{Resources: s.App.Resources}, rand.Text()
+	service.Mailer = mailer
+	if err := service.RequestCode(ctx, clientAddress, api.CodeRequest{Email: email}); err != nil {
+		return api.Session{}, err
+	}
+	var code string
+	for _, message := range mailer.TakeMessages(email) {
+		code = codePattern.FindString(message.Text)
+	}
+	return service.VerifyCode(ctx, clientAddress, api.CodeVerification{Email: email, Code: code})
+}
+
+// CallAPI sends body to the API as the user with email, and returns the decoded response.
+func CallAPI[Result any](ctx context.Context, server *Server, email, method, path string, body any) (result Result, err error) {
+	session, err := server.SignIn(ctx, email)
+	if err != nil {
+		return result, err
+	}
+	encoded, err := json.Marshal(body)
+	if err != nil {
+		return result, err
+	}
+	request, err := http.NewRequestWithContext(ctx, method, server.LoopbackURL+path, bytes.NewReader(encoded))
+	if err != nil {
+		return result, err
+	}
+	request.Header.Set("Authorization", "Bearer "+session.AccessToken)
+	request.Header.Set("Content-Type", "application/json")
+	response, err := http.DefaultClient.Do(request)
+	if err != nil {
+		return result, err
+	}
+	defer response.Body.Close()
+	content, err := io.ReadAll(response.Body)
+	if err != nil {
+		return result, err
+	}
+	if response.StatusCode >= http.StatusBadRequest {
+		return result, fmt.Errorf("%s %s answered %d: %s", method, path, response.StatusCode, content)
+	}
+	err = json.Unmarshal(content, &result)
+	return result, err
+}
