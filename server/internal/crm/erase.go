@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"karwan/api"
+	"karwan/internal/knowledge"
 	"karwan/internal/model"
 )
 
@@ -13,6 +14,10 @@ import (
 // with those every message and whatever was learned from one.
 func (s *Service) EraseContact(ctx context.Context, actor model.Actor, contactID uuid.UUID) error {
 	return s.runTransaction(ctx, actor.OrganizationID, func(t *transaction) error {
+		// The learning job locks the knowledge before a conversation, so this does too.
+		if err := knowledge.MarkChanged(t.tx, t.organizationID); err != nil {
+			return err
+		}
 		conversations, err := t.lockConversations(contactID)
 		if err != nil {
 			return err

@@ -46,6 +46,9 @@ type matcher struct {
 // findMatch returns the leftmost occurrence of the first pattern that occurs, or nil.
 func (m matcher) findMatch(patterns ...pattern) *match {
 	for _, pattern := range patterns {
+		if !m.hasRequiredWords(pattern) {
+			continue
+		}
 		for start := range m.tokens {
 			if found := m.matchPattern(pattern, start); found != nil {
 				return found
@@ -53,6 +56,17 @@ func (m matcher) findMatch(patterns ...pattern) *match {
 		}
 	}
 	return nil
+}
+
+// hasRequiredWords rules out most patterns far more cheaply than matching them would.
+func (m matcher) hasRequiredWords(elements pattern) bool {
+	for index := range elements {
+		element := &elements[index]
+		if element.kind == elementWord && !element.isOptional && !slices.ContainsFunc(m.tokens, element.words.containsToken) {
+			return false
+		}
+	}
+	return true
 }
 
 func (m matcher) hasMatch(patterns []pattern) bool {

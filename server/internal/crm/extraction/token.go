@@ -111,7 +111,7 @@ func (t token) cutSuffix(suffix string) (stem token, ok bool) {
 	key, ok := strings.CutSuffix(t.key, suffix)
 	if ok && key != "" {
 		for index := range t.text {
-			if buildKey(t.text[:index]) == key {
+			if index >= len(key) && buildKey(t.text[:index]) == key {
 				return token{kind: t.kind, text: t.text[:index], key: key}, true
 			}
 		}

@@ -27,7 +27,7 @@ func newWordSet(entries []string) wordSet {
 	return set
 }
 
-func (s wordSet) containsToken(word token) bool {
+func (s *wordSet) containsToken(word token) bool {
 	return word.kind != kindBoundary && (s.keys[word.key] ||
 		slices.ContainsFunc(s.prefixes, func(prefix string) bool { return strings.HasPrefix(word.key, prefix) }) ||
 		slices.ContainsFunc(s.suffixes, func(suffix string) bool { return strings.HasSuffix(word.key, suffix) }))
