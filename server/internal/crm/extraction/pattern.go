@@ -153,8 +153,10 @@ func (m matcher) listStems(slot slot, words []token) [][]token {
 		}
 	}
 	lastIndex := len(words) - 1
+	last := words[lastIndex]
 	for _, suffix := range slot.suffixes {
-		if stem, ok := words[lastIndex].cutSuffix(suffix); ok && !m.isStopWord(words[lastIndex]) {
+		// A listed word can end in the same letters as a suffix.
+		if stem, ok := last.cutSuffix(suffix); ok && !m.isStopWord(last) && !m.titleModifiers.containsToken(last) {
 			stems = append(stems, append(slices.Clone(words[:lastIndex]), m.restoreEnding(stem)))
 		}
 	}

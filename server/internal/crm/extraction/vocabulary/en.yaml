@@ -148,6 +148,7 @@ patterns:
     my|our company|business|firm|shop name? is called|named {company}
     my|our company|business|firm name is {company}
     my|our company|business|firm is {company:capitalized}
+    and my company is {company} $
     ^ company name? , {company} $
     ^ job? title|position , {title} $
     on behalf of {company:known}
@@ -164,6 +165,7 @@ patterns:
   intents: |
     @want to? @buy @articles? {product}?
     can|could|may|do i|we @buy @articles? {product}?
+    want|wanna|like|love to? get|take the {product}
     how to @buy @articles? {product}?
     ill|well|will take|buy|order @articles? {product}
     ill|well|will take|buy|order it|them|both|this|that
@@ -200,7 +202,7 @@ patterns:
     discount|discounts|negotiable|negotiate|cheaper|overpriced|pricey
     too|very|bit|so|quite|thats expensive|steep
     price ... too|bit high
-    best|last|final|lowest|better|special price|offer|deal
+    best|last|final|lowest|better|special price|offer|deal|rate
     lower|reduce|drop|match the|your|that|their? price
     go|come any|a? bit? lower|down
     over|above|beyond my|our budget

@@ -11,11 +11,12 @@ words:
   need: მჭირდება გვჭირდება დამჭირდება დაგვჭირდება mchirdeba gvchirdeba
   buy: ვიყიდო ვიყიდოთ შევიძინო შევიძინოთ შევუკვეთო შევუკვეთოთ გამოვიწერო viyido vikido shevukveto shevidzino
   buying: ყიდვა ყიდვას შეძენა შეძენას შეკვეთა გამოწერა yidva shekveta shedzena
-  willBuy: ვიყიდი ვიყიდით ვყიდულობ ავიღებ ავიღებთ შევიძენ შევიძენთ შევუკვეთავ ვუკვეთავ viyidi avigeb
+  willBuy: ვიყიდი ვიყიდით ვყიდულობ შევიძენ შევიძენთ შევუკვეთავ ვუკვეთავ viyidi
+  take: ავიღებ ავიღებთ avigeb
   company: კომპანია ფირმა
   relatives: ძმა ძმის ძმამ დის მეუღლ* მეგობ* დედა* მამა მამის მამაჩემ* მძღოლ* კურიერ* მეზობ* კოლეგ*
   stopWords: >
-    @greetings @connectors @am @want @need @buy @buying @willBuy @company @relatives
+    @greetings @connectors @am @want @need @buy @buying @willBuy @take @company @relatives რამე რაღაც
     მე ჩვენ თქვენ თქვენი ის ეს ამ ამის ეგ ჩემი ჩვენი ვართ არის არ ვერ არა თუ ან მაგრამ რომ რა როგორ სად როდის რამდენი ძალიან
     უფრო ცოტა კიდევ უკვე ისევ ახლა დღეს ხვალ გუშინ მხოლოდ მადლობა შეიძლება გთხოვთ გაქვთ მაქვს დაახლოებით მაქსიმუმ ჯამში
     ვმუშაობ გწერთ მაინტერესებს ფას* ღირს ეღირება ბიუჯეტ* დახმარება* ინფორმაცია* პასუხ* ფოტო* სურათ* კითხვა* თანხა* ფულ*
@@ -105,8 +106,11 @@ patterns:
   intents: |
     @want|შეიძლება|შემიძლია|როგორ|sheidzleba|rogor რომ? @buy {product}?
     {product}? @buying @want|შეიძლება|შემიძლია
-    @want ამ|ამის? {product}? @buying
+    @want|მაინტერესებს|გვაინტერესებს ამ|ამის? {product}? @buying
     {product}? @willBuy
+    {product:counted} @take
+    ამას|მაგას|ორივეს @take
+    ^ @take $
     @want|@need {product:counted}
     {product:counted} @want|@need
     შეკვეთას ვადასტურებ*

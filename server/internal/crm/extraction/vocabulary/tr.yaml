@@ -23,6 +23,7 @@ words:
     var yok değil olarak adına olan olandan lütfen teşekkürler rica bey hanım adım ismim soyadım zaten aslında acaba
     almak satın sipariş* vermek etmek lazım gerek gerekiyor ihtiyacım* fiyat* teklif* bütçe* indirim toplam çalışıyorum
     bilgi* yardım destek randevu* haber cevap iade* geri para paramı fatura* fotoğraf resim katalog şey soru sorum onay
+    ölçü* fikir* fikrini* görüş* izin kargo* şube* mesaj* hata* sonuç* dönüş*
     saniye dakika dk saat gün hafta ay yıl kişilik cm metre inç kapaklı ev evde yanlış hatalı eksik müşteri* numara*
   surnames: >
     *oğlu yılmaz kaya demir şahin çelik yıldız yıldırım öztürk aydın özdemir arslan doğan kılıç aslan çetin kara koç kurt
@@ -115,6 +116,7 @@ patterns:
   continuations: |
     {company} @fromCompany|@atCompany
     {company:known}@ablative|@locative|@genitive
+    {company:capitalized}@ablative @writing
     {title}@copula
     {title} $
     ^ {company:known} $
@@ -125,7 +127,8 @@ patterns:
     ^ ben? bunu|şunu|onu|bundan|hemen? almak @want
     {product}? sipariş|siparişi vermek|etmek|oluşturmak|geçmek @want
     {product}? sipariş|siparişi verebilir*|vereceğim|vereceğiz|vericem|vereyim|veriyorum|edebilir*|edeceğim|onaylıyorum|onaylıyoruz
-    {product} @willBuy
+    {product:counted} @willBuy|alabilir*
+    için {product} alacağım|alacağız|alıcam|alıcaz
     ^ bunu|şunu|onu? @willBuy $
     {product:counted} lazım|gerekiyor|ihtiyacım*|@want|arıyorum|arıyoruz|ayırın|ayırır|gönderin
     # @units ... fiyat*|kaç|kadar
@@ -149,6 +152,7 @@ patterns:
     liraya|tlye|dolara|ye olur|verir|bırakır|olmaz
     tl|lira|dolar olsun|yapalım|yapsak|versem|verebilirim|veririm|olur
     fiyat* ... yüksek|fazla
+    en fazla ... verebilirim|veririm
     bütçemi* aşıyor
   signalBlockers: |
     kadar sürer|sürüyor|sürede|süre|zaman*|beklemem|bekle*|güzel|uzak*|ağır*|dayanır|kaldı
