@@ -24,6 +24,7 @@ func (a *App) wireTeam() error {
 	a.Inbox.Observers = append(a.Inbox.Observers, a.Notifications.NotifyMessages, followUps.SendAwayMessages)
 	a.Inbox.Interceptors = append(a.Inbox.Interceptors, a.Notifications.InterceptStartLink)
 	a.Inbox.AssignmentHooks = append(a.Inbox.AssignmentHooks, a.Notifications.NotifyAssignment)
+	a.Assistant.DraftHooks = append(a.Assistant.DraftHooks, a.Notifications.NotifyDraft, followup.SendAwayMessageForDraft)
 	a.Registry.ErrorHooks = append(a.Registry.ErrorHooks, a.Notifications.NotifyChannelError)
 	return nil
 }

@@ -57,12 +57,13 @@ func (s *Service) SendAwayMessages(ctx context.Context, messages []inbox.Custome
 }
 
 // SendAwayMessageForDraft is the draft hook for a customer whose answer waits for approval.
-func SendAwayMessageForDraft(change *inbox.Change, _ model.Draft) error {
+func SendAwayMessageForDraft(change *inbox.Change, draft model.Draft) error {
 	period, err := findClosedPeriod(change.Tx, change.Conversation.OrganizationID, change.Now)
 	if period == nil {
 		return err
 	}
-	return period.queueAwayMessage(change, change.Conversation.Language)
+	// After a short first message the conversation has no language yet, and the draft holds the best guess.
+	return period.queueAwayMessage(change, cmp.Or(change.Conversation.Language, language.DetectLocale(draft.Text, "")))
 }
 
 // findClosedPeriod returns nil when the organization is open or has no away message.
