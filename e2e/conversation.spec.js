@@ -205,9 +205,12 @@ test('picked photos and a recorded voice note reach the customer', async ({ open
   await app.getButton('Photos and videos').tap();
   await app.getButton('Send').tap();
   await app.getButton('Record a voice message').tap();
+  await expect(page.getByRole('timer')).not.toHaveText(/^0:0[0-3]$/);
   await app.getButton('Send').tap();
 
   const listFileKinds = async () =>
     (await listReceived()).flatMap(({ files = [] }) => files.map(({ kind }) => kind));
   await expect.poll(listFileKinds).toEqual(['image', 'image', 'voice']);
+  await app.getButton('Play').tap();
+  await expect(app.getButton('Pause')).toBeVisible();
 });

@@ -83,7 +83,7 @@ test('bubbles', async ({ openApp, saveScreenshot }) => {
   await app.getButton(app.t('contentTypes.image')).first().tap();
   await saveScreenshot(app, 'viewer');
 
-  await openSample(app, ['replies', 'cards', 'origins', 'media']);
+  await openSample(app, ['replies', 'media', 'cards', 'origins']);
   await app.page.getByTestId('message').nth(15).scrollIntoViewIfNeeded();
   await app.getButton(app.t('conversation:timeline.jumpToLatest')).waitFor();
   await saveScreenshot(app, 'jump-to-latest');
@@ -118,6 +118,7 @@ test('attaching and recording', async ({ openApp, saveScreenshot }) => {
   await app.page.context().grantPermissions(['microphone']);
   const { tapButton } = await openSample(app, []);
   await tapButton('conversation:voice.record');
+  await app.page.getByRole('timer').waitFor();
   await saveScreenshot(app, 'recording');
   await tapButton('conversation:voice.discard');
 

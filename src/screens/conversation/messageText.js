@@ -12,10 +12,11 @@ export function isOpenableUrl(url) {
   return OPENABLE_URL_PATTERN.test(url);
 }
 
-// In right-to-left text the groups of `+964 750 123 4567` would be drawn in reverse order.
+// In right-to-left text the groups of `+964 750 123 4567` would be drawn in reverse order, and a
+// line break between them would mix them up as well.
 function isolatePhoneNumbers(text) {
   return text.replace(DIGIT_GROUPS_PATTERN, (digits) =>
-    digits.length >= MIN_PHONE_LENGTH ? isolateLeftToRight(digits) : digits,
+    digits.length >= MIN_PHONE_LENGTH ? isolateLeftToRight(digits.replace(/ /g, '\u00A0')) : digits,
   );
 }
 

@@ -14,7 +14,7 @@ it('leaves a URL with another scheme as plain text', () => {
 
 it('keeps the digit groups of a phone number in order in right-to-left text', () => {
   expect(splitMessageText('ژمارەکەم +964 750 123 4567 یە')).toEqual([
-    { text: 'ژمارەکەم \u2066+964 750 123 4567\u2069 یە' },
+    { text: 'ژمارەکەم \u2066+964\u00A0750\u00A0123\u00A04567\u2069 یە' },
   ]);
 });
 

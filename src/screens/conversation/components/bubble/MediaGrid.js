@@ -47,7 +47,7 @@ export function MediaGrid({ attachments }) {
           <Icon icon={ImageIcon} size={28} color="textMuted" />
           <AttachmentImage
             attachment={attachment}
-            transition={150}
+
             style={StyleSheet.absoluteFill}
           />
         </>

@@ -78,7 +78,7 @@ function TemplateForm({ template, hint, submitLabel, onSubmit, onBack }) {
           key={variable}
           control={control}
           name={`values.${index}`}
-          label={t('templates.variable', { name: isolateLeftToRight(variable) })}
+          label={t('templates.variable', { name: isolateLeftToRight(`{{${variable}}}`) })}
           hint={index === 0 ? hint : undefined}
           rules={rules.required}
           maxLength={MAX_VALUE_LENGTH}

@@ -114,15 +114,23 @@ function DraftActions({ draft }) {
   );
 }
 
-/** The pending draft `draftId`, if there is one and the composer is not editing it. */
+// The server discards the draft when a person's reply arrives, so a queued one already replaces it.
+function selectIsDraftReplaced(state, conversationId, draftId) {
+  const isQueuedReply = (item) =>
+    item.conversationId === conversationId && item.kind === 'message' && !item.failureCode;
+  return (
+    selectComposition(state, conversationId).revision?.source.id === draftId ||
+    selectOutboxItems(state).some(isQueuedReply)
+  );
+}
+
+/** The pending draft `draftId`, unless the user is editing it or has answered in its place. */
 export const DraftCard = memo(function DraftCard({ draftId }) {
   const { t } = useTranslation('conversation');
   const { conversationId } = useThread();
   const draft = useGetDraftQuery(draftId ?? skipToken).currentData;
-  const isBeingEdited = useSelector(
-    (state) => selectComposition(state, conversationId).revision?.source.id === draftId,
-  );
-  if (draft?.state !== 'pending' || isBeingEdited) {
+  const isReplaced = useSelector((state) => selectIsDraftReplaced(state, conversationId, draftId));
+  if (draft?.state !== 'pending' || isReplaced) {
     return null;
   }
   return (

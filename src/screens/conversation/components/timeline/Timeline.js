@@ -23,7 +23,7 @@ function TimelineList({ items, query, pendingDraftId }) {
   const isOnline = useIsOnline();
   const listRef = useRef(null);
   const position = useLatestPosition(listRef, items);
-  const highlight = useMessageHighlight(listRef, items);
+  const highlight = useMessageHighlight(listRef, items, query);
 
   // After an error the cached pages may be outdated, and a loaded page would hide that.
   function loadOlderPage() {

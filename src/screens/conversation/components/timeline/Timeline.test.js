@@ -25,6 +25,16 @@ jest.mock('../bubble/BubbleContext', () => {
 const LIST_ROUTE = 'GET /conversations/:id/messages';
 const READ_ROUTE = 'POST /conversations/:id/read';
 
+/** Renders a timeline whose `pages` of messages run from the newest to the oldest. */
+function renderPages(pages) {
+  function listMessages({ params }) {
+    const index = Number(params.cursor ?? 0);
+    const nextCursor = index + 1 < pages.length ? String(index + 1) : null;
+    return params.since ? createList() : createList(pages[index], nextCursor);
+  }
+  return renderConversation({ routes: { [LIST_ROUTE]: listMessages } });
+}
+
 function scrollTimeline(y) {
   const size = { width: 390, height: 600 };
   fireEvent.scroll(screen.getByTestId('timeline'), {
@@ -96,19 +106,21 @@ it('catches up on a missed reply and assignment from the server’s own time', a
 });
 
 it('loads the older page at the top of the list', async () => {
-  const pages = {
-    first: createList([createReply()], 'older'),
-    older: createList([createMessage()]),
-  };
-  await renderConversation({
-    routes: {
-      [LIST_ROUTE]: ({ params }) => (params.since ? createList() : pages[params.cursor ?? 'first']),
-    },
-  });
+  await renderPages([[createReply()], [createMessage()]]);
 
   fireEvent(screen.getByTestId('timeline'), 'endReached');
 
   expect(await screen.findByText('Do you deliver to Erbil?')).toBeOnTheScreen();
+});
+
+it('loads older pages until it finds the message of a tapped quote', async () => {
+  const question = createMessage();
+  const reply = createReply({ replyToId: question.id, replyTo: question });
+  await renderPages([[reply], [createMessage({ text: 'Hello?' })], [question]]);
+
+  await pressButton(/Do you deliver/);
+
+  await waitFor(() => expect(screen.getAllByTestId('message')).toHaveLength(3));
 });
 
 it('starts each day with one separator', async () => {
