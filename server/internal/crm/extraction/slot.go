@@ -54,7 +54,7 @@ func (v *vocabulary) isName(c candidate) bool {
 		return false
 	}
 	// Where no capitals show the end of a name, an unknown word belongs to it only when something else does.
-	hasClearEnd := c.hasSuffix || c.next.kind == kindBoundary || v.connectors.containsToken(c.next)
+	hasClearEnd := c.next.kind == kindBoundary || v.connectors.containsToken(c.next) || (c.hasSuffix && v.isListedName(c.words[0]))
 	return matchesAll(c.words[1:], func(word token) bool {
 		return word.isTitleCase() || v.isListedName(word) || (hasClearEnd && word == c.getLastWord())
 	})
@@ -108,7 +108,9 @@ func (v *vocabulary) isCapitalizedCompany(c candidate) bool {
 }
 
 func (v *vocabulary) isTitle(c candidate) bool {
-	return matchesAll(c.words, v.isTitleWord) && slices.ContainsFunc(c.words, v.titles.containsToken)
+	isInnerWord := func(word token) bool { return v.isTitleWord(word) || v.titleLinks.containsToken(word) }
+	return v.isTitleWord(c.words[0]) && v.isTitleWord(c.getLastWord()) && matchesAll(c.words, isInnerWord) &&
+		slices.ContainsFunc(c.words, v.titles.containsToken)
 }
 
 func (v *vocabulary) isTitleWord(word token) bool {

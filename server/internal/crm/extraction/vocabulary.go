@@ -52,10 +52,11 @@ type vocabulary struct {
 	givenNames wordSet
 	currencies []currencyName
 
-	exactStopWords                                    []string
-	stopWords, greetings, connectors                  wordSet
-	surnames, nameParticles                           wordSet
-	titles, titleModifiers, companyMarkers, locations wordSet
+	exactStopWords                     []string
+	stopWords, greetings, connectors   wordSet
+	surnames, nameParticles            wordSet
+	titles, titleModifiers, titleLinks wordSet
+	companyMarkers, locations          wordSet
 
 	introductions, continuations []pattern
 	intents, intentBlockers      []pattern
@@ -119,6 +120,7 @@ func compileVocabulary(locale api.Locale, file vocabularyFile) (*vocabulary, err
 		nameParticles:   newWordSet(c.expandList("nameParticles")),
 		titles:          newWordSet(c.expandList("titles")),
 		titleModifiers:  newWordSet(c.expandList("titleModifiers")),
+		titleLinks:      newWordSet(c.expandList("titleLinks")),
 		companyMarkers:  newWordSet(c.expandList("companyMarkers")),
 		locations:       newWordSet(c.expandList("locations")),
 		introductions:   c.compilePatterns("introductions"),

@@ -34,7 +34,7 @@ words:
     customer client number phone email name send call get know see
     english arabic kurdish turkish georgian iraqi american british
   nameParticles: abu al el abdul van von de
-  # A title needs one of titles, and may have titleModifiers.
+  # A title needs one of titles, and may have titleModifiers, with titleLinks between them.
   titles: >
     manager director owner founder cofounder ceo cto cfo coo president vp head officer engineer architect designer
     accountant consultant supervisor coordinator specialist assistant buyer dentist doctor pharmacist lawyer teacher
@@ -43,6 +43,8 @@ words:
     general managing sales marketing procurement purchasing operations project office store branch finance financial hr
     technical senior junior chief vice deputy regional commercial interior civil site account product logistics
     facilities facility business development export supply chain software admin
+  titleLinks: of and
+  # A word that makes a name a company's.
   companyMarkers: >
     ltd llc inc co corp plc gmbh limited company corporation group holding holdings trading industries logistics
     construction contracting engineering consulting solutions systems technologies tech services foods motors energy
@@ -122,6 +124,7 @@ patterns:
   # What customers say about themselves. For each field, the first pattern that fills it wins.
   introductions: |
     my full? name is|s @honorifics? ,? {name}
+    ^ the name is {name:full}
     my names @honorifics? {name}
     my name {name:known}
     ^ full? name , {name} $
@@ -139,6 +142,7 @@ patterns:
     ^ {name:known} from {company:known} here? $
     call me {name:known} $
     regards|sincerely|cheers , {name:full} $
+    , {name:full} , {title} , {company:capitalized} $
     @iAm @articles? {title} at|of|for|with|from {company:capitalized}
     @iAm @articles {title}
     i am @articles? {title}
@@ -178,6 +182,7 @@ patterns:
     need|want|require|reserve about|around? {product:counted}
     id|wed|would like {product:counted}
     looking for {product:counted}
+    need|want|like|take # of these|those|them|this
     can|could i|we get|have {product:counted}
     price|cost|much|@quote for|of|on? {product:counted}
     put me|us down for
@@ -189,7 +194,7 @@ patterns:
     it|that|delivery|shipping will take
     take it|them|this|that back|to|up
   price: |
-    how much
+    how|hw much
     price|prices|pricing|pricelist
     what|whats ... cost|costs|rate|rates
     ^ cost
@@ -197,6 +202,7 @@ patterns:
     send|need|want|like|get|give|request|requesting|prepare|provide|email|share|have ... @quote
     please|pls|kindly|you|u quote
     ^ @quote for|on|please|pls
+    rfq
     send|prepare|make ... an|your|price|commercial offer|proposal
   negotiation: |
     discount|discounts|negotiable|negotiate|cheaper|overpriced|pricey
@@ -219,7 +225,7 @@ patterns:
     good|great|fair|nice price|prices
   # An amount counts with buying intent, with negotiation, or with one of these.
   amountCues: |
-    budget|spend|afford|total|max|maximum
+    budget|aside|spend|afford|total|max|maximum
     can|could|will|ill|to pay
     i|we have about|around|only
   amountBlockers: |

@@ -77,7 +77,7 @@ numbers:
   1000000: milyon
 
 currencies:
-  TRY: ₺ tl tlye tllik tldir lira*
+  TRY: ₺ tl tlye tlden tllik tldir lira*
   USD: dolar*
   EUR: avro*
 
@@ -86,6 +86,7 @@ patterns:
     ^ benim? adım|ismim soyadım? {name}
     benim adım|ismim {name}
     adım|ismim {name:known}
+    ^ isim {name:known} $
     ^ ad|adı|isim soyad|soyadı|soyisim? , {name} $
     ^ ben {name:full} ,? {company:known}@ablative
     ^ ben {name:full} ,? {company:known}@locative
@@ -98,6 +99,7 @@ patterns:
     ^ {name:full} ben $
     ^ {name:known} ben {company:known}@ablative
     saygılarımla|saygılar|sevgiler , {name:full} $
+    , {name:full} , {title} , {company:capitalized} $
     {company} @fromCompany @writing
     {company:known}@ablative @writing
     {company} @atCompany {title}? olarak? çalışıyorum
@@ -129,8 +131,8 @@ patterns:
     {product}? sipariş|siparişi verebilir*|vereceğim|vereceğiz|vericem|vereyim|veriyorum|edebilir*|edeceğim|onaylıyorum|onaylıyoruz
     {product:counted} @willBuy|alabilir*
     için {product} alacağım|alacağız|alıcam|alıcaz
-    ^ bunu|şunu|onu? @willBuy $
-    {product:counted} lazım|gerekiyor|ihtiyacım*|@want|arıyorum|arıyoruz|ayırın|ayırır|gönderin
+    ^ bunu|şunu|onu|anlaştık|peki? @willBuy $
+    {product:counted} lazım|gerekiyor|ihtiyacım*|@want|arıyorum|arıyoruz|ayırın|ayırır|gönderin|gönderir
     # @units ... fiyat*|kaç|kadar
   intentBlockers: |
     iptal|iade|vazgeçtim|vazgeçtik|istemiyorum|istemiyoruz|teslim
@@ -141,7 +143,7 @@ patterns:
     kaç para|tl|lira|dolar
   quote: |
     teklif|teklifi|teklifinizi ... alabilir*|almak|rica|gönder*|bekliyor*|@want|verir|verebilir*|hazırla*|ilet*|atar|lazım|yolla*
-    fiyat teklifi
+    fiyat teklifi|çalışması
     proforma
   negotiation: |
     indirim|indirimi|iskonto*|pazarlık*|pahalı*|ikram
@@ -152,6 +154,7 @@ patterns:
     liraya|tlye|dolara|ye olur|verir|bırakır|olmaz
     tl|lira|dolar olsun|yapalım|yapsak|versem|verebilirim|veririm|olur
     fiyat* ... yüksek|fazla
+    liradan|tlden|dolardan fazla veremem|vermem|ödeyemem
     en fazla ... verebilirim|veririm
     bütçemi* aşıyor
   signalBlockers: |
