@@ -9,7 +9,6 @@ import (
 	"os"
 
 	"github.com/caarlos0/env/v11"
-	"github.com/prometheus/client_golang/prometheus/promhttp"
 	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
@@ -75,8 +74,7 @@ func runServe(ctx context.Context, arguments []string) error {
 	group.Go(func() error { return server.Run(ctx) })
 	group.Go(func() error { return app.ListenAndServe(ctx, "HTTP_ADDR", settings.HTTPAddr, server.Router) })
 	if settings.MetricsAddr != "" {
-		metrics := promhttp.HandlerFor(server.Metrics, promhttp.HandlerOpts{})
-		group.Go(func() error { return app.ListenAndServe(ctx, "METRICS_ADDR", settings.MetricsAddr, metrics) })
+		group.Go(func() error { return app.ListenAndServe(ctx, "METRICS_ADDR", settings.MetricsAddr, server.NewMetricsHandler()) })
 	}
 	return errors.Join(group.Wait(), server.Close())
 }

@@ -14,12 +14,10 @@ import (
 
 	"karwan/api"
 	"karwan/dev/simulator"
+	"karwan/internal/model"
+	"karwan/test/process"
 	"karwan/test/standin"
-)
-
-const (
-	stepTimeout  = time.Minute
-	pollInterval = 15 * time.Millisecond
+	"karwan/test/testdb"
 )
 
 //go:embed chats.json
@@ -72,8 +70,6 @@ func (s *seeder) playChats(ctx context.Context) error {
 }
 
 func (s *seeder) playStep(ctx context.Context, step step) error {
-	ctx, cancel := context.WithTimeout(ctx, stepTimeout)
-	defer cancel()
 	play := s.playUserStep
 	if step.User == "" {
 		play = s.playCustomerStep
@@ -81,10 +77,7 @@ func (s *seeder) playStep(ctx context.Context, step step) error {
 	if err := play(ctx, step); err != nil {
 		return err
 	}
-	var isIdle bool
-	return s.waitForRow(ctx, &isIdle, `SELECT true WHERE NOT EXISTS (SELECT FROM message_tasks)
-		AND NOT EXISTS (SELECT FROM conversations WHERE reply_due_at IS NOT NULL)
-		AND NOT EXISTS (SELECT FROM messages WHERE is_queued)`)
+	return process.WaitUntil(ctx, "no work is pending", func() bool { return testdb.IsIdle(s.server.App.Resources.DB) })
 }
 
 func (s *seeder) playCustomerStep(ctx context.Context, step step) error {
@@ -98,10 +91,12 @@ func (s *seeder) playCustomerStep(ctx context.Context, step step) error {
 	if _, err := platform.SendMessage(ctx, customer, standin.Message{Text: step.Customer, Subject: step.Subject, Ad: step.Ad}); err != nil {
 		return err
 	}
-	var stored struct{ ConversationID uuid.UUID }
-	err := s.waitForRow(ctx, &stored, "SELECT conversation_id FROM messages WHERE direction = 'in' AND text = ?", step.Customer)
-	step.chat.conversationID = stored.ConversationID
-	return err
+	return process.WaitUntil(ctx, "the message is stored", func() bool {
+		var stored model.Message
+		err := s.server.App.Resources.DB.Take(&stored, "direction = 'in' AND text = ?", step.Customer).Error
+		step.chat.conversationID = stored.ConversationID
+		return err == nil
+	})
 }
 
 func (s *seeder) playUserStep(ctx context.Context, step step) error {
@@ -115,15 +110,4 @@ func (s *seeder) playUserStep(ctx context.Context, step step) error {
 	path := fmt.Sprintf("/conversations/%s/%s", step.chat.conversationID, route)
 	_, err := simulator.CallAPI[json.RawMessage](ctx, s.server, step.User+emailDomain, http.MethodPost, path, body)
 	return err
-}
-
-// waitForRow polls query until it returns a row, or ctx ends.
-func (s *seeder) waitForRow(ctx context.Context, row any, query string, arguments ...any) error {
-	for {
-		result := s.server.App.Resources.DB.WithContext(ctx).Raw(query, arguments...).Scan(row)
-		if result.Error != nil || result.RowsAffected > 0 {
-			return result.Error
-		}
-		time.Sleep(pollInterval)
-	}
 }

@@ -2,23 +2,16 @@
 package simulator
 
 import (
-	"bytes"
 	"context"
 	"crypto/rand"
-	"encoding/json"
-	"fmt"
-	"io"
-	"net/http"
-	"regexp"
 	"sync"
 
 	"karwan/api"
 	"karwan/internal/app"
 	"karwan/internal/auth"
 	"karwan/test/fakes"
+	"karwan/test/process"
 )
-
-var codePattern = regexp.MustCompile(`(?m)^\d{6}\b`)
 
 // Server is the running Karwan server.
 type Server struct {
@@ -41,7 +34,7 @@ func (s *Server) SignIn(ctx context.Context, email string) (api.Session, error) 
 	}
 	var code string
 	for _, message := range mailer.TakeMessages(email) {
-		code = codePattern.FindString(message.Text)
+		code = process.CodePattern.FindString(message.Text)
 	}
 	return service.VerifyCode(ctx, clientAddress, api.CodeVerification{Email: email, Code: code})
 }
@@ -52,28 +45,6 @@ func CallAPI[Result any](ctx context.Context, server *Server, email, method, pat
 	if err != nil {
 		return result, err
 	}
-	encoded, err := json.Marshal(body)
-	if err != nil {
-		return result, err
-	}
-	request, err := http.NewRequestWithContext(ctx, method, server.LoopbackURL+path, bytes.NewReader(encoded))
-	if err != nil {
-		return result, err
-	}
-	request.Header.Set("Authorization", "Bearer "+session.AccessToken)
-	request.Header.Set("Content-Type", "application/json")
-	response, err := http.DefaultClient.Do(request)
-	if err != nil {
-		return result, err
-	}
-	defer response.Body.Close()
-	content, err := io.ReadAll(response.Body)
-	if err != nil {
-		return result, err
-	}
-	if response.StatusCode >= http.StatusBadRequest {
-		return result, fmt.Errorf("%s %s answered %d: %s", method, path, response.StatusCode, content)
-	}
-	err = json.Unmarshal(content, &result)
+	err = process.Client{BaseURL: server.LoopbackURL, AccessToken: session.AccessToken}.Call(ctx, method, path, body, &result)
 	return result, err
 }

@@ -6,6 +6,7 @@ import (
 
 	"karwan/api"
 	"karwan/internal/clock"
+	"karwan/test/process"
 	"karwan/test/standin"
 	"karwan/test/standin/email"
 	"karwan/test/standin/instagram"
@@ -59,7 +60,7 @@ func (w *World) startMailSink() (err error) {
 }
 
 func printSignInCode(message smtpsink.Message) {
-	if code := codePattern.FindString(message.Text); code != "" {
+	if code := process.CodePattern.FindString(message.Text); code != "" {
 		fmt.Printf("Sign-in code for %s: %s\n", message.To, code)
 	}
 }

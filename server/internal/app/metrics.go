@@ -3,10 +3,22 @@ package app
 import (
 	"context"
 	"math"
+	"net/http"
+	"net/http/pprof"
 
 	"github.com/prometheus/client_golang/prometheus"
 	"github.com/prometheus/client_golang/prometheus/collectors"
+	"github.com/prometheus/client_golang/prometheus/promhttp"
 )
+
+// NewMetricsHandler returns the handler of METRICS_ADDR: Prometheus metrics and Go profiles, with no authentication.
+func (a *App) NewMetricsHandler() http.Handler {
+	router := http.NewServeMux()
+	router.Handle("GET /metrics", promhttp.HandlerFor(a.Metrics, promhttp.HandlerOpts{}))
+	router.HandleFunc("GET /debug/pprof/", pprof.Index)
+	router.HandleFunc("GET /debug/pprof/profile", pprof.Profile)
+	return router
+}
 
 func (a *App) wireMetrics() error {
 	pool, err := a.Resources.DB.DB()

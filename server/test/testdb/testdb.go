@@ -15,6 +15,7 @@ import (
 	"github.com/peterldowns/pgtestdb/migrators/common"
 	"github.com/redis/go-redis/v9"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
 	"karwan/internal/app"
 	"karwan/migrations"
@@ -30,8 +31,17 @@ func GetRedisURL() string {
 	return cmp.Or(os.Getenv("REDIS_URL"), defaultRedisURL)
 }
 
-// CreateDatabase returns the URL of a new database. It is dropped, with its Redis keys, after a test that passes.
+// CreateDatabase returns the URL of a new, migrated database. It is dropped, with its Redis keys, after a test that passes.
 func CreateDatabase(t testing.TB) string {
+	return createDatabase(t, migrator{})
+}
+
+// CreateEmptyDatabase is CreateDatabase without the migrations.
+func CreateEmptyDatabase(t testing.TB) string {
+	return createDatabase(t, pgtestdb.NoopMigrator{})
+}
+
+func createDatabase(t testing.TB, migrator pgtestdb.Migrator) string {
 	t.Helper()
 	server, err := pgx.ParseConfig(cmp.Or(os.Getenv("DATABASE_URL"), defaultDatabaseURL))
 	require.NoError(t, err)
@@ -44,7 +54,7 @@ func CreateDatabase(t testing.TB) string {
 		Database:                  "postgres",
 		Options:                   "sslmode=disable",
 		ForceTerminateConnections: true,
-	}, migrator{})
+	}, migrator)
 	t.Cleanup(func() { deleteRedisKeys(t, "*"+created.Database+"*") })
 	return created.URL()
 }
@@ -72,4 +82,13 @@ func (migrator) Hash() (string, error) {
 
 func (migrator) Migrate(ctx context.Context, pool *sql.DB, _ pgtestdb.Config) error {
 	return app.Migrate(ctx, pool)
+}
+
+// IsIdle reports whether no message awaits an observer, a download, an AI reply or delivery.
+func IsIdle(db *gorm.DB) bool {
+	var isPending bool
+	err := db.Raw(`SELECT EXISTS (SELECT FROM message_tasks)
+		OR EXISTS (SELECT FROM conversations WHERE reply_due_at IS NOT NULL)
+		OR EXISTS (SELECT FROM messages WHERE is_queued)`).Scan(&isPending).Error
+	return err == nil && !isPending
 }

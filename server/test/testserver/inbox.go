@@ -12,6 +12,7 @@ import (
 	"karwan/internal/channel"
 	"karwan/internal/inbox"
 	"karwan/internal/model"
+	"karwan/test/testdb"
 )
 
 const (
@@ -30,13 +31,7 @@ func (s *Server) WaitUntil(description string, condition func() bool) {
 // WaitForIdle waits until no message awaits an observer, a download, an AI reply or delivery.
 func (s *Server) WaitForIdle() {
 	s.t.Helper()
-	s.WaitUntil("no work is pending", func() bool {
-		var isPending bool
-		require.NoError(s.t, s.DB.Raw(`SELECT EXISTS (SELECT FROM message_tasks)
-			OR EXISTS (SELECT FROM conversations WHERE reply_due_at IS NOT NULL)
-			OR EXISTS (SELECT FROM messages WHERE is_queued)`).Scan(&isPending).Error)
-		return !isPending
-	})
+	s.WaitUntil("no work is pending", func() bool { return testdb.IsIdle(s.DB) })
 }
 
 // NewInboundText returns a text that customerID, which is also the profile name, sent just now.

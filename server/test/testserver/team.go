@@ -2,16 +2,14 @@ package testserver
 
 import (
 	"crypto/rand"
-	"regexp"
 
 	"github.com/stretchr/testify/require"
 
 	"karwan/api"
 	"karwan/internal/model"
 	"karwan/internal/organization"
+	"karwan/test/process"
 )
-
-var codePattern = regexp.MustCompile(`\d{6}`)
 
 // Team is an Iraqi organization with one signed-in user of each role.
 type Team struct {
@@ -70,7 +68,7 @@ func (s *Server) RequestCode(email string) string {
 	s.NewAnonymousClient().Post("/auth/request-code", api.CodeRequest{Email: email}).RequireSuccess()
 	messages := s.Mailer.TakeMessages(email)
 	require.NotEmpty(s.t, messages)
-	return codePattern.FindString(messages[len(messages)-1].Text)
+	return process.CodePattern.FindString(messages[len(messages)-1].Text)
 }
 
 // SignIn starts a new session for email.
