@@ -18,7 +18,8 @@ const maxSkippedValueLength = 100
 var (
 	// Google Contacts joins the values of one cell with ":::".
 	valueSeparatorPattern = regexp.MustCompile(`[,;/|،\n]|:::| - `)
-	emptyCellPattern      = regexp.MustCompile(`(?i)^(?:[-–—_.?]+|#?n/a|null)$`)
+	// These stand for no value, except the salutations, which Outlook writes under "Title".
+	ignoredCellPattern = regexp.MustCompile(`(?i)^(?:[^\pL\pN]+|#?n/a|null|(?:mr|mrs|ms|miss)\.?)$`)
 )
 
 // importedRow is a row's contact, or the reason why the row is skipped.
@@ -31,9 +32,10 @@ type importedRow struct {
 func parseImportedRow(row spreadsheet.Row, country string) importedRow {
 	imported := importedRow{number: row.Number, contact: model.Contact{Source: api.ContactSourceManual}}
 	for key, cells := range row.Values {
-		row.Values[key] = slices.DeleteFunc(cells, emptyCellPattern.MatchString)
+		row.Values[key] = slices.DeleteFunc(cells, ignoredCellPattern.MatchString)
 	}
-	row.Values[string(api.ContactFieldName)] = []string{joinNameParts(row)}
+	names := row.Values[string(api.ContactFieldName)]
+	row.Values[string(api.ContactFieldName)] = slices.Replace(names, 0, min(len(names), 1), joinNameParts(row))
 	for _, field := range contactFields {
 		for _, cell := range row.Values[string(field)] {
 			values, err := parseCell(field, cell, country)
