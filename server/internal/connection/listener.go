@@ -26,10 +26,12 @@ func (s *Service) listenWithBackoff(ctx context.Context, source model.Channel) {
 		}
 		if err != nil && ctx.Err() == nil {
 			s.Logger.Warn("listener failed", "channelId", source.ID, "error", err)
-			if failure := channel.ClassifyError(err); failure.Class == channel.ClassReconnect {
+			failure := channel.ClassifyError(err)
+			if failure.Class == channel.ClassReconnect {
 				s.reportListenerError(ctx, source, failure)
 				return
 			}
+			delay = max(delay, failure.RetryAfter)
 		}
 		channel.Sleep(ctx, delay)
 	}

@@ -43,7 +43,7 @@ func (s *Service) ReceiveWebhook(ctx context.Context, channelID uuid.UUID, heade
 	}
 	var refusals, failures []error
 	for _, row := range rows {
-		if account, events, err := s.parseWebhook(row, header, body); err != nil {
+		if account, events, err := s.parseWebhook(ctx, row, header, body); err != nil {
 			refusals = append(refusals, err)
 		} else {
 			failures = append(failures, s.ingestWebhookEvents(ctx, account, events))
@@ -58,14 +58,14 @@ func (s *Service) ReceiveWebhook(ctx context.Context, channelID uuid.UUID, heade
 	return errors.Join(failures...)
 }
 
-func (s *Service) parseWebhook(row model.Channel, header http.Header, body []byte) (channel.Account, []channel.Event, error) {
+func (s *Service) parseWebhook(ctx context.Context, row model.Channel, header http.Header, body []byte) (channel.Account, []channel.Event, error) {
 	receiver, ok := s.channels.Connectors[row.Type].(channel.WebhookReceiver)
 	if !ok {
 		return channel.Account{}, nil, apperror.New(api.ErrorCodeNotFound, "the channel has no webhook")
 	}
 	account, err := s.channels.DecryptAccount(row)
 	if err != nil {
-		return account, nil, err
+		return account, nil, errors.Join(err, s.channels.ReportError(ctx, row, channel.ClassifyError(err)))
 	}
 	events, err := receiver.ParseWebhook(account, header, body)
 	return account, events, err

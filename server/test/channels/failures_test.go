@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"net/http"
 	"slices"
+	"strings"
 	"testing"
 	"time"
 
@@ -94,6 +95,15 @@ func TestReconnect_WithStoredCredentialsResumesTheChannel(t *testing.T) {
 		require.True(t, reconnected.LastError.IsNull())
 		require.Nil(t, f.replyWithText(f.receiveQuestion(), "500 USD").FailureCode)
 	})
+}
+
+func TestChangedSecretKey_SetsTheChannelToError(t *testing.T) {
+	f := startConnectedFixture(t, api.ChannelTypeWhatsappCloud)
+	f.Restart(func() { f.Settings.Environment["SECRET_KEY"] = strings.Repeat("cd", 32) })
+
+	require.Error(t, f.platform.(metaPlatform).PostWebhook(t.Context(), f.captureTexts(shilan)))
+
+	require.Equal(t, new(api.ErrorCodeCredentialsInvalid), f.loadChannelRow().LastError)
 }
 
 func TestSecrets_ReachNoLogResponseOrPlainColumn(t *testing.T) {

@@ -13,6 +13,7 @@ import (
 
 	"karwan/api"
 	"karwan/internal/model"
+	"karwan/test/fakes"
 	"karwan/test/standin"
 	"karwan/test/standin/instagram"
 	"karwan/test/standin/messenger"
@@ -84,14 +85,16 @@ type fixture struct {
 	channelType api.ChannelType
 	platform    standin.Platform
 	channel     api.Channel
+	replyModel  *fakes.ReplyModel
 	log         *logBuffer
 }
 
 func startFixture(t *testing.T, channelType api.ChannelType, configure ...func(*testserver.Settings)) *fixture {
-	f := &fixture{t: t, channelType: channelType, log: &logBuffer{}}
+	f := &fixture{t: t, channelType: channelType, replyModel: &fakes.ReplyModel{}, log: &logBuffer{}}
 	f.Server = testserver.Start(t, slices.Insert(configure, 0, func(settings *testserver.Settings) {
 		delete(settings.Options.Connectors, channelType)
 		settings.Environment["ALLOWED_PRIVATE_NETWORKS"] = "127.0.0.0/8"
+		settings.Options.ReplyModel = f.replyModel
 		recorder := slog.NewTextHandler(f.log, &slog.HandlerOptions{Level: slog.LevelDebug})
 		settings.Options.Logger = slog.New(slog.NewMultiHandler(settings.Options.Logger.Handler(), recorder))
 		f.platform = platformFactories[channelType](t, settings)
