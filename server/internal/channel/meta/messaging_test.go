@@ -36,7 +36,7 @@ func buildAttachment(attachmentType, payloadFields string) string {
 func parseEvent(array, fields string) ([]channel.Event, error) {
 	account := channel.Account{Channel: model.Channel{ExternalAccountID: "1"}, Credentials: api.ChannelCredentials{AppSecret: new("secret")}}
 	body := []byte(`{"entry":[{"id":"1","` + array + `":[{"sender":{"id":"2"},"recipient":{"id":"1"},"timestamp":1799000000000,` + fields + `}]}]}`)
-	parser := MessagingParser{KindsByAttachmentType: map[string]api.AttachmentKind{"image": api.AttachmentKindImage}}
+	parser := MessagingParser{KindsByAttachmentType: map[string]api.AttachmentKind{"story_mention": api.AttachmentKindImage}}
 	return parser.ParseWebhook(account, standin.BuildWebhookHeader("secret", body), body)
 }
 
