@@ -11,7 +11,6 @@ import (
 	"net/http"
 	"time"
 
-	"github.com/redis/go-redis/v9"
 	"golang.org/x/sync/errgroup"
 
 	"karwan/api"
@@ -26,7 +25,6 @@ import (
 	"karwan/internal/mail"
 	"karwan/internal/media"
 	"karwan/internal/ratelimit"
-	"karwan/internal/realtime"
 )
 
 const (
@@ -59,9 +57,10 @@ type App struct {
 	Registry  *channel.Registry
 	Router    http.Handler
 
-	config  config.Config
-	options Options
-	redis   *redis.Client
+	config    config.Config
+	options   Options
+	pingRedis func(context.Context) error
+	closers   []func() error
 	// runners work in the background until their context is cancelled.
 	runners []func(context.Context) error
 }
@@ -102,10 +101,6 @@ func (a *App) wire(ctx context.Context) (err error) {
 	}
 	maps.Copy(a.Registry.Connectors, a.options.Connectors)
 
-	if a.Hub, err = realtime.NewHub(ctx, a.Resources.Events); err != nil {
-		return err
-	}
-	a.runners = append(a.runners, a.Hub.Run, a.Resources.Jobs.Run)
 	a.CheckHealth = a.pingStores
 	a.UserLimiter = &ratelimit.UserLimiter{RequestsPerMinute: a.config.UserRequestsPerMinute}
 	if err := a.wireMetrics(); err != nil {
@@ -121,7 +116,7 @@ func (a *App) pingStores(ctx context.Context) error {
 	if err := a.Resources.DB.WithContext(ctx).Exec("SELECT 1").Error; err != nil {
 		return fmt.Errorf("%w: %w", apperror.New(api.ErrorCodeUnavailable, "PostgreSQL does not answer"), err)
 	}
-	if err := a.redis.Ping(ctx).Err(); err != nil {
+	if err := a.pingRedis(ctx); err != nil {
 		return fmt.Errorf("%w: %w", apperror.New(api.ErrorCodeUnavailable, "Redis does not answer"), err)
 	}
 	return nil

@@ -49,6 +49,7 @@ func (a *App) connectPostgres(ctx context.Context) (err error) {
 	if err != nil {
 		return err
 	}
+	a.closers = append(a.closers, pool.Close)
 	return database.CheckMigrated(ctx, pool)
 }
 
@@ -59,28 +60,32 @@ func (a *App) connectRedis(ctx context.Context) error {
 		return errors.New("REDIS_URL must have the form redis://user:password@host:port/database")
 	}
 	options.ContextTimeoutEnabled = true
-	a.redis = redis.NewClient(options)
-	if err := a.redis.Ping(ctx).Err(); err != nil {
+	client := redis.NewClient(options)
+	a.closers = append(a.closers, client.Close)
+	a.pingRedis = func(ctx context.Context) error { return client.Ping(ctx).Err() }
+	if err := a.pingRedis(ctx); err != nil {
 		return fmt.Errorf("connect to REDIS_URL: %w", err)
 	}
 
 	// asynq has no key prefix and pub/sub ignores the Redis database number, so the namespace is what
 	// keeps two installations on one Redis apart.
 	namespace := fmt.Sprintf("karwan:%s:%d", a.Resources.DB.WithContext(ctx).Migrator().CurrentDatabase(), options.DB)
-	a.Resources.Jobs = jobs.NewQueue(a.redis, namespace, a.Resources.Logger)
-	a.Resources.Events = realtime.NewBus(a.redis, namespace, a.Resources.Clock, a.Resources.Logger)
-	a.Resources.Limiter = ratelimit.NewLimiter(a.redis, namespace)
+	bus := realtime.NewBus(client, namespace, a.Resources.Clock, a.Resources.Logger)
+	hub, err := realtime.NewHub(ctx, bus)
+	if err != nil {
+		return err
+	}
+	a.Resources.Events, a.Hub = bus, hub
+	a.Resources.Jobs = jobs.NewQueue(client, namespace, a.Resources.Logger)
+	a.Resources.Limiter = ratelimit.NewLimiter(client, namespace)
+	a.runners = append(a.runners, hub.Run, a.Resources.Jobs.Run)
 	return nil
 }
 
 // Close releases the connections to PostgreSQL and Redis.
-func (a *App) Close() error {
-	var errs []error
-	if a.redis != nil {
-		errs = append(errs, a.redis.Close())
+func (a *App) Close() (err error) {
+	for _, closeConnections := range a.closers {
+		err = errors.Join(err, closeConnections())
 	}
-	if a.Resources.DB != nil {
-		errs = append(errs, database.Close(a.Resources.DB))
-	}
-	return errors.Join(errs...)
+	return err
 }

@@ -18,7 +18,6 @@ import (
 	"karwan/internal/inbox"
 	"karwan/internal/media"
 	"karwan/internal/ratelimit"
-	"karwan/internal/realtime"
 )
 
 // Handlers implements api.StrictServerInterface.
@@ -34,7 +33,7 @@ type Handlers struct {
 	Auth        *auth.Service
 	Inbox       *inbox.Service
 	Media       *media.Store
-	Hub         *realtime.Hub
+	Hub         SocketHub
 	UserLimiter *ratelimit.UserLimiter
 	Metrics     *prometheus.Registry
 	CheckHealth func(context.Context) error

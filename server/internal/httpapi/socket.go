@@ -1,6 +1,18 @@
 package httpapi
 
-import "github.com/gin-gonic/gin"
+import (
+	"net/http"
+
+	"github.com/gin-gonic/gin"
+
+	"karwan/internal/model"
+)
+
+// SocketHub is implemented by realtime.Hub. infra.Resources says why it is an interface.
+type SocketHub interface {
+	ServeSocket(writer http.ResponseWriter, request *http.Request, actor model.Actor)
+	CountSockets() int
+}
 
 func (h *Handlers) serveSocket(c *gin.Context) {
 	actor, err := h.Auth.Authenticate(c.Request.Context(), c.Query("token"))

@@ -8,7 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"karwan/api"
-	"karwan/internal/realtime"
+	"karwan/internal/infra"
 )
 
 // Push is a batch of notifications for one user, in that user's language.
@@ -28,7 +28,7 @@ type PushSender interface {
 
 // SocketSender is the PushSender that needs no vendor: it writes to the user's open WebSockets.
 type SocketSender struct {
-	Events *realtime.Bus
+	Events infra.EventBus
 }
 
 // SendPush implements PushSender.
