@@ -51,7 +51,7 @@ func thresholdLocally(contrast *image.Gray) []bool {
 		cellIndex := getCellIndex(index)
 		peaks.Pix[cellIndex] = max(peaks.Pix[cellIndex], value)
 	}
-	peaks = filterWindows(peaks, peakRadiusCells, slices.Max)
+	peaks = filterWindows(peaks, image.Pt(peakRadiusCells, peakRadiusCells), slices.Max)
 	isForeground := make([]bool, len(contrast.Pix))
 	for index, value := range contrast.Pix {
 		isForeground[index] = value >= minForegroundContrast && value >= peaks.Pix[getCellIndex(index)]/5*2

@@ -10,7 +10,7 @@ const maxPhraseWords = 9
 
 // separatorPattern matches a bar, or a dot or dash between spaces in any of the forms that OCR gives it.
 var (
-	separatorPattern = regexp.MustCompile(`\|| [^\pL\pN&/ ]+ `)
+	separatorPattern = regexp.MustCompile(`\|| (?:[^\pL\pN&/ ]+|[Ilا]) `)
 	connectorPattern = regexp.MustCompile(`[,،] | at | / `)
 )
 

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"image"
 	"image/color"
+	"math"
 	"slices"
 
 	"github.com/disintegration/imaging"
@@ -20,7 +21,9 @@ const (
 
 // region is a rectangle that holds one line of text, or a part of one while lines are being formed.
 type region struct {
-	bounds       image.Rectangle
+	bounds image.Rectangle
+	// glyphHeight is the height of the tallest component.
+	glyphHeight  int
 	peakContrast uint8
 }
 
@@ -45,11 +48,11 @@ func findLineImages(gray *image.Gray) []lineImage {
 func groupIntoLines(components []component) []region {
 	regions := make([]region, len(components))
 	for index, item := range components {
-		regions[index] = region{bounds: item.bounds, peakContrast: item.peakContrast}
+		regions[index] = region{bounds: item.bounds, glyphHeight: item.bounds.Dy(), peakContrast: item.peakContrast}
 	}
-	for previousCount := 0; previousCount != len(regions); {
-		previousCount = len(regions)
-		regions = mergeRegions(mergeRegions(regions, areOnOneLine), isMarkOf)
+	// A hyphen that joins a word as its mark can close the gap to the next word, hence the second round.
+	for range 2 {
+		regions = attachMarks(mergeNeighbors(regions))
 	}
 	regions = slices.DeleteFunc(regions, func(line region) bool {
 		return line.bounds.Dy() < minLineHeight || line.bounds.Dx() < line.bounds.Dy()*3/2
@@ -58,16 +61,13 @@ func groupIntoLines(components []component) []region {
 	return regions[:min(len(regions), maxLineCount)]
 }
 
-// mergeRegions joins pairs of regions until shouldMerge holds for none, in either order.
-func mergeRegions(regions []region, shouldMerge func(a, b image.Rectangle) bool) []region {
+// mergeNeighbors joins regions until no two are on one line.
+func mergeNeighbors(regions []region) []region {
 	var merged []region
 	for _, current := range regions {
-		isMergeable := func(other region) bool {
-			return shouldMerge(current.bounds, other.bounds) || shouldMerge(other.bounds, current.bounds)
-		}
-		for index := slices.IndexFunc(merged, isMergeable); index >= 0; index = slices.IndexFunc(merged, isMergeable) {
-			current.bounds = current.bounds.Union(merged[index].bounds)
-			current.peakContrast = max(current.peakContrast, merged[index].peakContrast)
+		isNeighbor := func(other region) bool { return areOnOneLine(current, other) }
+		for index := slices.IndexFunc(merged, isNeighbor); index >= 0; index = slices.IndexFunc(merged, isNeighbor) {
+			current = joinRegions(current, merged[index])
 			merged = slices.Delete(merged, index, index+1)
 		}
 		merged = append(merged, current)
@@ -75,18 +75,46 @@ func mergeRegions(regions []region, shouldMerge func(a, b image.Rectangle) bool)
 	return merged
 }
 
-// areOnOneLine reports whether a and b have similar heights, overlap vertically and are at most a wide space apart.
-func areOnOneLine(a, b image.Rectangle) bool {
-	height := min(a.Dy(), b.Dy())
-	gap := measureGap(a, b)
-	return max(a.Dy(), b.Dy()) <= 2*height && -gap.Y >= height/2 && gap.X <= height*3/2
+func joinRegions(a, b region) region {
+	return region{
+		bounds: a.bounds.Union(b.bounds), glyphHeight: max(a.glyphHeight, b.glyphHeight), peakContrast: max(a.peakContrast, b.peakContrast),
+	}
 }
 
-// isMarkOf reports whether mark is a dot, an accent or punctuation of line.
-func isMarkOf(mark, line image.Rectangle) bool {
-	height := line.Dy()
-	gap := measureGap(mark, line)
-	return mark.Dy() <= height/2 && mark.Dx() <= height && line.Dx() > height && gap.Y <= height/5 && gap.X <= height/2
+// areOnOneLine reports whether a and b are alike, overlap vertically and are at most a wide space apart.
+func areOnOneLine(a, b region) bool {
+	height := min(a.bounds.Dy(), b.bounds.Dy())
+	gap, joined := measureGap(a.bounds, b.bounds), joinRegions(a, b)
+	areAlike := joined.glyphHeight <= height*5/2 && joined.peakContrast/2 <= min(a.peakContrast, b.peakContrast)
+	return areAlike && -gap.Y >= height/2 && gap.X <= height*3/2 && joined.bounds.Dy() <= 2*joined.glyphHeight
+}
+
+// attachMarks joins each dot, accent and punctuation mark to the nearest line.
+func attachMarks(regions []region) []region {
+	slices.SortStableFunc(regions, func(a, b region) int { return cmp.Compare(b.bounds.Dy(), a.bounds.Dy()) })
+	// Distances are measured to bareLines, or a line would grow from mark to mark into the next one.
+	var bareLines, lines []region
+	for _, current := range regions {
+		nearestIndex, nearestGap := -1, math.MaxInt
+		for index, line := range bareLines {
+			if gap := measureGap(current.bounds, line.bounds); isMarkOf(current, line) && max(gap.X, gap.Y) < nearestGap {
+				nearestIndex, nearestGap = index, max(gap.X, gap.Y)
+			}
+		}
+		if nearestIndex >= 0 {
+			lines[nearestIndex] = joinRegions(lines[nearestIndex], current)
+		} else {
+			bareLines, lines = append(bareLines, current), append(lines, current)
+		}
+	}
+	return lines
+}
+
+func isMarkOf(mark, line region) bool {
+	height := line.bounds.Dy()
+	gap := measureGap(mark.bounds, line.bounds)
+	isSmall := mark.bounds.Dy() <= height/2 && mark.bounds.Dx() <= height
+	return isSmall && mark.peakContrast >= line.peakContrast/3 && gap.Y <= height/4 && gap.X <= height/2
 }
 
 // measureGap returns the space between a and b on each axis, which is negative where they overlap.
@@ -95,7 +123,7 @@ func measureGap(a, b image.Rectangle) image.Point {
 }
 
 func cropLine(contrast *image.Gray, line region) image.Image {
-	cropped := imaging.Crop(contrast, line.bounds.Inset(-2))
+	cropped := imaging.Crop(contrast, line.bounds.Inset(-line.bounds.Dy()/8))
 	scaled := convertToGray(imaging.Resize(cropped, 0, lineImageHeight, imaging.CatmullRom))
 	for index, value := range scaled.Pix {
 		scaled.Pix[index] = uint8(255 - min(int(value)*255/int(line.peakContrast), 255))
