@@ -18,6 +18,7 @@ import {
   useDiscardDraftMutation,
   useGetDraftQuery,
 } from '../../../../redux/endpoints/drafts';
+import { selectOutboxItems } from '../../../../redux/outbox';
 import { colors, spacing, TOUCH_TARGET } from '../../../../theme';
 import { useSendErrorHandler } from '../../hooks/useSendErrorHandler';
 import { useThread } from '../../ThreadContext';
