@@ -119,15 +119,15 @@ func buildDraft(question Question, reply Reply) model.Draft {
 	if reply.Entry != nil {
 		draft.EntryID, draft.EntryTitle = new(reply.Entry.ID), new(reply.Entry.Title)
 	}
-	if canBecomeExample(question, reply.HoldReason) {
+	if CanBecomeExample(question, reply.HoldReason) {
 		draft.Question = question.Text
 	}
 	return draft
 }
 
-// canBecomeExample is false when the text does not stand alone, or when a person's decision on the
+// CanBecomeExample is false when the text does not stand alone, or when a person's decision on the
 // draft would say nothing about whether the entry fits the text.
-func canBecomeExample(question Question, holdReason api.HoldReason) bool {
+func CanBecomeExample(question Question, holdReason api.HoldReason) bool {
 	uninformativeReasons := []api.HoldReason{
 		api.HoldReasonNoText, api.HoldReasonPersonRequested, api.HoldReasonSeveralQuestions,
 		api.HoldReasonLanguage, api.HoldReasonUngrounded,

@@ -10,8 +10,8 @@ import (
 // Calibrator holds the coefficients of a logistic regression over Features.
 type Calibrator [FeatureCount]float64
 
-// DefaultCalibrator is the output of `go run ./bench/replies -data DIR -fit`.
-var DefaultCalibrator = Calibrator{-3, 3, 4, 2, -1, -1, -2, -1, 1, 0, 0, 0}
+// DefaultCalibrator is the output of `go run ./bench/replies -data DIR`.
+var DefaultCalibrator = Calibrator{-3.086, 4.278, 3.732, -0.274, 0.870, 0.169, -1.117, 0.229, 0.426, 0.577, -0.085, -0.313}
 
 // Predict returns the probability that a match with features is right.
 func (c Calibrator) Predict(features Features) float64 {
