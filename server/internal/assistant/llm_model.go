@@ -5,12 +5,9 @@ import (
 	"context"
 	"errors"
 	"log/slog"
-	"regexp"
-	"slices"
 
 	"karwan/api"
 	"karwan/internal/knowledge"
-	"karwan/internal/knowledge/matcher"
 	"karwan/internal/language"
 	"karwan/internal/llm"
 )
@@ -21,9 +18,6 @@ Choose the one entry whose answer settles the question. Reply with that answer i
 its own words. You may add a greeting and leave out whole sentences that the question does not need. Add no fact, price, number or link.
 Answer with one JSON object: {"entryIndex": the entry's index, or null when none settles the question,
 "text": the reply, "confidence": the probability from 0 to 1 that the reply is right}.`
-
-// literalPattern matches what a reply must copy exactly: links, addresses, and currency and percent signs.
-var literalPattern = regexp.MustCompile(`[^\s(]*[\pL\d]\.\pL{2}(?:\S*[\pL\d])?|\S*@\w+|[\p{Sc}%٪]`)
 
 // LLMModel lets the operator's LLM choose among the best entries and word the reply. The built-in
 // match caps its confidence, and replaces it when it fails.
@@ -90,16 +84,4 @@ func (m LLMModel) requestReply(ctx context.Context, question Question, entries [
 		return written, errors.New("the LLM's completion needs confidence, text and the entryIndex of a listed entry")
 	}
 	return written, nil
-}
-
-// isGrounded reports whether text says only what answer says, in the same language.
-func isGrounded(text, answer string) bool {
-	allowedLiterals := literalPattern.FindAllString(answer, -1)
-	for _, literal := range literalPattern.FindAllString(text, -1) {
-		if !slices.Contains(allowedLiterals, literal) {
-			return false
-		}
-	}
-	answerLocale := language.DetectLocale(answer, "")
-	return text == answer || (language.DetectLocale(text, answerLocale) == answerLocale && matcher.IsRestatement(text, answer))
 }

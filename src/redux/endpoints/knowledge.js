@@ -2,11 +2,10 @@ import { api } from '../api';
 import { keepOffline } from '../offlineCache';
 import { cursorPaging, getListItems } from '../paging';
 
-const LIST_TAG = { type: 'Knowledge', id: 'list' };
 const UNANSWERED_TAG = { type: 'Knowledge', id: 'unanswered' };
 
 // An entry's own query is left out: after a deletion its refetch would fail.
-const ENTRY_DEPENDENT_TAGS = [LIST_TAG, UNANSWERED_TAG, 'Ad'];
+const ENTRY_DEPENDENT_TAGS = ['Knowledge', 'Ad'];
 
 const knowledgeApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -17,11 +16,7 @@ const knowledgeApi = api.injectEndpoints({
         url: '/knowledge',
         params: { ...queryArg, cursor: pageParam },
       }),
-      providesTags: [LIST_TAG],
-    }),
-    getKnowledgeSummary: build.query({
-      query: () => '/knowledge/summary',
-      providesTags: [LIST_TAG],
+      providesTags: ['Knowledge'],
     }),
     getKnowledgeEntry: build.query({
       query: (entryId) => `/knowledge/${entryId}`,
@@ -72,7 +67,7 @@ const knowledgeApi = api.injectEndpoints({
     }),
     deleteLearnedExample: build.mutation({
       query: (exampleId) => ({ url: `/learned-examples/${exampleId}`, method: 'DELETE' }),
-      invalidatesTags: ['LearnedExample', LIST_TAG],
+      invalidatesTags: ['LearnedExample', 'Knowledge'],
     }),
     listAds: build.infiniteQuery({
       infiniteQueryOptions: cursorPaging,
@@ -95,7 +90,6 @@ export const {
   useDeleteLearnedExampleMutation,
   useDismissUnansweredQuestionsMutation,
   useGetKnowledgeEntryQuery,
-  useGetKnowledgeSummaryQuery,
   useImportKnowledgeMutation,
   useListAdsInfiniteQuery,
   useListKnowledgeInfiniteQuery,

@@ -11,7 +11,7 @@ import (
 type Calibrator [FeatureCount]float64
 
 // DefaultCalibrator is the output of `go run ./bench/replies -data DIR`.
-var DefaultCalibrator = Calibrator{-3.086, 4.278, 3.732, -0.274, 0.870, 0.169, -1.117, 0.229, 0.426, 0.577, -0.085, -0.313}
+var DefaultCalibrator = Calibrator{-2.48, 3.60, 3.60, 1.20, -1.21, -0.45}
 
 // Predict returns the probability that a match with features is right.
 func (c Calibrator) Predict(features Features) float64 {
@@ -31,7 +31,7 @@ func shiftProbability(probability, logitOffset float64) float64 {
 // is never positive: people approve drafts more readily than they would let them be sent unread.
 func fitLogitOffsets(entries []Entry) []float64 {
 	allFeedback := slices.Concat(api.ToArray(entries, func(entry Entry) []Feedback { return entry.Feedback })...)
-	organizationOffset := min(fitLogitOffset(allFeedback, 0), 0)
+	organizationOffset := fitLogitOffset(allFeedback, 0)
 	return api.ToArray(entries, func(entry Entry) float64 {
 		return min(organizationOffset+fitLogitOffset(entry.Feedback, organizationOffset), 0)
 	})

@@ -10,14 +10,8 @@ const (
 	featureIntercept = iota
 	featureScore
 	featureMargin
-	featureSimilarity
-	featureRivalSimilarity
-	featureUnknownTerms
-	featureExtraKeywords
-	featureMissingKeywords
-	featureKeywordSupport
-	featureWordCount
-	featureEntryCount
+	featureSharedKeywords
+	featureMissingKeyword
 	featureExampleCount
 	// FeatureCount is the number of inputs.
 	FeatureCount
@@ -28,40 +22,42 @@ type Features [FeatureCount]float64
 
 func (m *Matcher) computeFeatures(question query, ranking []int) Features {
 	winner, score := m.entries[ranking[0]], question.scores[ranking[0]]
-	nearest, similarity := question.findNearest(winner.positives)
-	rivalScore, rivalSimilarity := m.measureRivals(question, ranking[1:])
-	knownWeight := 0.0
-	for _, current := range question.row {
-		knownWeight += float64(current.value * current.value)
+	rivalScore := 0.0
+	for _, index := range ranking[1:] {
+		if !question.hasDifferentNumber(m.entries[index]) {
+			rivalScore = max(rivalScore, question.scores[index])
+		}
 	}
-	supportCount := 0
-	for _, keyword := range question.keywords {
-		supportCount = max(supportCount, winner.keywordCounts[keyword])
-	}
-	exampleCount := float64(max(len(winner.positives), 1))
+	exampleCount := float64(len(winner.positives))
 	return Features{
-		featureIntercept:       1,
-		featureScore:           score,
-		featureMargin:          math.Sqrt(max(score-rivalScore, 0)),
-		featureSimilarity:      similarity,
-		featureRivalSimilarity: rivalSimilarity,
-		featureUnknownTerms:    1 - knownWeight,
-		featureExtraKeywords:   m.computeKeywordShare(question.keywords, func(keyword string) bool { return winner.keywordCounts[keyword] == 0 }),
-		featureMissingKeywords: m.computeKeywordShare(nearest.keywords, func(keyword string) bool { return !slices.Contains(question.keywords, keyword) }),
-		featureKeywordSupport:  float64(supportCount) / exampleCount,
-		featureWordCount:       math.Log1p(float64(len(question.words))),
-		featureEntryCount:      math.Log(float64(len(m.entries))),
-		featureExampleCount:    math.Log(exampleCount),
+		featureIntercept:      1,
+		featureScore:          score,
+		featureMargin:         math.Sqrt(max(score-rivalScore, 0)),
+		featureSharedKeywords: math.Log1p(float64(winner.countSharedKeywords(question.keywords))),
+		featureMissingKeyword: float64(winner.countMissingKeywordUses(question.keywords)) / (exampleCount + 1),
+		featureExampleCount:   math.Log(exampleCount),
 	}
 }
 
-// measureRivals returns the best score and similarity among the entries that the text's numbers do not rule out.
-func (m *Matcher) measureRivals(question query, entryIndexes []int) (score, similarity float64) {
-	for _, index := range entryIndexes {
-		if rival := m.entries[index]; !question.hasDifferentNumber(rival) {
-			_, nearestSimilarity := question.findNearest(rival.positives)
-			score, similarity = max(score, question.scores[index]), max(similarity, nearestSimilarity)
+func (e *trainedEntry) countSharedKeywords(keywords []string) int {
+	count := 0
+	for _, keyword := range keywords {
+		count += min(e.keywordCounts[keyword], 1)
+	}
+	return count
+}
+
+func (e *trainedEntry) computeNewKeywordShare(keywords []string) float64 {
+	return float64(len(keywords)-e.countSharedKeywords(keywords)) / float64(max(len(keywords), 1))
+}
+
+// countMissingKeywordUses returns how many examples have the entry's most common keyword that is not among keywords.
+func (e *trainedEntry) countMissingKeywordUses(keywords []string) int {
+	useCount := 0
+	for keyword, count := range e.keywordCounts {
+		if count > useCount && !slices.Contains(keywords, keyword) {
+			useCount = count
 		}
 	}
-	return score, similarity
+	return useCount
 }

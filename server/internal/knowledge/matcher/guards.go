@@ -22,7 +22,7 @@ var separatorReplacer = strings.NewReplacer(",", ".", "٫", ".", "٬", ".")
 func (m *Matcher) findHoldReason(question query, match Match) api.HoldReason {
 	winner := m.entries[match.EntryIndexes[0]]
 	switch {
-	case match.Features[featureSimilarity] >= exactSimilarity:
+	case question.isExampleOf(winner):
 		return ""
 	case match.BaseConfidence < minConfidence:
 		return api.HoldReasonNoMatch
@@ -103,13 +103,12 @@ func (m *Matcher) hasSecondQuestion(question query, entryIndex int) bool {
 	if len(parts) < 2 || len(parts) > maxPartCount {
 		return len(parts) > maxPartCount
 	}
-	isCovered := func(keyword string) bool { return m.entries[entryIndex].keywordCounts[keyword] > 0 }
 	return slices.ContainsFunc(parts, func(words []language.Word) bool {
-		coveredShare := m.computeKeywordShare(listKeywords(words), isCovered)
-		if coveredShare == 1 {
+		newShare := m.entries[entryIndex].computeNewKeywordShare(listKeywords(words))
+		if newShare == 0 {
 			return false
 		}
-		if coveredShare < 0.5 && isQuestion(words) {
+		if newShare > 0.5 && isQuestion(words) {
 			return true
 		}
 		match := m.rankEntries(m.buildQuery(words))

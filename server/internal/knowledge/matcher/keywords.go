@@ -1,7 +1,6 @@
 package matcher
 
 import (
-	"math"
 	"slices"
 
 	"karwan/internal/language"
@@ -34,32 +33,6 @@ func listKeywords(words []language.Word) []string {
 	}
 	slices.Sort(keywords)
 	return slices.Compact(keywords)
-}
-
-// computeKeywordShare returns the share of keywords that satisfy isCounted, rare ones weighing more.
-func (m *Matcher) computeKeywordShare(keywords []string, isCounted func(keyword string) bool) float64 {
-	var counted, total float64
-	for _, keyword := range keywords {
-		weight := math.Log(float64(len(m.entries)+priorEntryCount) / float64(max(m.keywordFrequencies[keyword], 1)))
-		total += weight
-		if isCounted(keyword) {
-			counted += weight
-		}
-	}
-	if total == 0 {
-		return 0
-	}
-	return counted / total
-}
-
-// IsRestatement reports whether text says nothing beyond source: it has no other keyword or number,
-// and negates the same keywords.
-func IsRestatement(text, source string) bool {
-	words, sourceWords := splitTopicWords(text), language.SplitWords(source)
-	negated, sourceNegated := listNegatedKeywords(words), listNegatedKeywords(sourceWords)
-	keywords := listKeywords(words)
-	return len(keywords) > 0 && isSubset(keywords, listKeywords(sourceWords)) && isSubset(listNumbers(words), listNumbers(sourceWords)) &&
-		isSubset(negated, sourceNegated) && isSubset(sourceNegated, negated)
 }
 
 func isSubset(values, superset []string) bool {

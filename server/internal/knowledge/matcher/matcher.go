@@ -14,6 +14,9 @@ const (
 	maxCandidateCount = 3
 	exactSimilarity   = 0.999
 	exactConfidence   = 0.99
+	// newKeywordPenalty, times the share of a text's keywords that the entry has never seen, is taken
+	// from the logit. It trades coverage for precision: "open an account" is not about opening hours.
+	newKeywordPenalty = 1.5
 	// ambiguousConfidence is below the lowest threshold that an organization can set.
 	ambiguousConfidence = 0.45
 	// Below minConfidence an entry is not worth showing as a draft.
@@ -22,11 +25,9 @@ const (
 
 // Matcher is immutable and safe for concurrent use.
 type Matcher struct {
-	index   termIndex
-	entries []*trainedEntry
-	// keywordFrequencies counts the entries that have each keyword.
-	keywordFrequencies map[string]int
-	calibrator         Calibrator
+	index      termIndex
+	entries    []*trainedEntry
+	calibrator Calibrator
 }
 
 // Match is the result for one text.
@@ -47,7 +48,6 @@ type query struct {
 	words        []language.Word
 	keywords     []string
 	numbers      []string
-	row          []cell
 	similarities []float32
 	scores       []float64
 }
@@ -64,8 +64,8 @@ func (m *Matcher) Match(text string) Match {
 }
 
 func (m *Matcher) buildQuery(words []language.Word) query {
-	question := query{words: words, keywords: listKeywords(words), numbers: listNumbers(words), row: m.index.buildRow(countTerms(words))}
-	question.similarities = m.index.computeSimilarities(question.row)
+	question := query{words: words, keywords: listKeywords(words), numbers: listNumbers(words)}
+	question.similarities = m.index.computeSimilarities(m.index.buildRow(countTerms(words)))
 	question.scores = api.ToArray(m.entries, func(entry *trainedEntry) float64 {
 		return float64(computeDotProduct(question.similarities, entry.supportVectors))
 	})
@@ -78,7 +78,7 @@ func (m *Matcher) rankEntries(question query) Match {
 	exactCount := 0
 	for index, entry := range m.entries {
 		ranking[index] = index
-		if _, similarity := question.findNearest(entry.positives); similarity >= exactSimilarity {
+		if question.isExampleOf(entry) {
 			const exactBonus = 100
 			ranks[index] += exactBonus
 			exactCount++
@@ -88,12 +88,13 @@ func (m *Matcher) rankEntries(question query) Match {
 
 	winner := m.entries[ranking[0]]
 	match := Match{EntryIndexes: ranking[:min(len(ranking), maxCandidateCount)], Features: m.computeFeatures(question, ranking)}
-	match.BaseConfidence = min(m.calibrator.Predict(match.Features), exactConfidence)
+	penalty := newKeywordPenalty * winner.computeNewKeywordShare(question.keywords)
+	match.BaseConfidence = min(shiftProbability(m.calibrator.Predict(match.Features), -penalty), exactConfidence)
 	if exactCount == 1 {
 		match.BaseConfidence = exactConfidence
 	}
 	match.Confidence = shiftProbability(match.BaseConfidence, winner.logitOffset)
-	if exactCount > 1 || question.isNearerToNegative(winner) {
+	if exactCount > 1 || question.isNearerToNegative(winner) || question.hasReplacedKeyword(winner) {
 		match.Confidence = min(match.Confidence, ambiguousConfidence)
 	}
 	return match
@@ -107,6 +108,17 @@ func (q query) findNearest(examples []example) (nearest example, similarity floa
 		}
 	}
 	return nearest, similarity
+}
+
+func (q query) isExampleOf(entry *trainedEntry) bool {
+	_, similarity := q.findNearest(entry.positives)
+	return similarity >= exactSimilarity
+}
+
+// hasReplacedKeyword reports whether the text has a new keyword in place of one that all of entry's
+// examples have, as "deliver to Basra" has for "deliver to Erbil".
+func (q query) hasReplacedKeyword(entry *trainedEntry) bool {
+	return entry.countSharedKeywords(q.keywords) < len(q.keywords) && entry.countMissingKeywordUses(q.keywords) == len(entry.positives)
 }
 
 // isNearerToNegative reports whether the text most resembles one for which a person rejected entry.

@@ -7,7 +7,7 @@ import (
 )
 
 const (
-	svmCost      = 1
+	svmCost      = 2
 	svmPassCount = 8
 	// maxRivalExamples bounds training time. Examples further from an entry hardly move its boundary.
 	maxRivalExamples = 250

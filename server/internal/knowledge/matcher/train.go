@@ -42,7 +42,7 @@ type trainedEntry struct {
 
 // Train builds a matcher. The same entries always give the same matcher.
 func Train(entries []Entry, calibrator Calibrator) *Matcher {
-	matcher := &Matcher{index: termIndex{columnsByTerm: map[termID]int32{}}, calibrator: calibrator, keywordFrequencies: map[string]int{}}
+	matcher := &Matcher{index: termIndex{columnsByTerm: map[termID]int32{}}, calibrator: calibrator}
 	for _, entry := range entries {
 		var terms vector
 		for _, text := range slices.Concat(entry.Questions, entry.listFeedbackTexts(true), entry.listFeedbackTexts(false)) {
@@ -63,9 +63,6 @@ func Train(entries []Entry, calibrator Calibrator) *Matcher {
 		trained := newTrainedEntry(entry, addExample)
 		trained.logitOffset = logitOffsets[index]
 		matcher.entries = append(matcher.entries, trained)
-		for keyword := range trained.keywordCounts {
-			matcher.keywordFrequencies[keyword]++
-		}
 	}
 	for _, trained := range matcher.entries {
 		trained.supportVectors = matcher.trainEntry(trained, rows)

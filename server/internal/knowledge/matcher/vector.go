@@ -12,10 +12,10 @@ const (
 	minGramLength = 2
 	maxGramLength = 4
 	// characterShare is the part of a vector's squared norm that character n-grams get; words get the rest.
-	characterShare = 0.75
+	characterShare = 0.65
 	// A few entries cannot show which words are common, so the vocabulary's classes set a word's weight.
-	functionWordWeight = 0.35
-	questionWordWeight = 0.5
+	functionWordWeight = 0.5
+	questionWordWeight = 0.65
 	// A word with synonyms counts less for its spelling than for its concept.
 	synonymSpellingWeight = 0.5
 	// conceptGramWeight makes a concept weigh as much as the n-grams of a word of average length.
