@@ -7,6 +7,8 @@ const UNANSWERED_TAG = { type: 'Knowledge', id: 'unanswered' };
 // An entry's own query is left out: after a deletion its refetch would fail.
 const ENTRY_DEPENDENT_TAGS = ['Knowledge', 'Ad'];
 
+const buildMatchRequest = (text) => ({ url: '/knowledge/match', method: 'POST', body: { text } });
+
 const knowledgeApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** Takes `{q}`, which is optional. */
@@ -40,8 +42,12 @@ const knowledgeApi = api.injectEndpoints({
       query: (file) => ({ url: '/knowledge/import', method: 'POST', file }),
       invalidatesTags: ENTRY_DEPENDENT_TAGS,
     }),
-    matchKnowledge: build.mutation({
-      query: (text) => ({ url: '/knowledge/match', method: 'POST', body: { text } }),
+    matchKnowledge: build.mutation({ query: buildMatchRequest }),
+    /** Like matchKnowledge, but matches again whenever the knowledge changes. */
+    getKnowledgeMatch: build.query({
+      query: buildMatchRequest,
+      providesTags: ['Knowledge'],
+      keepUnusedDataFor: 0,
     }),
     listStarterTopics: build.query({
       query: (locale) => ({ url: '/knowledge/starters', params: { locale } }),
@@ -90,6 +96,7 @@ export const {
   useDeleteLearnedExampleMutation,
   useDismissUnansweredQuestionsMutation,
   useGetKnowledgeEntryQuery,
+  useGetKnowledgeMatchQuery,
   useImportKnowledgeMutation,
   useListAdsInfiniteQuery,
   useListKnowledgeInfiniteQuery,
