@@ -1,5 +1,6 @@
 :root {
   color-scheme: dark;
+  font-variant-emoji: unicode;
   background: #1c2027;
 }
 
