@@ -6,6 +6,7 @@
 
 * {
   scrollbar-width: none;
+  overflow-anchor: none;
 }
 
 /* Fields draw their own focus border, as they do on a phone. */

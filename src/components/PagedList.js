@@ -12,8 +12,8 @@ import { useRefreshControl } from './useRefreshControl';
 
 const getItemId = (item) => item.id;
 
-// FlashList keeps the scroll position on prepend, which would hide a new first row at the top.
-const SCROLL_ANCHORING = { autoscrollToTopThreshold: 40 };
+// Anchoring would hide a new first row, and would follow a row that moves to the top.
+const SCROLL_ANCHORING = { disabled: true };
 
 function NextPageStatus({ query }) {
   const { t } = useTranslation();
