@@ -70,6 +70,15 @@ func TestReceive_RemovesNULFromSubject(t *testing.T) {
 	require.Equal(t, "Teklif", f.Agent.GetConversation(received.ConversationID).Subject)
 }
 
+// Dovecot returns a NUL byte of a stored mail as 0x80.
+func TestReceive_ReplacesInvalidUTF8(t *testing.T) {
+	f := startConnected(t)
+
+	f.appendMail(email.Inbox, fromField+"Content-Type: text/plain; charset=utf-8\n\nbefore\x80after")
+
+	require.Equal(t, "before\uFFFDafter", f.WaitForMessageWhere("kind = 'message'").Text)
+}
+
 func TestReceive_ContinuesAfterBadMail(t *testing.T) {
 	f := startConnected(t)
 	f.appendMail(email.Inbox, "\x00\xFF not a mail")
@@ -148,6 +157,18 @@ func TestReceive_StoresReplyFromOtherMailClientAsEcho(t *testing.T) {
 
 	require.Equal(t, api.MessageOriginEcho, f.WaitForText("answer").Origin)
 	require.Equal(t, api.ConversationModeHuman, f.Agent.GetConversation(question.ConversationID).Mode)
+}
+
+func TestReceive_ReadsSentMailboxCreatedAfterConnection(t *testing.T) {
+	f := startUnconnected(t, nil)
+	f.provider.SetFaults(email.Faults{ListsOnlyInbox: true})
+	f.connect()
+
+	f.provider.SetFaults(email.Faults{})
+	f.appendMail(email.Sent, "To: "+customer.Email+"\nIn-Reply-To: <1@example.com>\n\nanswer")
+	f.receiveMail(fromField, "next question")
+
+	require.Equal(t, api.MessageOriginEcho, f.WaitForText("answer").Origin)
 }
 
 func TestReceive_KeepsForwardedSignInCodeOutOfInbox(t *testing.T) {

@@ -11,7 +11,9 @@ import (
 
 	"karwan/api"
 	"karwan/internal/model"
+	"karwan/test/fakes"
 	"karwan/test/standin"
+	"karwan/test/testserver"
 )
 
 var (
@@ -104,4 +106,21 @@ func TestReceive_ResumesSessionAfterRestart(t *testing.T) {
 	f.Restart(func() { f.sendFromPhone(standin.Message{Text: "while stopped"}) })
 
 	require.Equal(t, api.MessageOriginLive, f.WaitForText("while stopped").Origin)
+}
+
+func TestReceive_ReplyFromLinkedPhoneStopsRunningAIReply(t *testing.T) {
+	replyModel := fakes.NewReplyModel("automatic answer", 0.99)
+	f := startPaired(t, func(settings *testserver.Settings) { settings.Options.ReplyModel = replyModel })
+	f.Admin.Patch(f.buildPath(""), api.ChannelPatch{AutoSend: new(true)}).RequireSuccess()
+	release := replyModel.Block(t)
+	conversationID := f.receiveText("question").ConversationID
+	f.WaitUntil("the model is called", func() bool { return len(replyModel.ListQuestions()) > 0 })
+
+	f.sendFromPhone(standin.Message{Text: "answer", IsFromBusiness: true})
+	release()
+	f.Restart() // Stopping waits for the running job.
+
+	require.Equal(t, api.ConversationModeHuman, f.Agent.GetConversation(conversationID).Mode)
+	require.Len(t, f.Agent.ListMessages(conversationID), 2)
+	require.Zero(t, f.countRows("drafts"))
 }

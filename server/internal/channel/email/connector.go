@@ -7,13 +7,10 @@ import (
 	"log/slog"
 	"net"
 	"strings"
-	"time"
 
 	"karwan/internal/channel"
 	"karwan/internal/mail"
 )
-
-const validationTimeout = 12 * time.Second
 
 // Connector implements channel.Connector and channel.Listener.
 type Connector struct {
@@ -30,7 +27,8 @@ func (c *Connector) ValidateAccount(ctx context.Context, account channel.Account
 	if err != nil {
 		return channel.Profile{}, err
 	}
-	ctx, cancel := context.WithTimeout(ctx, validationTimeout)
+	// The login gets all of the caller's time: after a wrong password, Dovecot delays the right one too.
+	ctx, cancel := context.WithCancel(ctx)
 	defer cancel()
 	if _, err := c.openMailbox(ctx, settings, inboxName, nil); err != nil {
 		return channel.Profile{}, err

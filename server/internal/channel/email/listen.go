@@ -1,11 +1,11 @@
 package email
 
 import (
+	"cmp"
 	"context"
 	"encoding/json"
 	"errors"
 	"fmt"
-	"log/slog"
 	"time"
 
 	"github.com/emersion/go-imap/v2"
@@ -20,9 +20,10 @@ const pollInterval = time.Minute
 
 // listener reads one account's mailboxes.
 type listener struct {
-	address string
-	sink    channel.Sink
-	logger  *slog.Logger
+	*Connector
+	account  channel.Account
+	settings settings
+	sink     channel.Sink
 	// mailboxes starts with the inbox, so that a customer's mail is stored before the reply to it.
 	mailboxes []*mailbox
 	// positions is the channel's sync cursor, by mailbox name.
@@ -36,40 +37,23 @@ func (c *Connector) Listen(ctx context.Context, account channel.Account, sink ch
 	if err != nil {
 		return err
 	}
+	reader := &listener{Connector: c, account: account, settings: settings, sink: sink, changes: make(chan struct{}, 1)}
+	if err := json.Unmarshal([]byte(cmp.Or(account.SyncCursor, "{}")), &reader.positions); err != nil {
+		return fmt.Errorf("decode the sync cursor: %w", err)
+	}
 	ctx, cancel := context.WithCancel(ctx)
 	defer cancel()
-	reader := &listener{address: settings.address, sink: sink, logger: c.Logger.With("channelId", account.ID), changes: make(chan struct{}, 1)}
-	if reader.mailboxes, err = c.openMailboxes(ctx, settings, reader.changes); err != nil {
-		return err
-	}
-	if reader.positions, err = loadPositions(account, reader.mailboxes); err != nil {
-		return err
-	}
-	if err := reader.saveCursor(ctx); err != nil {
+	if err := reader.addMailbox(ctx, inboxName); err != nil {
 		return err
 	}
 	return reader.run(ctx)
 }
 
-func (c *Connector) openMailboxes(ctx context.Context, settings settings, changes chan<- struct{}) ([]*mailbox, error) {
-	inbox, err := c.openMailbox(ctx, settings, inboxName, changes)
-	if err != nil {
-		return nil, err
-	}
-	listed, err := inbox.client.List("", "*", nil).Collect()
-	if err != nil {
-		return nil, fmt.Errorf("IMAP LIST: %w", err)
-	}
-	sentName := findSentMailbox(listed)
-	if sentName == "" {
-		return []*mailbox{inbox}, nil
-	}
-	sent, err := c.openMailbox(ctx, settings, sentName, changes)
-	return []*mailbox{inbox, sent}, err
-}
-
 func (l *listener) run(ctx context.Context) error {
 	for {
+		if err := l.addSentMailbox(ctx); err != nil {
+			return err
+		}
 		for _, source := range l.mailboxes {
 			if err := l.syncMailbox(ctx, source); err != nil {
 				return err
@@ -79,6 +63,33 @@ func (l *listener) run(ctx context.Context) error {
 			return err
 		}
 	}
+}
+
+// addSentMailbox looks again on each round: on Dovecot, the mailbox does not exist until a mail client first sends.
+func (l *listener) addSentMailbox(ctx context.Context) error {
+	if len(l.mailboxes) > 1 {
+		return nil
+	}
+	listed, err := l.mailboxes[0].client.List("", "*", nil).Collect()
+	if err != nil {
+		return fmt.Errorf("IMAP LIST: %w", err)
+	}
+	if name := findSentMailbox(listed); name != "" {
+		return l.addMailbox(ctx, name)
+	}
+	return nil
+}
+
+func (l *listener) addMailbox(ctx context.Context, name string) error {
+	source, err := l.openMailbox(ctx, l.settings, name, l.changes)
+	if err != nil {
+		return err
+	}
+	l.mailboxes = append(l.mailboxes, source)
+	if l.positions[name], err = resolvePosition(source, l.positions[name], l.account.CredentialsUpdatedAt); err != nil {
+		return err
+	}
+	return l.saveCursor(ctx)
 }
 
 func (l *listener) waitForChange(ctx context.Context) error {
@@ -122,15 +133,15 @@ func (l *listener) syncMailbox(ctx context.Context, source *mailbox) error {
 func (l *listener) ingestMail(ctx context.Context, source *mailbox, summary *imapclient.FetchMessageBuffer) error {
 	fetched, err := fetchMail(source, summary)
 	if _, isRefused := findRefusal(err); isRefused || errors.Is(err, errMailNotFound) {
-		l.logger.Warn("skipped a mail that the IMAP server did not return", "uid", summary.UID, "error", err)
+		l.Logger.Warn("skipped a mail that the IMAP server did not return", "channelId", l.account.ID, "uid", summary.UID, "error", err)
 		return nil
 	}
 	if err != nil {
 		return fmt.Errorf("fetch UID %d: %w", summary.UID, err)
 	}
-	event, err := parseMail(fetched, l.address)
+	event, err := parseMail(fetched, l.settings.address)
 	if err != nil {
-		l.logger.Warn("skipped an unreadable mail", "uid", summary.UID, "error", err)
+		l.Logger.Warn("skipped an unreadable mail", "channelId", l.account.ID, "uid", summary.UID, "error", err)
 	}
 	if event == nil {
 		return nil

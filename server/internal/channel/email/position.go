@@ -2,14 +2,10 @@ package email
 
 import (
 	"cmp"
-	"encoding/json"
-	"fmt"
 	"time"
 
 	"github.com/emersion/go-imap/v2"
 	"github.com/emersion/go-imap/v2/imapclient"
-
-	"karwan/internal/channel"
 )
 
 // maxRescanCount is how many of a mailbox's last mails are examined when no UID is known.
@@ -32,25 +28,14 @@ func (p position) advanceTo(summary *imapclient.FetchMessageBuffer) position {
 	return p
 }
 
-// loadPositions returns a valid position for each mailbox. A new channel starts at the time of its connection.
-func loadPositions(account channel.Account, mailboxes []*mailbox) (map[string]position, error) {
-	positions := map[string]position{}
-	if err := json.Unmarshal([]byte(cmp.Or(account.SyncCursor, "{}")), &positions); err != nil {
-		return nil, fmt.Errorf("decode the sync cursor: %w", err)
+// resolvePosition returns stored while its UID is valid. A mailbox that was never read starts at connectedAt.
+func resolvePosition(source *mailbox, stored position, connectedAt time.Time) (position, error) {
+	if stored.UIDValidity == source.selected.UIDValidity {
+		return stored, nil
 	}
-	for _, source := range mailboxes {
-		stored, isStored := positions[source.name]
-		if isStored && stored.UIDValidity == source.selected.UIDValidity {
-			continue
-		}
-		readUntil := cmp.Or(stored.ReadUntil, account.CredentialsUpdatedAt.Truncate(time.Second))
-		lastUID, err := findLastUIDBefore(source, readUntil)
-		if err != nil {
-			return nil, err
-		}
-		positions[source.name] = position{UIDValidity: source.selected.UIDValidity, LastUID: lastUID, ReadUntil: readUntil}
-	}
-	return positions, nil
+	readUntil := cmp.Or(stored.ReadUntil, connectedAt.Truncate(time.Second))
+	lastUID, err := findLastUIDBefore(source, readUntil)
+	return position{UIDValidity: source.selected.UIDValidity, LastUID: lastUID, ReadUntil: readUntil}, err
 }
 
 // findLastUIDBefore returns the UID that precedes the first mail received at or after instant.

@@ -67,6 +67,13 @@ func (s imapSession) Login(username, password string) error {
 	return s.Session.Login(username, password)
 }
 
+func (s imapSession) List(writer *imapserver.ListWriter, reference string, patterns []string, options *imap.ListOptions) error {
+	if s.platform.getFaults().ListsOnlyInbox {
+		patterns = []string{Inbox}
+	}
+	return s.Session.List(writer, reference, patterns, options)
+}
+
 func (s imapSession) Select(mailbox string, options *imap.SelectOptions) (*imap.SelectData, error) {
 	selected, err := s.Session.Select(mailbox, options)
 	if err == nil {

@@ -49,6 +49,7 @@ type Faults struct {
 	// DropsConnectionAfterData takes the mail, and closes the connection instead of replying.
 	DropsConnectionAfterData bool
 	OffersOnlyAuthLogin      bool
+	ListsOnlyInbox           bool
 }
 
 // Platform implements standin.Platform.
