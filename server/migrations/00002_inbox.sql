@@ -190,6 +190,24 @@ CREATE TABLE early_receipts (
     PRIMARY KEY (channel_id, external_id, status)
 );
 
+-- Reactions, edits and deletions that arrived before their message.
+CREATE TABLE early_revisions (
+    id uuid PRIMARY KEY,
+    channel_id uuid NOT NULL,
+    external_id text NOT NULL,
+    revision jsonb NOT NULL,
+    created_at timestamptz NOT NULL
+);
+
+-- What catch-up reports of a conversation that was erased with its contact.
+CREATE TABLE conversation_tombstones (
+    id uuid PRIMARY KEY,
+    organization_id uuid NOT NULL,
+    channel_type text NOT NULL,
+    updated_at timestamptz NOT NULL
+);
+CREATE INDEX conversation_tombstones_updated ON conversation_tombstones (organization_id, updated_at);
+
 -- Work still pending for a received message, so that a job lost by Redis can be found.
 CREATE TABLE message_tasks (
     message_id uuid NOT NULL,

@@ -94,7 +94,7 @@ func (a *App) wire(ctx context.Context) (err error) {
 	a.Registry = &channel.Registry{Resources: a.Resources, Connectors: map[api.ChannelType]channel.Connector{}}
 	a.Inbox = inbox.NewService(a.Resources, a.Registry, a.Media, *cmp.Or(a.options.BurstDelay, new(defaultBurstDelay)))
 	// The order is that of the inbox's observers: notifications must not wait for extraction.
-	for _, wireArea := range []func() error{a.wireChannel, a.wireAssistant, a.wireTeam, a.wireCampaign, a.wireCRM, a.wireCard} {
+	for _, wireArea := range []func() error{a.wireChannel, a.wireAssistant, a.wireTeam, a.wireCampaign, a.wireCRM, a.wireCard, a.wireReport} {
 		if err := wireArea(); err != nil {
 			return err
 		}

@@ -50,6 +50,8 @@ type InboundMessage struct {
 	IsEcho bool
 	// IsHistory marks an imported message, which is stored as read and triggers nothing.
 	IsHistory bool
+	// IsAutomated marks a message that a program sent. It starts no wait and gets no automatic reply.
+	IsAutomated bool
 
 	// The remaining fields are set on e-mail only.
 	Subject string
@@ -57,8 +59,6 @@ type InboundMessage struct {
 	FullText string
 	// ThreadExternalIDs are the earlier messages that this one refers to.
 	ThreadExternalIDs []string
-	// IsAutomated marks mail that must get no automatic reply.
-	IsAutomated bool
 }
 
 // Receipt reports the status of the outbound message ExternalID or, when ExternalID is empty,
@@ -76,7 +76,7 @@ type Receipt struct {
 
 // Reaction sets a reaction on a message. An empty Emoji removes it.
 type Reaction struct {
-	TargetExternalID string
+	TargetExternalID string `json:"-"`
 	Emoji            string
 	// IsEcho marks a reaction made in the business's own app.
 	IsEcho bool
@@ -84,7 +84,7 @@ type Reaction struct {
 
 // Edit replaces the text of a message.
 type Edit struct {
-	TargetExternalID string
+	TargetExternalID string `json:"-"`
 	Text             string
 	EditedAt         time.Time
 	// IsEcho marks an edit made in the business's own app. Each side can edit only its own messages.
@@ -93,7 +93,7 @@ type Edit struct {
 
 // Deletion erases the content of a message.
 type Deletion struct {
-	TargetExternalID string
+	TargetExternalID string `json:"-"`
 	// IsEcho marks a deletion made in the business's own app. Each side can delete only its own messages.
 	IsEcho bool
 }

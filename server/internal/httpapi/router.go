@@ -18,6 +18,7 @@ import (
 	"karwan/internal/inbox"
 	"karwan/internal/media"
 	"karwan/internal/ratelimit"
+	"karwan/internal/report"
 )
 
 // Handlers implements api.StrictServerInterface.
@@ -33,6 +34,7 @@ type Handlers struct {
 	Auth        *auth.Service
 	Inbox       *inbox.Service
 	Media       *media.Store
+	Reports     *report.Service
 	Hub         SocketHub
 	UserLimiter *ratelimit.UserLimiter
 	Metrics     *prometheus.Registry

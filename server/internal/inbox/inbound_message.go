@@ -25,10 +25,7 @@ const (
 
 // sanitizeMessage makes every value of a platform's message storable, so that no message can block its channel.
 func sanitizeMessage(inbound channel.InboundMessage, now time.Time) channel.InboundMessage {
-	if inbound.SentAt.Unix() <= 0 || inbound.SentAt.After(now.Add(maxClockSkew)) {
-		inbound.SentAt = now
-	}
-	inbound.SentAt = inbound.SentAt.UTC().Truncate(time.Millisecond)
+	inbound.SentAt = sanitizeTime(inbound.SentAt, now)
 	inbound.ContentType = cmp.Or(inbound.ContentType, api.ContentTypeText)
 	inbound.ExternalID = sanitizeExternalID(inbound.ExternalID)
 	inbound.ReplyToExternalID = sanitizeExternalID(inbound.ReplyToExternalID)
@@ -73,6 +70,14 @@ func sanitizeContent(inbound channel.InboundMessage) channel.InboundMessage {
 		}
 	}
 	return inbound
+}
+
+// sanitizeTime replaces a missing time, or one in the future, with now.
+func sanitizeTime(platformTime, now time.Time) time.Time {
+	if platformTime.Unix() <= 0 || platformTime.After(now.Add(maxClockSkew)) {
+		platformTime = now
+	}
+	return platformTime.UTC().Truncate(time.Millisecond)
 }
 
 func sanitizeExternalID(externalID string) string {

@@ -11,6 +11,7 @@ import (
 
 	"karwan/api"
 	"karwan/internal/channel"
+	"karwan/internal/language"
 	"karwan/internal/model"
 )
 
@@ -33,11 +34,14 @@ func (s *Service) ingestEvent(ctx context.Context, source model.Channel, event c
 	case channel.Receipt:
 		return s.ingestReceipt(ctx, source, event)
 	case channel.Reaction:
-		return s.ingestReaction(ctx, source, event)
+		event.Emoji = sanitizeLabel(event.Emoji)
+		return s.ingestRevision(ctx, source.ID, event.TargetExternalID, revision{Reaction: &event})
 	case channel.Edit:
-		return s.ingestEdit(ctx, source, event)
+		event.Text = language.TruncateText(language.SanitizeText(event.Text), maxTextLength)
+		event.EditedAt = sanitizeTime(event.EditedAt, s.Clock.Now())
+		return s.ingestRevision(ctx, source.ID, event.TargetExternalID, revision{Edit: &event})
 	case channel.Deletion:
-		return s.ingestDeletion(ctx, source, event)
+		return s.ingestRevision(ctx, source.ID, event.TargetExternalID, revision{Deletion: &event})
 	}
 	return errors.New("unknown event type")
 }

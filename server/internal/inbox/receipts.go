@@ -16,11 +16,8 @@ import (
 	"karwan/internal/model"
 )
 
-const (
-	earlyReceiptTTL = time.Hour
-	// maxWatermarkMessages bounds the work of one watermark receipt.
-	maxWatermarkMessages = 100
-)
+// maxWatermarkMessages bounds the work of one watermark receipt.
+const maxWatermarkMessages = 100
 
 var statusRanks = map[api.MessageStatus]int{
 	api.MessageStatusSent:      1,
@@ -150,8 +147,4 @@ func (s *Service) ingestWatermark(ctx context.Context, source model.Channel, rec
 		return nil
 	})
 	return apperror.IgnoreNotFound(err)
-}
-
-func (s *Service) deleteOldEarlyReceipts(ctx context.Context) error {
-	return s.DB.WithContext(ctx).Exec("DELETE FROM early_receipts WHERE created_at < ?", s.Clock.Now().Add(-earlyReceiptTTL)).Error
 }

@@ -5,10 +5,11 @@ import (
 	"slices"
 	"time"
 
+	"github.com/google/uuid"
+
 	"karwan/api"
 	"karwan/internal/apperror"
 	"karwan/internal/channel"
-	"karwan/internal/language"
 	"karwan/internal/model"
 )
 
@@ -19,56 +20,46 @@ const (
 	businessReactor = "business"
 )
 
-func (s *Service) ingestReaction(ctx context.Context, source model.Channel, reaction channel.Reaction) error {
-	emoji := sanitizeLabel(reaction.Emoji)
-	return s.changeTarget(ctx, source, reaction.TargetExternalID, func(change *Change, message *model.Message) error {
-		if !reaction.IsEcho {
-			return change.setReaction(message, customerReactor, emoji)
-		}
-		if slices.ContainsFunc(message.Reactions[emoji], func(reactor string) bool { return reactor != customerReactor }) {
-			return nil // The echo of a teammate's reaction, which keeps that teammate's ID.
-		}
-		return change.setReaction(message, businessReactor, emoji)
-	})
-}
-
-func (s *Service) ingestEdit(ctx context.Context, source model.Channel, edit channel.Edit) error {
-	text := language.TruncateText(language.SanitizeText(edit.Text), maxTextLength)
-	return s.changeTarget(ctx, source, edit.TargetExternalID, func(change *Change, message *model.Message) error {
-		editedAt := edit.EditedAt.UTC()
-		if edit.EditedAt.Unix() <= 0 || editedAt.After(change.Now.Add(maxClockSkew)) {
-			editedAt = change.Now
-		}
-		isStale := editedAt.Before(api.ToValue(message.EditedAt))
-		if edit.IsEcho != (message.Direction == api.MessageDirectionOut) || isStale || text == message.Text {
-			return nil
-		}
-		return change.setText(message, text, editedAt)
-	})
-}
-
-func (s *Service) ingestDeletion(ctx context.Context, source model.Channel, deletion channel.Deletion) error {
-	return s.changeTarget(ctx, source, deletion.TargetExternalID, func(change *Change, message *model.Message) error {
-		if deletion.IsEcho != (message.Direction == api.MessageDirectionOut) {
-			return nil
-		}
-		return change.markDeleted(message)
-	})
-}
-
-// changeTarget runs apply on the message with externalID. It does nothing when that message is
-// unknown, as one from before the channel was connected is, or deleted.
-func (s *Service) changeTarget(ctx context.Context, source model.Channel, externalID string, apply func(*Change, *model.Message) error) error {
-	target, err := findByExternalID(s.DB.WithContext(ctx), source.ID, sanitizeExternalID(externalID))
-	if target == nil || err != nil {
+func (s *Service) ingestRevision(ctx context.Context, channelID uuid.UUID, externalID string, received revision) error {
+	db, externalID := s.DB.WithContext(ctx), sanitizeExternalID(externalID)
+	target, err := findByExternalID(db, channelID, externalID)
+	if err != nil {
 		return err
 	}
+	if target == nil {
+		return db.Create(&earlyRevision{ID: model.NewID(), ChannelID: channelID, ExternalID: externalID, Revision: received}).Error
+	}
 	return apperror.IgnoreNotFound(s.changeMessage(ctx, target, func(change *Change, message *model.Message) error {
-		if message.DeletedAt != nil {
+		isOutbound := message.Direction == api.MessageDirectionOut
+		switch {
+		case message.DeletedAt != nil:
 			return nil
+		case received.Reaction != nil:
+			return change.applyReaction(message, *received.Reaction)
+		case received.Edit != nil && received.Edit.IsEcho == isOutbound:
+			return change.applyEdit(message, *received.Edit)
+		case received.Deletion != nil && received.Deletion.IsEcho == isOutbound:
+			return change.markDeleted(message)
 		}
-		return apply(change, message)
+		return nil
 	}))
+}
+
+func (c *Change) applyReaction(message *model.Message, reaction channel.Reaction) error {
+	if !reaction.IsEcho {
+		return c.setReaction(message, customerReactor, reaction.Emoji)
+	}
+	if slices.ContainsFunc(message.Reactions[reaction.Emoji], func(reactor string) bool { return reactor != customerReactor }) {
+		return nil // The echo of a teammate's reaction, which keeps that teammate's ID.
+	}
+	return c.setReaction(message, businessReactor, reaction.Emoji)
+}
+
+func (c *Change) applyEdit(message *model.Message, edit channel.Edit) error {
+	if edit.EditedAt.Before(api.ToValue(message.EditedAt)) || edit.Text == message.Text {
+		return nil
+	}
+	return c.setText(message, edit.Text, edit.EditedAt)
 }
 
 // setReaction keeps one reaction for the customer and one for the business, as the platforms do.

@@ -62,6 +62,7 @@ func NewService(resources infra.Resources, channels *channel.Registry, media *me
 	resources.Jobs.Handle(observeJob, service.observeMessages)
 	resources.Jobs.Handle(downloadJob, service.downloadAttachments)
 	resources.Jobs.HandlePeriodic("inbox:recover", recoveryInterval, service.enqueuePendingWork)
-	resources.Jobs.HandlePeriodic("inbox:delete_early_receipts", time.Hour, service.deleteOldEarlyReceipts)
+	resources.Jobs.HandlePeriodic("inbox:apply_early_revisions", recoveryInterval, service.applyEarlyRevisions)
+	resources.Jobs.HandlePeriodic("inbox:delete_early_events", time.Hour, service.deleteExpiredEarlyEvents)
 	return service
 }

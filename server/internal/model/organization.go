@@ -5,6 +5,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"karwan/api"
 )
@@ -40,4 +41,13 @@ func (o Organization) ToAPI() api.Organization {
 		EscalationMinutes: api.ToNullable(o.EscalationMinutes),
 		ReturnToAIHours:   api.ToNullable(o.ReturnToAIHours),
 	}
+}
+
+// LoadLocation returns the organization's time zone.
+func LoadLocation(db *gorm.DB, organizationID uuid.UUID) (*time.Location, error) {
+	var organization Organization
+	if err := db.Select("time_zone").Take(&organization, "id = ?", organizationID).Error; err != nil {
+		return nil, err
+	}
+	return time.LoadLocation(organization.TimeZone)
 }

@@ -145,3 +145,13 @@ func TestCustomerDeletion_ErasesTheContent(t *testing.T) {
 	require.Empty(t, chat.getLastMessage().Text)
 	require.Equal(t, api.ContentTypeDeleted, chat.getConversation().LastContentType)
 }
+
+func TestCustomerDeletion_IsKeptWhenItArrivesBeforeItsMessage(t *testing.T) {
+	chat := startChat(t, api.ChannelTypeInstagram)
+	message := chat.NewInboundText(customerID, "Sent by mistake")
+
+	chat.Ingest(chat.channel, channel.Deletion{TargetExternalID: message.ExternalID}, message)
+	chat.RunPeriodicJobs()
+
+	require.Equal(t, api.ContentTypeDeleted, chat.getLastMessage().ContentType)
+}
