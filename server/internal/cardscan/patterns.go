@@ -16,8 +16,8 @@ const (
 
 var (
 	emailPattern = regexp.MustCompile(`[a-z0-9][a-z0-9._%+-]*@[a-z0-9-]+(?:\.[a-z0-9-]+)*\.[a-z]{2,}`)
-	// OCR puts spaces around the punctuation of an address.
-	spacedPunctuationPattern = regexp.MustCompile(` ?[@_] ?| \. ?|[.,] ?(?:com|net|org)\b`)
+	// OCR puts spaces around the punctuation of an address. A space only before the @ starts a handle.
+	spacedPunctuationPattern = regexp.MustCompile(` ?@ | ?_ ?| \. ?|[.,] ?(?:com|net|org)\b`)
 	websitePattern           = regexp.MustCompile(`(?:https?://|www\.)[a-z0-9.-]+|[a-z0-9.-]+\.(?:com|net|org|io|iq|krd|ge|tr)\b`)
 	// A number is groups of digits with one separator between them, so " - " and " / " end it.
 	phonePattern = regexp.MustCompile(`\(?(?:\+ ?)?\(?\d+(?:(?:[ .-]| ?\(|\) ?)\d+)*`)

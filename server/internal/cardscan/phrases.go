@@ -8,8 +8,8 @@ import (
 
 const maxPhraseWords = 9
 
-// separatorPattern matches a bar, or a dot or dash between spaces in any of the forms that OCR gives it.
 var (
+	// separatorPattern matches a bar, or a dot or dash between spaces, in any of the forms that OCR gives it.
 	separatorPattern = regexp.MustCompile(`\|| (?:[^\pL\pN&/ ]+|[Ilا]) `)
 	connectorPattern = regexp.MustCompile(`[,،] | at | / `)
 )
@@ -125,7 +125,7 @@ func estimateFontSize(line textLine) float64 {
 
 // trimSymbols removes what OCR makes of a bullet or an icon beside the text.
 func trimSymbols(text string) string {
-	text = strings.TrimLeftFunc(text, func(character rune) bool { return !isAlphanumeric(character) })
+	text = strings.TrimLeftFunc(strings.TrimSuffix(text, " ."), func(character rune) bool { return !isAlphanumeric(character) })
 	return strings.TrimRightFunc(text, func(character rune) bool {
 		return !isAlphanumeric(character) && !strings.ContainsRune(`.)"“”`, character)
 	})

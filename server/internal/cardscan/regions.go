@@ -12,6 +12,7 @@ import (
 
 const (
 	minLineHeight = 10
+	maxMarkWidth  = 60
 	// maxLineCount bounds Tesseract's work for one photo.
 	maxLineCount = 30
 	// A line is scaled to lineImageHeight pixels and given a white margin.
@@ -113,7 +114,8 @@ func attachMarks(regions []region) []region {
 func isMarkOf(mark, line region) bool {
 	height := line.bounds.Dy()
 	gap := measureGap(mark.bounds, line.bounds)
-	isSmall := mark.bounds.Dy() <= height/2 && mark.bounds.Dx() <= height
+	// A tall sliver of the card's edge is no line, and a whole line beside a logo is no mark.
+	isSmall := line.bounds.Dx() >= height/2 && mark.bounds.Dy() <= height/2 && mark.bounds.Dx() <= min(height, maxMarkWidth)
 	return isSmall && mark.peakContrast >= line.peakContrast/3 && gap.Y <= height/4 && gap.X <= height/2
 }
 
@@ -125,8 +127,11 @@ func measureGap(a, b image.Rectangle) image.Point {
 func cropLine(contrast *image.Gray, line region) image.Image {
 	cropped := imaging.Crop(contrast, line.bounds.Inset(-line.bounds.Dy()/8))
 	scaled := convertToGray(imaging.Resize(cropped, 0, lineImageHeight, imaging.CatmullRom))
+	peak := int(line.peakContrast)
+	// Below this level the contrast is noise, which Tesseract would read as punctuation.
+	noiseLevel := peak / 8
 	for index, value := range scaled.Pix {
-		scaled.Pix[index] = uint8(255 - min(int(value)*255/int(line.peakContrast), 255))
+		scaled.Pix[index] = uint8(255 - min(max(int(value)-noiseLevel, 0)*255/(peak-noiseLevel), 255))
 	}
 	size := scaled.Rect.Inset(-lineImageMargin).Size()
 	return imaging.PasteCenter(imaging.New(size.X, size.Y, color.White), scaled)

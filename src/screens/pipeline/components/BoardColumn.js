@@ -19,7 +19,7 @@ function ColumnHeader({ column: { name, outcome, dealCount, totals = [] } }) {
   const { formatMoney } = useMoney();
   const closedOutcome = CLOSED_OUTCOMES[outcome];
   return (
-    <View style={styles.header}>
+    <View testID="column-header" style={styles.header}>
       <View style={styles.titleRow}>
         {closedOutcome && <Icon icon={closedOutcome.icon} size={18} color={closedOutcome.tone} />}
         <Text role="heading" variant="heading" numberOfLines={1} style={styles.title}>
