@@ -14,17 +14,27 @@ test('a photographed card becomes a listed contact with source card', async ({ o
 
   await expect(app.page.getByTestId('contact-row')).toContainText(/Lana Karim.*from card/);
   expect((await app.api.get('/contacts')).items).toMatchObject([
-    { source: 'card', company: 'Zagros Trading', title: 'Sales director', phone: '+9647700000118', email: 'lana@zagros.example' },
+    {
+      source: 'card',
+      company: 'Zagros Trading',
+      title: 'Sales director',
+      phone: '+9647700000118',
+      email: 'lana@zagros.example',
+    },
   ]);
 });
 
-test('a customer’s introduction fills the contact, and Undo clears each field', async ({ openApp }) => {
+test('a customer’s introduction fills the contact, and Undo clears each field', async ({
+  openApp,
+}) => {
   const app = await openApp();
   await app.openTab('contacts');
   await app.page.getByRole('searchbox', { name: 'Search name, company or phone' }).fill('Kestrel');
   await expect(app.getText('No results')).toBeVisible();
 
-  await createCustomer({ name: 'nadia_f' }).sendMessage('Hello, my name is Nadia Farouk and I work at Kestrel Hotel.');
+  await createCustomer({ name: 'nadia_f' }).sendMessage(
+    'Hello, my name is Nadia Farouk and I work at Kestrel Hotel.',
+  );
   await app.page.getByTestId('contact-row').filter({ hasText: 'Nadia Farouk' }).tap();
   const detail = app.page.getByTestId('contact-detail');
   await expect(detail.getByText('from chat')).toHaveCount(2);

@@ -15,7 +15,7 @@ function drawCardPhoto() {
   const context = canvas.getContext('2d');
   context.fillStyle = '#463a2c';
   context.fillRect(0, 0, canvas.width, canvas.height);
-  context.translate(canvas.width / 2, canvas.height * 0.44);
+  context.translate(canvas.width / 2, canvas.height / 2);
   context.rotate(-0.025);
   context.fillStyle = '#eeeadf';
   context.fillRect(-465, -265, 930, 530);

@@ -1,7 +1,14 @@
 import { createOrganization, test } from '../support';
 
 const EXTRACT_URL_PATTERN = /\/cards\/extract/;
-const UNREAD_CARD = { name: '', company: '', title: '', phone: '', email: '', raw: 'ZT\n+964 770 000 0118' };
+const UNREAD_CARD = {
+  name: '',
+  company: '',
+  title: '',
+  phone: '',
+  email: '',
+  raw: 'ZT\n+964 770 000 0118',
+};
 
 test('a contact', async ({ openApp, saveScreenshot }) => {
   const app = await openApp({ role: 'admin' });
@@ -11,14 +18,24 @@ test('a contact', async ({ openApp, saveScreenshot }) => {
   await saveScreenshot(app, 'list');
 
   const { items } = await api.get('/contacts?limit=100');
-  const [contact] = items.toSorted((first, second) => second.aiFields.length - first.aiFields.length);
+  const [contact] = items.toSorted(
+    (first, second) => second.aiFields.length - first.aiFields.length,
+  );
   const duplicate = await api.post('/contacts', { name: contact.name, phone: contact.phone });
   await page.getByRole('searchbox', { name: t('contacts:searchPlaceholder') }).fill(contact.name);
-  await page.getByTestId('contact-row').filter({ hasText: contact.name }).filter({ hasText: t('contacts:fromChat') }).tap();
+  await page
+    .getByTestId('contact-row')
+    .filter({ hasText: contact.name })
+    .filter({ hasText: t('contacts:fromChat') })
+    .tap();
   await app.getButton(t('contacts:merge.action')).first().waitFor();
   await saveScreenshot(app, 'detail');
 
-  const sheets = { merge: t('contacts:merge.action'), 'new-conversation': t('contacts:start.title'), erase: t('contacts:erase.action') };
+  const sheets = {
+    merge: t('contacts:merge.action'),
+    'new-conversation': t('contacts:start.title'),
+    erase: t('contacts:erase.action'),
+  };
   for (const [name, label] of Object.entries(sheets)) {
     await app.getButton(label).first().tap();
     await saveScreenshot(app, name);
@@ -31,6 +48,25 @@ test('a contact', async ({ openApp, saveScreenshot }) => {
   await app.getButton(t('actions.save')).tap();
   await app.getText(t('errors:invalid_phone')).waitFor();
   await saveScreenshot(app, 'form-error');
+});
+
+test('the list without contacts to show', async ({ openApp, saveScreenshot }) => {
+  const app = await openApp();
+  const { page, t } = app;
+  const heldRoute = new Promise((resolve) => page.route(/\/contacts$/, resolve, { times: 1 }));
+  await app.openTab('contacts');
+  await saveScreenshot(app, 'loading');
+
+  await (await heldRoute).abort();
+  await app.getText(t('loadFailed')).waitFor();
+  await saveScreenshot(app, 'error');
+
+  await app.getButton(t('actions.retry')).tap();
+  await page.getByTestId('contact-row').first().waitFor();
+  await page.context().setOffline(true);
+  await page.getByRole('searchbox', { name: t('contacts:searchPlaceholder') }).fill('xyzzy');
+  await app.getText(t('search.emptyTitle')).waitFor();
+  await saveScreenshot(app, 'offline-no-results');
 });
 
 test('adding contacts', async ({ openApp, saveScreenshot }) => {

@@ -16,7 +16,8 @@ export async function liftDeal({ page, locale }, title) {
   const box = await card.boundingBox();
   const point = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
   const session = await page.context().newCDPSession(page);
-  const sendTouch = (type, touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const sendTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
   await sendTouch('touchStart', [point]);
   await expect(page.getByTestId('drag-preview')).toBeVisible();
 

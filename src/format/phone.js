@@ -5,7 +5,7 @@ const GROUPING_PATTERNS = [
   /^(\+995)(5\d{2})(\d{2})(\d{2})(\d{2})$/,
 ];
 
-/** Groups the digits of an E.164 number for reading. A number of another region is unchanged. */
+/** Groups the digits of an E.164 number of these regions. Any other text is unchanged. */
 export function formatPhone(number) {
   const pattern = GROUPING_PATTERNS.find((candidate) => candidate.test(number));
   return pattern ? pattern.exec(number).slice(1).join(' ') : number;

@@ -32,7 +32,12 @@ func selectLines(bounds []image.Rectangle, recognitions map[string][]recognition
 	languages := listPlausibleLanguages(recognitions)
 	var lines []textLine
 	for index, lineBounds := range bounds {
-		name := findBestLanguage(recognitions, languages, index)
+		candidates := languages
+		if recognitions[sorani] != nil && hasArabicIndicPhone(recognitions[sorani][index]) {
+			// Only the Sorani model reads these digits, also on an Arabic card.
+			candidates = append([]string{sorani}, languages...)
+		}
+		name := findBestLanguage(recognitions, candidates, index)
 		best := recognitions[name][index]
 		if scoreRecognition(best, name) >= minLineConfidence && countRunes(best.getText(), isAlphanumeric) > 1 {
 			lines = append(lines, textLine{text: best.getText(), confidence: best.getConfidence(), bounds: lineBounds})
@@ -40,6 +45,11 @@ func selectLines(bounds []image.Rectangle, recognitions map[string][]recognition
 	}
 	slices.SortStableFunc(lines, func(a, b textLine) int { return cmp.Compare(a.bounds.Min.Y, b.bounds.Min.Y) })
 	return lines
+}
+
+func hasArabicIndicPhone(line recognition) bool {
+	text := line.getText()
+	return line.getConfidence() >= certainWordConfidence && len(parsePhones(text)) > 0 && !strings.ContainsAny(text, "0123456789")
 }
 
 // listPlausibleLanguages keeps one of Arabic and Sorani: each model reads the other's text wrongly, with confidence.

@@ -14,6 +14,7 @@ func TestSelectLines(t *testing.T) {
 	}{
 		"Arabic when Sorani letters are absent": {map[string]word{arabic: {"العاني", 90}, sorani: {"العانی", 95}}, arabic},
 		"Sorani when its letters are present":   {map[string]word{arabic: {"بهريوهبهر", 90}, sorani: {"بەڕێوەبەر", 95}}, sorani},
+		"Sorani for Arabic-Indic digits":        {map[string]word{arabic: {"لاع", 26}, sorani: {"٠٧٥٠١٢٣٤٥٦٧", 84}}, sorani},
 		"Turkish when it reads diacritics":      {map[string]word{english: {"Uzmani", 96}, turkish: {"Uzmanı", 94}}, turkish},
 		"English for an e-mail address":         {map[string]word{english: {"ali@dijla.example", 50}, turkish: {"ali©dijla.example", 85}}, english},
 	}

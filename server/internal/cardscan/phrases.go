@@ -10,7 +10,7 @@ const maxPhraseWords = 9
 
 var (
 	// separatorPattern matches a bar, or a dot or dash between spaces, in any of the forms that OCR gives it.
-	separatorPattern = regexp.MustCompile(`\|| (?:[^\pL\pN&/ ]+|[Ilا]) `)
+	separatorPattern = regexp.MustCompile(`\|| (?:[^\pL\pN&/ ]+|[Ilا٠]) `)
 	connectorPattern = regexp.MustCompile(`[,،] | at | / `)
 )
 

@@ -20,7 +20,7 @@ export function ContactDetailScreen({ navigation, route }) {
   const conversationsQuery = useListConversationsInfiniteQuery({ contactId });
   const refetchAll = () =>
     Promise.all([contactQuery, dealsQuery, conversationsQuery].map((query) => query.refetch()));
-  const editButton = contactQuery.currentData && (
+  const editButton = contactQuery.currentData && contactQuery.error?.status !== 404 && (
     <Button
       compact
       variant="link"

@@ -8,9 +8,15 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, IconButton, OptionSheet, Screen, TabHeader } from '../../components';
+import {
+  EmptyState,
+  IconButton,
+  ImportResultSheet,
+  OptionSheet,
+  Screen,
+  TabHeader,
+} from '../../components';
 import { BusyBanner } from '../../components/BusyBanner';
-import { ImportResultSheet } from '../../components/ImportResultSheet';
 import { useHasRole } from '../../hooks/useCurrentUser';
 import { useOrganization } from '../../hooks/useSharedData';
 import { useSpreadsheetExport } from '../../hooks/useSpreadsheetExport';

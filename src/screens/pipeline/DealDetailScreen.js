@@ -19,7 +19,7 @@ export function DealDetailScreen({ navigation, route }) {
   const { t } = useTranslation('pipeline');
   const dealQuery = useGetDealQuery(route.params.dealId);
   const historyQuery = useListDealHistoryInfiniteQuery(route.params.dealId);
-  const editButton = dealQuery.currentData && (
+  const editButton = dealQuery.currentData && dealQuery.error?.status !== 404 && (
     <Button
       compact
       variant="link"

@@ -15,6 +15,7 @@ import {
   Text,
 } from '../../../components';
 import { useFormSubmit } from '../../../components/useFormSubmit';
+import { formatPhone } from '../../../format/phone';
 import { useValidationRules } from '../../../hooks/useValidationRules';
 import { useStartConversationMutation } from '../../../redux/endpoints/conversations';
 import { getContactAddress } from '../contactFields';
@@ -52,7 +53,7 @@ function StartConversationForm({ contact, channels, onClose }) {
           aria-checked={channel.id === selectedChannel.id}
           leading={<ChannelIcon type={channel.type} />}
           title={channel.label}
-          subtitle={getContactAddress(contact, channel)}
+          subtitle={formatPhone(getContactAddress(contact, channel))}
           trailing={channel.id === selectedChannel.id && <Icon icon={Check} color="accent" />}
           chevron={false}
           onPress={() => setSelectedChannel(channel)}

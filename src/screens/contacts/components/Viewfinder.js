@@ -79,8 +79,9 @@ const styles = StyleSheet.create({
     zIndex: -1,
     justifyContent: 'center',
     gap: spacing.lg,
-    padding: spacing.xl,
-    paddingBottom: 0,
+    paddingHorizontal: spacing.xl,
+    // Offsets the caption and the controls, so that the frame is at the centre of the photo.
+    paddingTop: 84,
   },
   frame: { boxShadow: `0 0 0 1000px ${colors.scrim}` },
   shutterRing: {

@@ -58,7 +58,7 @@ export function DraggableDeal({ deal, isDragged, controls, onPickStage }) {
           onPress={() => navigation.navigate('DealDetail', { dealId: deal.id })}
           // A press long enough to lift the card must not also open it.
           delayLongPress={LONG_PRESS_DURATION_MS}
-          onLongPress={() => {}}
+          onLongPress={isOpen ? () => {} : undefined}
         >
           <DealCard deal={deal} style={isDragged && styles.hidden} />
         </Touchable>
