@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createChannel, createList } from '../../../test/factories';
 import { createErrorResponse } from '../../../test/fakeServer';
 import { renderScreen } from '../../../test/render';
+import { fillField } from '../../../test/userActions';
 import { ChannelsScreen } from './ChannelsScreen';
 import { routes as settingsRoutes } from './routes';
 
@@ -10,7 +11,6 @@ const screens = Object.fromEntries(settingsRoutes.map(({ name, component }) => [
 const UNLINKED_WHATSAPP = createChannel({ type: 'whatsapp_qr', status: 'disconnected' });
 
 const pressText = async (text) => fireEvent.press(await screen.findByText(text));
-const typeText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 function renderChannels(channels, routes) {
   return renderScreen(ChannelsScreen, {
@@ -75,7 +75,7 @@ describe('the list', () => {
     await pressText(channel.label);
     await pressText('Rename');
 
-    typeText('Name', 'Support bot');
+    await fillField('Name', 'Support bot');
     await pressText('Save');
 
     expect(await screen.findByText('Support bot')).toBeOnTheScreen();
@@ -133,7 +133,7 @@ describe('the form', () => {
       createErrorResponse(422, 'credentials_invalid', { field: 'credentials.botToken' }),
     );
 
-    typeText('Bot token', '123:wrong');
+    await fillField('Bot token', '123:wrong');
     await pressText('Connect');
 
     expect(await screen.findByText(/didn’t accept these details/)).toBeOnTheScreen();
@@ -147,8 +147,8 @@ describe('the form', () => {
       verifyToken: 'verify-me',
     });
     const { services } = await renderForm('Instagram', channel);
-    typeText('Access token', 'token');
-    typeText('App secret', 'secret');
+    await fillField('Access token', 'token');
+    await fillField('App secret', 'secret');
     await pressText('Connect');
 
     fireEvent.press(await screen.findByLabelText('Copy: Verify token'));
@@ -160,9 +160,9 @@ describe('the form', () => {
   test('fills in the servers of a well-known mail provider', async () => {
     const { server } = await renderForm('E-mail', createChannel({ type: 'email' }));
 
-    typeText('E-mail address', 'shop@gmail.com');
+    await fillField('E-mail address', 'shop@gmail.com');
     await act(async () => fireEvent(screen.getByLabelText('E-mail address'), 'blur'));
-    typeText('Password or app password', 'secret');
+    await fillField('Password or app password', 'secret');
     await screen.findByDisplayValue('imap.gmail.com');
     await pressText('Connect');
 
@@ -205,7 +205,7 @@ describe('linking WhatsApp', () => {
     await renderPairing(({ phone }) => ({ state: 'waiting', pairingCode: phone && 'ABCD-1234' }));
     await pressText('Typed code');
 
-    typeText('WhatsApp number', '0750 123 4567');
+    await fillField('WhatsApp number', '0750 123 4567');
     await pressText('Get the code');
 
     expect(await screen.findByText('ABCD-1234')).toBeOnTheScreen();
