@@ -116,9 +116,7 @@ func startConnectedFixture(t *testing.T, channelType api.ChannelType, configure 
 // runOnChannels runs test once for each of channelTypes, on a server of its own.
 func runOnChannels(t *testing.T, channelTypes []api.ChannelType, test func(*testing.T, *fixture)) {
 	for _, channelType := range channelTypes {
-		if _, hasStandIn := platformFactories[channelType]; hasStandIn {
-			t.Run(string(channelType), func(t *testing.T) { test(t, startConnectedFixture(t, channelType)) })
-		}
+		t.Run(string(channelType), func(t *testing.T) { test(t, startConnectedFixture(t, channelType)) })
 	}
 }
 
