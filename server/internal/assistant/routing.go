@@ -2,9 +2,6 @@ package assistant
 
 import (
 	"context"
-	"time"
-
-	"github.com/google/uuid"
 
 	"karwan/api"
 	"karwan/internal/apperror"
@@ -12,16 +9,9 @@ import (
 	"karwan/internal/model"
 )
 
-// replyLease is how long a model may take before the recovery sweep gives its reply to another worker.
-const replyLease = time.Minute
-
-// routeReply sends or drafts the reply that a conversation is due. The model runs outside the conversation's lock.
-func (s *Service) routeReply(ctx context.Context, conversationID uuid.UUID) error {
-	claimed, err := s.claimReply(ctx, conversationID)
-	if err != nil || claimed == nil {
-		return err
-	}
-	question, err := loadQuestion(s.DB.WithContext(ctx), *claimed)
+// routeReply is the inbox.Replier. The model runs outside the conversation's lock.
+func (s *Service) routeReply(ctx context.Context, claimed model.Conversation) error {
+	question, err := loadQuestion(s.DB.WithContext(ctx), claimed)
 	if err != nil {
 		return err
 	}
@@ -30,7 +20,7 @@ func (s *Service) routeReply(ctx context.Context, conversationID uuid.UUID) erro
 		return err
 	}
 	_, err = s.inbox.ChangeConversation(ctx, claimed.OrganizationID, claimed.ID, func(change *inbox.Change) error {
-		if !isClaimCurrent(*claimed, *change.Conversation) {
+		if !isClaimCurrent(claimed, *change.Conversation) {
 			return nil
 		}
 		change.Conversation.ReplyDueAt = nil
@@ -40,19 +30,6 @@ func (s *Service) routeReply(ctx context.Context, conversationID uuid.UUID) erro
 		return s.storeReply(change, question, reply)
 	})
 	return apperror.IgnoreNotFound(err)
-}
-
-// claimReply moves a ReplyDueAt that has passed into the future, so that one worker calls the
-// model, and returns nil when no reply is due. Clients never see the column, so no Change is needed.
-func (s *Service) claimReply(ctx context.Context, conversationID uuid.UUID) (*model.Conversation, error) {
-	now := s.Clock.Now()
-	var claimed model.Conversation
-	result := s.DB.WithContext(ctx).Raw("UPDATE conversations SET reply_due_at = ? WHERE id = ? AND reply_due_at <= ? RETURNING *",
-		now.Add(replyLease), conversationID, now).Scan(&claimed)
-	if result.Error != nil || result.RowsAffected == 0 {
-		return nil, result.Error
-	}
-	return &claimed, nil
 }
 
 // isClaimCurrent is false once the customer has written again, or a person has replied or taken over.

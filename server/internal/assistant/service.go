@@ -20,9 +20,9 @@ type Service struct {
 	replyModel ReplyModel
 }
 
-// NewService returns the service and registers its job.
+// NewService returns the service and makes it the inbox's Replier.
 func NewService(resources infra.Resources, inboxService *inbox.Service, knowledgeService *knowledge.Service, replyModel ReplyModel) *Service {
 	service := &Service{Resources: resources, inbox: inboxService, knowledge: knowledgeService, replyModel: replyModel}
-	resources.Jobs.Handle(inbox.ReplyJob, service.routeReply)
+	inboxService.Replier = service.routeReply
 	return service
 }

@@ -39,9 +39,14 @@ func (s *Service) EraseContact(ctx context.Context, actor model.Actor, contactID
 
 func (t *transaction) publishErasure(contactID uuid.UUID, conversations []model.Conversation) error {
 	for _, conversation := range conversations {
-		conversation.Deleted = true
-		conversation.ContactName, conversation.ExternalThreadID, conversation.Subject, conversation.LastSnippet = "", "", "", ""
-		t.publishConversation(conversation)
+		tombstone := model.ConversationTombstone{
+			ID: conversation.ID, OrganizationID: t.organizationID, ChannelType: conversation.ChannelType,
+			UpdatedAt: t.getNextUpdateTime(conversation.UpdatedAt),
+		}
+		if err := t.tx.Create(&tombstone).Error; err != nil {
+			return err
+		}
+		t.publishConversation(tombstone.ToConversation())
 	}
 	var dealIDs []uuid.UUID
 	err := t.startQuery().Model(&model.Deal{}).Where("contact_id = ?", contactID).Pluck("id", &dealIDs).Error

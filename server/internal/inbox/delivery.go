@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"karwan/api"
 	"karwan/internal/apperror"
@@ -17,9 +18,10 @@ import (
 const (
 	platformTimeout = time.Minute
 	// claimTimeout exceeds platformTimeout, so only the claim of a crashed instance expires.
-	claimTimeout    = platformTimeout + 15*time.Second
-	maxSendAttempts = 10
-	maxRetryDelay   = 5 * time.Minute
+	claimTimeout     = platformTimeout + 15*time.Second
+	maxSendAttempts  = 10
+	busyChannelDelay = time.Second
+	maxRetryDelay    = 5 * time.Minute
 )
 
 // claim is the right to send the next part of a message.
@@ -35,31 +37,44 @@ func (c *Change) scheduleDelivery() {
 // deliverMessages sends a conversation's queued messages in order, one part at a time.
 func (s *Service) deliverMessages(ctx context.Context, conversationID uuid.UUID) error {
 	for {
-		next, err := database.FindOne[model.Message](s.DB.WithContext(ctx).Select("id", "organization_id", "conversation_id").
-			Where("conversation_id = ? AND is_queued", conversationID).Order("created_at, sequence"))
-		if next == nil || err != nil {
+		queued, err := database.FindOne[model.Message](selectQueuedMessages(s.DB.WithContext(ctx), conversationID).
+			Select("organization_id", "conversation_id", "channel_id"))
+		if queued == nil || err != nil {
 			return err
 		}
-		var claimed *claim
-		_, err = s.ChangeConversation(ctx, next.OrganizationID, conversationID, func(change *Change) error {
-			claimed, err = change.claimNextMessage()
-			return err
-		})
-		if claimed == nil || err != nil {
-			return apperror.IgnoreNotFound(err)
-		}
-		if err := s.deliverPart(ctx, claimed); err != nil {
+		if isClaimed, err := s.deliverNextPart(ctx, queued); !isClaimed || err != nil {
 			return apperror.IgnoreNotFound(err)
 		}
 	}
+}
+
+func (s *Service) deliverNextPart(ctx context.Context, queued *model.Message) (isClaimed bool, err error) {
+	slots := s.sendSlots.GetSemaphore(queued.ChannelID)
+	if !slots.TryAcquire(1) {
+		s.Jobs.EnqueueIn(ctx, deliveryJob, queued.ConversationID, busyChannelDelay)
+		return false, nil
+	}
+	defer slots.Release(1)
+	var claimed *claim
+	_, err = s.ChangeConversation(ctx, queued.OrganizationID, queued.ConversationID, func(change *Change) error {
+		claimed, err = change.claimNextMessage()
+		return err
+	})
+	if claimed == nil || err != nil {
+		return false, err
+	}
+	return true, s.deliverPart(ctx, claimed)
+}
+
+func selectQueuedMessages(db *gorm.DB, conversationID uuid.UUID) *gorm.DB {
+	return db.Where("conversation_id = ? AND is_queued", conversationID).Order("created_at, sequence")
 }
 
 // claimNextMessage returns nil when the first queued message is in flight or not yet due. The claim
 // is committed before the platform is called, so a crash mid-call cannot send a message twice.
 func (c *Change) claimNextMessage() (*claim, error) {
 	for {
-		message, err := database.FindOne[model.Message](
-			c.Tx.Where("conversation_id = ? AND is_queued", c.Conversation.ID).Order("created_at, sequence"))
+		message, err := database.FindOne[model.Message](selectQueuedMessages(c.Tx, c.Conversation.ID))
 		if message == nil || err != nil {
 			return nil, err
 		}

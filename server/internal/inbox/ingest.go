@@ -18,6 +18,11 @@ import (
 // IngestEvents stores what a connector parsed, each event in its own transaction. It is idempotent.
 // An error means that PostgreSQL failed, and that the platform must deliver the events again.
 func (s *Service) IngestEvents(ctx context.Context, source model.Channel, events ...channel.Event) error {
+	slots := s.ingestSlots.GetSemaphore(source.OrganizationID)
+	if err := slots.Acquire(ctx, 1); err != nil {
+		return err
+	}
+	defer slots.Release(1)
 	var errs []error
 	for _, event := range events {
 		if err := s.ingestEvent(ctx, source, event); err != nil {
@@ -75,6 +80,9 @@ func (c *Change) storeInboundMessage(source model.Channel, inbound channel.Inbou
 	if err != nil {
 		return err
 	}
+	if err := c.applyResponseExemptions(message); err != nil {
+		return err
+	}
 	isInserted, err := c.insertMessage(message)
 	if err != nil {
 		return err
@@ -97,6 +105,20 @@ func (c *Change) storeInboundMessage(source model.Channel, inbound channel.Inbou
 	return c.scheduleDownload(message)
 }
 
+func (c *Change) applyResponseExemptions(message *model.Message) error {
+	for _, checkExemption := range c.service.ResponseExemptions {
+		if !message.AwaitsResponse {
+			return nil
+		}
+		isExempt, err := checkExemption(c, *message)
+		if err != nil {
+			return err
+		}
+		message.AwaitsResponse = !isExempt
+	}
+	return nil
+}
+
 func (c *Change) applyCustomerMessage(source model.Channel, customer channel.Customer, message *model.Message) error {
 	conversation := c.Conversation
 	conversation.UnreadCount++
@@ -109,6 +131,9 @@ func (c *Change) applyCustomerMessage(source model.Channel, customer channel.Cus
 		conversation.LastInboundAt = &message.CreatedAt
 		conversation.RecipientID = customer.ExternalIDs[0]
 	}
+	if !message.AwaitsResponse {
+		return nil
+	}
 	conversation.LastInboundID = &message.ID
 	conversation.AdID = cmp.Or(message.AdID, conversation.AdID)
 	conversation.RemindAt, conversation.RemindUserID = nil, nil
@@ -120,24 +145,6 @@ func (c *Change) applyCustomerMessage(source model.Channel, customer channel.Cus
 	}
 	conversation.WaitingSince = cmp.Or(conversation.WaitingSince, &message.CreatedAt)
 	return nil
-}
-
-// routeToAI supersedes the pending draft, and asks the AI for a reply when it is in charge.
-func (c *Change) routeToAI(source model.Channel) error {
-	if c.Conversation.Mode == api.ConversationModeAI && source.AutoSend {
-		c.scheduleReply()
-	}
-	_, err := c.CloseDraft(api.DraftStateSuperseded, nil)
-	return err
-}
-
-// scheduleReply moves the reply back with each message of a burst, so that one reply covers them all.
-func (c *Change) scheduleReply() {
-	dueAt := c.Now.Add(c.service.burstDelay)
-	c.Conversation.ReplyDueAt = &dueAt
-	c.AfterCommit(func(ctx context.Context) {
-		c.service.Jobs.EnqueueIn(ctx, ReplyJob, c.Conversation.ID, dueAt.Sub(c.service.Clock.Now()))
-	})
 }
 
 // recentHistoryPeriod is how recently a person must have answered an imported chat for it to start in human mode.

@@ -66,9 +66,16 @@ func (s *Service) ListConversations(ctx context.Context, actor model.Actor, para
 
 // ListConversationChanges returns the conversations that a client offline since parameters.Since must update.
 func (s *Service) ListConversationChanges(ctx context.Context, actor model.Actor, parameters api.ListConversationChangesParams) (api.ConversationList, error) {
-	query := SelectConversations(s.DB.WithContext(ctx)).
-		Where("organization_id = ? AND updated_at >= ?", actor.OrganizationID, parameters.Since.Add(-catchUpOverlap))
-	return presentConversationList(oldestChangeFirst.FindPage(query, database.NewPage(parameters.Cursor, parameters.Limit)))
+	selectChanged := func() *gorm.DB {
+		return s.DB.WithContext(ctx).Where("organization_id = ? AND updated_at >= ?", actor.OrganizationID, parameters.Since.Add(-catchUpOverlap))
+	}
+	rows, cursor, err := oldestChangeFirst.FindPage(SelectConversations(selectChanged()), database.NewPage(parameters.Cursor, parameters.Limit))
+	// Erasures are rare, so they all follow on the last page.
+	var tombstones []model.ConversationTombstone
+	if err == nil && cursor.IsNull() {
+		err = selectChanged().Find(&tombstones).Error
+	}
+	return presentConversationList(append(rows, api.ToArray(tombstones, model.ConversationTombstone.ToConversation)...), cursor, err)
 }
 
 // CountConversations returns the inbox's badge counts.

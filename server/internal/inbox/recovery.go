@@ -31,7 +31,7 @@ func (s *Service) enqueuePendingWork(ctx context.Context) error {
 			) AS first_queued
 			WHERE (next_attempt_at IS NULL OR next_attempt_at <= ?) AND (send_started_at IS NULL OR send_started_at <= ?)`,
 			now, now.Add(-claimTimeout)),
-		enqueueEach(ReplyJob, "SELECT id FROM conversations WHERE reply_due_at <= ? ORDER BY reply_due_at", now),
+		enqueueEach(replyJob, "SELECT DISTINCT organization_id FROM conversations WHERE reply_due_at <= ?", now),
 		enqueueEach(observeJob, selectTaskOrganizations, observeJob.Name, now),
 		enqueueEach(downloadJob, selectTaskOrganizations, downloadJob.Name, now),
 	)

@@ -8,23 +8,33 @@ import (
 	"context"
 	"time"
 
+	"github.com/google/uuid"
+
 	"karwan/internal/channel"
 	"karwan/internal/infra"
 	"karwan/internal/jobs"
 	"karwan/internal/media"
 	"karwan/internal/model"
+	"karwan/internal/ratelimit"
 )
 
-// ReplyJob runs, with a conversation's ID, once its ReplyDueAt has passed. Package assistant handles it.
-var ReplyJob = jobs.Type{Name: "assistant:reply", Priority: jobs.PriorityLive}
-
 var (
+	replyJob    = jobs.Type{Name: "inbox:reply", Priority: jobs.PriorityLive}
 	deliveryJob = jobs.Type{Name: "inbox:deliver", Priority: jobs.PriorityLive}
 	observeJob  = jobs.Type{Name: "inbox:observe", Priority: jobs.PriorityLive}
 	downloadJob = jobs.Type{Name: "inbox:download", Priority: jobs.PriorityLive}
 )
 
 const recoveryInterval = 5 * time.Second
+
+// What one organization, or for sends one channel, may have running on an instance.
+const (
+	maxConcurrentIngests = 8
+	maxReplyWorkers      = 6
+	maxObserveWorkers    = 3
+	maxDownloadWorkers   = 4
+	maxConcurrentSends   = 32
+)
 
 // CustomerMessage is a received message with the current state of its conversation.
 type CustomerMessage struct {
@@ -42,27 +52,55 @@ type Interceptor func(ctx context.Context, source model.Channel, message channel
 // AssignmentHook runs inside the Change in which actor assigned a conversation to a new assignee.
 type AssignmentHook func(change *Change, actor model.Actor) error
 
+// ResponseExemption runs inside the Change that stores a customer's message. When it returns true,
+// the message starts no wait and the AI does not answer it.
+type ResponseExemption func(change *Change, message model.Message) (isExempt bool, err error)
+
+// Replier sends or drafts the AI's reply, and clears ReplyDueAt unless that has changed since claimed was read.
+type Replier func(ctx context.Context, claimed model.Conversation) error
+
 // Service is the inbox. Other packages add their hooks during wiring, before the server starts.
 type Service struct {
 	infra.Resources
-	Observers       []Observer
-	Interceptors    []Interceptor
-	AssignmentHooks []AssignmentHook
+	Replier            Replier
+	Observers          []Observer
+	Interceptors       []Interceptor
+	ResponseExemptions []ResponseExemption
+	AssignmentHooks    []AssignmentHook
 
 	channels *channel.Registry
 	media    *media.Store
 	// burstDelay is how long the AI waits for a customer's next message before it replies.
-	burstDelay time.Duration
+	burstDelay  time.Duration
+	ingestSlots ratelimit.Semaphores
+	sendSlots   ratelimit.Semaphores
 }
 
 // NewService returns the inbox and registers its jobs.
 func NewService(resources infra.Resources, channels *channel.Registry, media *media.Store, burstDelay time.Duration) *Service {
-	service := &Service{Resources: resources, channels: channels, media: media, burstDelay: burstDelay}
+	service := &Service{
+		Resources: resources, channels: channels, media: media, burstDelay: burstDelay,
+		ingestSlots: ratelimit.Semaphores{Size: maxConcurrentIngests}, sendSlots: ratelimit.Semaphores{Size: maxConcurrentSends},
+	}
 	resources.Jobs.Handle(deliveryJob, service.deliverMessages)
-	resources.Jobs.Handle(observeJob, service.observeMessages)
-	resources.Jobs.Handle(downloadJob, service.downloadAttachments)
+	resources.Jobs.Handle(replyJob, limitWorkers(maxReplyWorkers, service.runDueReplies))
+	resources.Jobs.Handle(observeJob, limitWorkers(maxObserveWorkers, service.observeMessages))
+	resources.Jobs.Handle(downloadJob, limitWorkers(maxDownloadWorkers, service.downloadAttachments))
 	resources.Jobs.HandlePeriodic("inbox:recover", recoveryInterval, service.enqueuePendingWork)
 	resources.Jobs.HandlePeriodic("inbox:apply_early_revisions", recoveryInterval, service.applyEarlyRevisions)
 	resources.Jobs.HandlePeriodic("inbox:delete_early_events", time.Hour, service.deleteExpiredEarlyEvents)
 	return service
+}
+
+// limitWorkers drops a job when maxWorkers already drain that organization's work, since they will reach it too.
+func limitWorkers(maxWorkers int64, drain jobs.Handler) jobs.Handler {
+	workers := &ratelimit.Semaphores{Size: maxWorkers}
+	return func(ctx context.Context, organizationID uuid.UUID) error {
+		slots := workers.GetSemaphore(organizationID)
+		if !slots.TryAcquire(1) {
+			return nil
+		}
+		defer slots.Release(1)
+		return drain(ctx, organizationID)
+	}
 }

@@ -68,9 +68,6 @@ func (s *Service) observeMessages(ctx context.Context, organizationID uuid.UUID)
 		if err := s.observeBatch(ctx, tasks); err != nil {
 			return errors.Join(err, s.observeSeparately(ctx, tasks))
 		}
-		if len(tasks) < observeBatchSize {
-			return nil
-		}
 	}
 }
 

@@ -8,6 +8,7 @@ package jobs
 import (
 	"context"
 	"log/slog"
+	"strconv"
 	"time"
 
 	"github.com/google/uuid"
@@ -82,7 +83,7 @@ func (q *Queue) Enqueue(ctx context.Context, jobType Type, id uuid.UUID) {
 	q.enqueue(ctx, jobType, id.String())
 }
 
-// EnqueueIn runs a job after delay, and never earlier.
+// EnqueueIn runs a job after delay, and never earlier. Calls that are due in the same second share one job.
 func (q *Queue) EnqueueIn(ctx context.Context, jobType Type, id uuid.UUID, delay time.Duration) {
 	if delay <= 0 {
 		q.Enqueue(ctx, jobType, id)
@@ -90,20 +91,27 @@ func (q *Queue) EnqueueIn(ctx context.Context, jobType Type, id uuid.UUID, delay
 	}
 	// asynq truncates a schedule to whole seconds.
 	processAt := time.Now().Add(delay).Truncate(time.Second).Add(time.Second)
-	q.enqueue(ctx, jobType, id.String(), asynq.ProcessAt(processAt))
+	markerKey := q.getMarkerKey(jobType.Name, id) + ":" + strconv.FormatInt(processAt.Unix(), 10)
+	if q.setMarker(ctx, markerKey) {
+		q.enqueue(ctx, jobType, id.String(), asynq.ProcessAt(processAt))
+	}
 }
 
 // EnqueueOnce is Enqueue, unless the same job is already waiting to start.
 func (q *Queue) EnqueueOnce(ctx context.Context, jobType Type, id uuid.UUID) {
-	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), enqueueTimeout)
-	defer cancel()
-	isFirst, err := q.redis.SetNX(ctx, q.getMarkerKey(jobType.Name, id), "", waitingMarkerTTL).Result()
-	if err != nil {
-		q.logger.Warn("enqueue failed", "job", jobType.Name, "error", err)
-	}
-	if isFirst {
+	if q.setMarker(ctx, q.getMarkerKey(jobType.Name, id)) {
 		q.enqueue(ctx, jobType, markedPayloadPrefix+id.String())
 	}
+}
+
+func (q *Queue) setMarker(ctx context.Context, key string) (isNew bool) {
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), enqueueTimeout)
+	defer cancel()
+	isNew, err := q.redis.SetNX(ctx, key, "", waitingMarkerTTL).Result()
+	if err != nil {
+		q.logger.Warn("enqueue failed", "marker", key, "error", err)
+	}
+	return isNew
 }
 
 // markedPayloadPrefix precedes the ID of a job whose waiting marker is deleted when it starts.

@@ -69,3 +69,19 @@ func (c Conversation) NeedsReplySince() *time.Time {
 func (c Conversation) IsAssignedTo(userID uuid.UUID) bool {
 	return c.AssigneeID != nil && *c.AssigneeID == userID
 }
+
+// ConversationTombstone lets a phone that was offline learn that a conversation was erased.
+type ConversationTombstone struct {
+	ID             uuid.UUID
+	OrganizationID uuid.UUID
+	ChannelType    api.ChannelType
+	UpdatedAt      time.Time `gorm:"autoUpdateTime:false"`
+}
+
+// ToConversation returns a deleted conversation that holds nothing of the customer.
+func (t ConversationTombstone) ToConversation() Conversation {
+	return Conversation{
+		ID: t.ID, OrganizationID: t.OrganizationID, ChannelType: t.ChannelType, Deleted: true,
+		Mode: api.ConversationModeHuman, LastContentType: api.ContentTypeDeleted, LastMessageAt: t.UpdatedAt, UpdatedAt: t.UpdatedAt,
+	}
+}

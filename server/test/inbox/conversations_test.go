@@ -125,6 +125,16 @@ func TestListConversationChanges_ReturnsOnlyWhatChangedIncludingDeletions(t *tes
 	require.True(t, changes[0].Deleted)
 }
 
+func TestListConversationChanges_ReportsAnErasedConversationWithoutItsContent(t *testing.T) {
+	chat := startChat(t, api.ChannelTypeTelegram)
+
+	chat.Admin.Delete("/contacts/" + chat.getConversation().ContactID.String()).RequireSuccess()
+
+	changes := testserver.Decode[api.ConversationList](chat.Agent.Get("/conversations/changes?since=2020-01-01T00:00:00Z")).Items
+	require.Equal(t, []string{""}, listContactNames(changes))
+	require.True(t, changes[0].Deleted)
+}
+
 func TestListMessages_SinceIncludesTheTombstoneOfARemovedMessage(t *testing.T) {
 	chat := startChat(t, api.ChannelTypeTelegram)
 	chat.failText("Hello", channel.ClassPermanent, api.ErrorCodeContentRejected)
