@@ -40,6 +40,7 @@ func (TesseractExtractor) ExtractFields(ctx context.Context, photo image.Image) 
 // orientation is a card's lines one way up, with what each language has read in them.
 type orientation struct {
 	batch        imageBatch
+	images       []image.Image
 	bounds       []image.Rectangle
 	recognitions map[string][]recognition
 }
@@ -65,17 +66,21 @@ func readLines(ctx context.Context, images []lineImage, languages []string) ([]t
 	if err := recognizeLanguages(ctx, languages, upright); err != nil {
 		return nil, err
 	}
+	for _, pass := range retryPasses {
+		if err := pass.improveRecognitions(ctx, directory, upright); err != nil {
+			return nil, err
+		}
+	}
 	return selectLines(upright.bounds, upright.recognitions), nil
 }
 
 func createOrientation(directory, name string, lines []lineImage) (result orientation, err error) {
-	var images []image.Image
 	for _, line := range lines {
-		images = append(images, line.pixels)
+		result.images = append(result.images, line.pixels)
 		result.bounds = append(result.bounds, line.bounds)
 	}
 	result.recognitions = map[string][]recognition{}
-	result.batch, err = writeImageBatch(directory, name, images)
+	result.batch, err = writeImageBatch(directory, name, result.images)
 	return result, err
 }
 
@@ -114,7 +119,7 @@ func recognizeLanguages(ctx context.Context, languages []string, orientations ..
 		missing := slices.DeleteFunc(slices.Clone(languages), func(name string) bool { return target.recognitions[name] != nil })
 		for _, name := range missing {
 			group.Go(func() error {
-				recognitions, err := target.batch.recognizeLines(ctx, name)
+				recognitions, err := target.batch.recognizeLines(ctx, name, singleLineMode)
 				mutex.Lock()
 				defer mutex.Unlock()
 				target.recognitions[name] = recognitions

@@ -90,6 +90,7 @@ func TestParseEmail(t *testing.T) {
 	for text, expected := range map[string]string{
 		"E. Lana.Karim@Zagros.example": "lana.karim@zagros.example",
 		"k_ yousef @ example, com":     "k_yousef@example.com",
+		"info @zagros.example":         "info@zagros.example",
 		"@zagros":                      "",
 		"Instagram @zagros.home":       "",
 	} {

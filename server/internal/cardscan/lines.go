@@ -81,7 +81,7 @@ func findBestLanguage(recognitions map[string][]recognition, languages []string,
 func scoreRecognition(line recognition, languageName string) float64 {
 	text, confidence := line.getText(), line.getConfidence()
 	switch {
-	case languageName == english && (parseEmail(text) != "" || len(parsePhones(text)) > 0):
+	case languageName == english && hasEmailOrPhone(text):
 		// Addresses and numbers are in no dictionary, so they get a low confidence even when right.
 		return confidence + 45
 	case languageName == english:

@@ -16,8 +16,8 @@ const (
 
 var (
 	emailPattern = regexp.MustCompile(`[a-z0-9][a-z0-9._%+-]*@[a-z0-9-]+(?:\.[a-z0-9-]+)*\.[a-z]{2,}`)
-	// OCR puts spaces around the punctuation of an address. A space only before the @ starts a handle.
-	spacedPunctuationPattern = regexp.MustCompile(` ?@ | ?_ ?| \. ?|[.,] ?(?:com|net|org)\b`)
+	// OCR puts spaces around the punctuation of an address.
+	spacedPunctuationPattern = regexp.MustCompile(` ?[@_] ?| \. ?|[.,] ?(?:com|net|org)\b`)
 	websitePattern           = regexp.MustCompile(`(?:https?://|www\.)[a-z0-9.-]+|[a-z0-9.-]+\.(?:com|net|org|io|iq|krd|ge|tr)\b`)
 	// A number is groups of digits with one separator between them, so " - " and " / " end it.
 	phonePattern = regexp.MustCompile(`\(?(?:\+ ?)?\(?\d+(?:(?:[ .-]| ?\(|\) ?)\d+)*`)
@@ -29,6 +29,9 @@ type labelledPhone struct {
 }
 
 func parseEmail(text string) string {
+	if label, _, hasHandle := strings.Cut(text, " @"); hasHandle && socialLabels.matchesText(label) {
+		text = strings.Replace(text, " @", " ", 1)
+	}
 	text = spacedPunctuationPattern.ReplaceAllStringFunc(strings.ToLower(text), strings.NewReplacer(" ", "", ",", ".").Replace)
 	return emailPattern.FindString(text)
 }
@@ -76,4 +79,8 @@ func findPhone(lines []textLine) string {
 	}
 	mobileIndex := slices.IndexFunc(phones, func(item labelledPhone) bool { return mobileLabels.matchesText(item.label) })
 	return phones[max(mobileIndex, 0)].number
+}
+
+func hasEmailOrPhone(text string) bool {
+	return parseEmail(text) != "" || len(parsePhones(text)) > 0
 }

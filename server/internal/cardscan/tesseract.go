@@ -44,8 +44,6 @@ const (
 	rawLineMode    = "13"
 )
 
-const reliableLineConfidence = 88
-
 var processSlots = semaphore.NewWeighted(int64(runtime.GOMAXPROCS(0)))
 
 // word is a recognized word with Tesseract's confidence, from 0 to 100.
@@ -110,22 +108,7 @@ func writeImageBatch(directory, name string, images []image.Image) (imageBatch, 
 }
 
 // recognizeLines returns one recognition for each image.
-func (b imageBatch) recognizeLines(ctx context.Context, languageName string) ([]recognition, error) {
-	lines, err := b.recognizeInMode(ctx, languageName, singleLineMode)
-	if err != nil || languageName != arabic {
-		return lines, err
-	}
-	// The single-line mode often misplaces the baseline of Arabic. The raw mode needs none, but errs more.
-	rawLines, err := b.recognizeInMode(ctx, languageName, rawLineMode)
-	for index, rawLine := range rawLines {
-		if lines[index].getConfidence() < min(rawLine.getConfidence(), reliableLineConfidence) {
-			lines[index] = rawLine
-		}
-	}
-	return lines, err
-}
-
-func (b imageBatch) recognizeInMode(ctx context.Context, languageName, mode string) ([]recognition, error) {
+func (b imageBatch) recognizeLines(ctx context.Context, languageName, mode string) ([]recognition, error) {
 	output, err := runTesseract(ctx, b.listPath, "stdout", "-l", languageName, "--psm", mode, "--dpi", "300",
 		"-c", "tessedit_create_tsv=1", "-c", "tessedit_do_invert=0")
 	return parseRecognitions(output, b.imageCount), err

@@ -56,6 +56,7 @@ var (
 	)
 	mobileLabels      = newVocabulary(`c cell m mob mobile whatsapp`, `cep gsm mobil`, `მობ*`, `جوال محمول موبايل نقال واتساب`)
 	otherNumberLabels = newVocabulary(`f fax iban tax vat`, `faks mersis vergi`, `ფაქსი`, `فاكس`)
+	socialLabels      = newVocabulary(`facebook follow ig insta* snapchat telegram tiktok twitter`)
 	// genericLocalParts say nothing about a person.
 	genericLocalParts = newVocabulary(`admin contact export hello info mail marketing office orders sales support`)
 	// genericDomainLabels say nothing about a company.
