@@ -10,7 +10,10 @@ import { routes as settingsRoutes } from './routes';
 const screens = Object.fromEntries(settingsRoutes.map(({ name, component }) => [name, component]));
 const UNLINKED_WHATSAPP = createChannel({ type: 'whatsapp_qr', status: 'disconnected' });
 
-const pressText = async (text) => fireEvent.press(await screen.findByText(text));
+async function pressText(text) {
+  const element = await screen.findByText(text);
+  await act(async () => fireEvent.press(element));
+}
 
 function renderChannels(channels, routes) {
   return renderScreen(ChannelsScreen, {
