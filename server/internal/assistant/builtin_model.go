@@ -43,7 +43,8 @@ func (m BuiltinModel) findReply(ctx context.Context, question Question) (Reply, 
 
 func buildEntryReply(question Question, entry *knowledge.Entry, confidence float64, holdReason api.HoldReason) Reply {
 	text, isSafe := entry.ChooseAnswer(question.Language)
-	if !isSafe {
+	// A weak match is held anyway, and its language would be a misleading reason.
+	if !isSafe && knowledge.ReachesThreshold(confidence, knowledge.MinThreshold) {
 		holdReason = cmp.Or(holdReason, api.HoldReasonLanguage)
 	}
 	return Reply{Text: text, Confidence: confidence, Entry: entry, HoldReason: holdReason}

@@ -7,8 +7,10 @@ import (
 	"karwan/internal/model"
 )
 
+// MinThreshold is the lowest threshold that an organization can set.
+const MinThreshold = 50
+
 const (
-	minThreshold        = 50
 	maxThreshold        = 99
 	maxRecentReplyCount = 500
 )
@@ -39,7 +41,7 @@ func (s *Service) GetSummary(ctx context.Context, actor model.Actor) (api.Knowle
 	).Scan(&confidences).Error
 
 	summary := api.KnowledgeSummary{EntryCount: int(entryCount), RecentReplyCount: len(confidences)}
-	for threshold := minThreshold; threshold <= maxThreshold; threshold++ {
+	for threshold := MinThreshold; threshold <= maxThreshold; threshold++ {
 		count := api.ThresholdCount{Threshold: threshold}
 		for _, confidence := range confidences {
 			if ReachesThreshold(confidence, threshold) {
