@@ -4,7 +4,7 @@ import { openKnowledge, tapRow, tryQuestion } from '../support/knowledge';
 const goBack = (app) => app.getButton(app.t('actions.back')).tap();
 
 async function teachExample({ api, locale }, entry) {
-  const customer = createCustomer({ name: `Hana ${locale} ${Date.now()}` });
+  const customer = createCustomer({ name: `Hana Soran ${locale}` });
   await customer.sendMessage('Could a driver bring everything to Soran?');
   const draftId = await waitForValue(
     async () => (await customer.waitForConversation()).pendingDraftId,
@@ -17,7 +17,9 @@ test('entries and tools', async ({ openApp, saveScreenshot }) => {
   const app = await openApp({ role: 'manager' });
   const { t } = app;
   const [entry] = (await app.api.get('/knowledge')).items;
-  await teachExample(app, entry);
+  if (entry.learnedExampleCount === 0) {
+    await teachExample(app, entry);
+  }
   await openKnowledge(app);
   await saveScreenshot(app, 'list');
 

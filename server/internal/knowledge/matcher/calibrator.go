@@ -11,7 +11,7 @@ import (
 type Calibrator [FeatureCount]float64
 
 // DefaultCalibrator is the output of `go run ./bench/replies -data DIR`.
-var DefaultCalibrator = Calibrator{-2.48, 3.60, 3.60, 1.20, -1.21, -0.45}
+var DefaultCalibrator = Calibrator{-2.483, 3.462, 3.664, 1.283, -1.329, -0.445}
 
 // Predict returns the probability that a match with features is right.
 func (c Calibrator) Predict(features Features) float64 {

@@ -14,12 +14,9 @@ const (
 	maxCandidateCount = 3
 	exactSimilarity   = 0.999
 	exactConfidence   = 0.99
-	// newKeywordPenalty, times the share of a text's keywords that the entry has never seen, is taken
-	// from the logit. It trades coverage for precision: "open an account" is not about opening hours.
-	newKeywordPenalty = 1.5
-	// With few entries the margin says little, since no rival is there to claim a new keyword.
-	smallShopEntryCount        = 10
-	smallShopNewKeywordPenalty = 2.5
+	// newKeywordPenalty lowers the logit of a text that has keywords the entry has never seen, most when
+	// it shares only one. It trades coverage for precision: "open an account" is not about opening hours.
+	newKeywordPenalty = 2.5
 	// ambiguousConfidence is below the lowest threshold that an organization can set.
 	ambiguousConfidence = 0.45
 	// Below minConfidence an entry is not worth showing as a draft.
@@ -91,7 +88,7 @@ func (m *Matcher) rankEntries(question query) Match {
 
 	winner := m.entries[ranking[0]]
 	match := Match{EntryIndexes: ranking[:min(len(ranking), maxCandidateCount)], Features: m.computeFeatures(question, ranking)}
-	penalty := m.getNewKeywordPenalty() * winner.computeNewKeywordShare(question.keywords)
+	penalty := newKeywordPenalty * winner.computeNewKeywordShare(question.keywords) / float64(max(winner.countSharedKeywords(question.keywords), 1))
 	match.BaseConfidence = min(shiftProbability(m.calibrator.Predict(match.Features), -penalty), exactConfidence)
 	if exactCount == 1 {
 		match.BaseConfidence = exactConfidence
@@ -101,13 +98,6 @@ func (m *Matcher) rankEntries(question query) Match {
 		match.Confidence = min(match.Confidence, ambiguousConfidence)
 	}
 	return match
-}
-
-func (m *Matcher) getNewKeywordPenalty() float64 {
-	if len(m.entries) <= smallShopEntryCount {
-		return smallShopNewKeywordPenalty
-	}
-	return newKeywordPenalty
 }
 
 // findNearest returns the most similar of examples. The similarity is 0 when there is none.

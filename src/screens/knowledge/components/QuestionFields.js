@@ -47,7 +47,6 @@ export function QuestionFields({ control }) {
     <Field
       label={t('entry.questions')}
       hint={t('entry.questionsHint')}
-      error={errors.questions?.root?.message}
     >
       {visibleFields.map(({ id }, index) => (
         <FormTextField
@@ -57,6 +56,7 @@ export function QuestionFields({ control }) {
           rules={{ deps: ['questions'] }}
           accessibilityLabel={t('entry.question', { number: index + 1 })}
           placeholder={t('questionPlaceholder')}
+          error={index === 0 ? errors.questions?.root?.message : undefined}
           maxLength={1000}
           trailing={fields.length > 1 && renderRemoveButton(index)}
         />
