@@ -39,7 +39,9 @@ export function StarterTopicsScreen({ navigation }) {
 
   function renderTopic({ key, title, questions }) {
     // A second entry with the same questions would leave the AI unsure of both.
-    const entry = entries.find((candidate) => candidate.questions.some((question) => questions.includes(question)));
+    const entry = entries.find((candidate) =>
+      candidate.questions.some((question) => questions.includes(question)),
+    );
     const params = entry ? { entryId: entry.id } : { initialValues: { title, questions } };
     return (
       <ListRow

@@ -44,10 +44,7 @@ export function QuestionFields({ control }) {
   );
 
   return (
-    <Field
-      label={t('entry.questions')}
-      hint={t('entry.questionsHint')}
-    >
+    <Field label={t('entry.questions')} hint={t('entry.questionsHint')}>
       {visibleFields.map(({ id }, index) => (
         <FormTextField
           key={id}
