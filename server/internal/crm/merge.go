@@ -14,7 +14,7 @@ import (
 )
 
 // contactReferenceTables lists every table with a contact_id column.
-var contactReferenceTables = []string{"conversations", "identities", "deals"}
+var contactReferenceTables = []string{"conversations", "identities", "deals", "campaign_recipients"}
 
 // MergeContacts moves everything of the contact duplicateID into the contact contactID, and deletes the former.
 func (s *Service) MergeContacts(ctx context.Context, actor model.Actor, contactID, duplicateID uuid.UUID) (presented api.Contact, err error) {

@@ -1,8 +1,8 @@
 package httpapi
 
-import "github.com/gin-gonic/gin"
+import "karwan/internal/campaign"
 
 // CampaignServices are the services behind the campaign handlers.
-type CampaignServices struct{}
-
-func (h *Handlers) registerUnsubscribeRoutes(_ gin.IRouter) {}
+type CampaignServices struct {
+	Campaigns *campaign.Service
+}
