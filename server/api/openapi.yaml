@@ -2618,11 +2618,13 @@ components:
     Funnel:
       description: What became of the conversations that started in the range.
       type: object
-      required: [conversationCount, stages, wonCount]
+      required: [conversationCount, stages, wonCount, previousConversationCount, previousWonCount]
       properties:
         conversationCount: { type: integer }
         stages: { type: array, items: { $ref: '#/components/schemas/FunnelStage' } }
         wonCount: { type: integer }
+        previousConversationCount: { type: integer }
+        previousWonCount: { type: integer }
     AiCounts:
       type: object
       required: [autoSentCount, draftedCount, approvedCount, discardedCount, crmUpdateCount]
@@ -2656,6 +2658,7 @@ components:
         - previousRevenue
         - teammates
         - stageMovements
+        - previousStageMoveCount
         - funnel
         - aiCounts
         - previousAiCounts
@@ -2675,6 +2678,7 @@ components:
         previousRevenue: { type: array, items: { $ref: '#/components/schemas/Money' } }
         teammates: { type: array, items: { $ref: '#/components/schemas/TeammateResult' } }
         stageMovements: { type: array, items: { $ref: '#/components/schemas/StageMovement' } }
+        previousStageMoveCount: { type: integer }
         funnel: { $ref: '#/components/schemas/Funnel' }
         aiCounts: { $ref: '#/components/schemas/AiCounts' }
         previousAiCounts: { $ref: '#/components/schemas/AiCounts' }

@@ -15,6 +15,8 @@ const (
 	pollTimeout     = longPollTimeout + 15*time.Second
 	// minPollInterval keeps a server that ignores the long-poll timeout from being called in a tight loop.
 	minPollInterval = 100 * time.Millisecond
+	// After an idle week, update IDs restart at a random value, which an old offset could skip.
+	offsetTTL = time.Hour
 	// A single conflict can be the last poll of the instance that owned the channel before.
 	maxConflictCount = 3
 	conflictDelay    = time.Second
@@ -49,6 +51,7 @@ func (c *Connector) Listen(ctx context.Context, account channel.Account, sink ch
 
 // waitForUpdates polls until there is at least one update.
 func (c *Connector) waitForUpdates(ctx context.Context, account channel.Account, offset int64) ([]update, error) {
+	waitingSince := time.Now()
 	for conflictCount := 0; ; {
 		startedAt := time.Now()
 		updates, err := c.getUpdates(ctx, account, offset)
@@ -60,6 +63,9 @@ func (c *Connector) waitForUpdates(ctx context.Context, account channel.Account,
 			return updates, err
 		default:
 			conflictCount = 0
+			if time.Since(waitingSince) > offsetTTL {
+				offset = 0
+			}
 			channel.Sleep(ctx, minPollInterval-time.Since(startedAt))
 		}
 	}
