@@ -37,19 +37,32 @@ test('conversations', async ({ openApp, saveScreenshot }) => {
 
 test('a new organization', async ({ openApp, saveScreenshot }) => {
   const app = await openApp({ email: await createOrganization() });
-  const { page, t } = app;
+  const { t } = app;
   await app.getText(t('inbox:setup.title')).waitFor();
   await saveScreenshot(app, 'setup');
 
   await app.getButton(t('inbox:setup.dismiss')).tap();
   await saveScreenshot(app, 'empty');
+});
 
-  await app.getButton(t('inbox:filters.mine')).tap();
+test('a list that is empty, slow or failing', async ({ openApp, saveScreenshot }) => {
+  const app = await openApp();
+  const { page, t } = app;
+  const selectFilter = (filter) =>
+    page
+      .getByRole('button', { name: t(`inbox:filters.${filter}`) })
+      .first()
+      .tap();
+  await app.getRow().first().waitFor();
+
+  const emptyList = { json: { items: [], nextCursor: null } };
+  await page.route(LIST_URL_PATTERN, (route) => route.fulfill(emptyList), { times: 1 });
+  await selectFilter('mine');
   await app.getButton(t('inbox:showAll')).waitFor();
   await saveScreenshot(app, 'empty-filter');
 
   const heldRoute = new Promise((resolve) => page.route(LIST_URL_PATTERN, resolve));
-  await app.getButton(t('inbox:filters.unassigned')).tap();
+  await selectFilter('unassigned');
   await saveScreenshot(app, 'loading');
 
   await (await heldRoute).abort();

@@ -4,7 +4,7 @@ const LONG_PRESS_MS = 800;
 const REST_MS = 200;
 
 /** Touches the centre of `locator`, waits `holdMs`, moves by `dx` and `dy` points, and lifts. */
-export async function dragBy(locator, { dx = 0, dy = 0, holdMs = 0 }) {
+export async function dragBy(locator, { dx = 0, dy = 0, holdMs = 0, endEvent = 'touchEnd' }) {
   const page = locator.page();
   await locator.scrollIntoViewIfNeeded();
   const box = await locator.boundingBox();
@@ -25,10 +25,11 @@ export async function dragBy(locator, { dx = 0, dy = 0, holdMs = 0 }) {
     }
     await page.waitForTimeout(REST_MS);
   }
-  await dispatchTouch('touchEnd', []);
+  await dispatchTouch(endEvent, []);
   await session.detach();
 }
 
 export function longPress(locator) {
-  return dragBy(locator, { holdMs: LONG_PRESS_MS });
+  // Headless Chromium follows a lifted long press with a click on whatever opened under the finger.
+  return dragBy(locator, { holdMs: LONG_PRESS_MS, endEvent: 'touchCancel' });
 }

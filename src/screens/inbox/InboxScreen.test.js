@@ -145,9 +145,18 @@ describe('row actions', () => {
 });
 
 describe('filters and search', () => {
+  /** An inbox with one conversation, which no filter or search matches. */
+  function renderUnmatchedInbox(routes) {
+    const listConversations = ({ params: { filter, channelId, q } }) =>
+      createList(filter === 'all' && !channelId && !q ? [createConversation()] : []);
+    return renderScreen(InboxScreen, {
+      routes: { 'GET /conversations': listConversations, ...routes },
+    });
+  }
+
   test('a filter chip shows its count and requests its list', async () => {
-    const { server } = await renderInbox([], {
-      routes: { 'GET /conversations/counts': { needsReply: 100 } },
+    const { server } = await renderUnmatchedInbox({
+      'GET /conversations/counts': { needsReply: 100 },
     });
 
     await pressButton('Needs reply 99+');
@@ -158,9 +167,7 @@ describe('filters and search', () => {
 
   test('each channel has a filter', async () => {
     const channel = createChannel();
-    const { server } = await renderInbox([], {
-      routes: { 'GET /channels': createList([channel]) },
-    });
+    const { server } = await renderUnmatchedInbox({ 'GET /channels': createList([channel]) });
 
     await pressButton('Order bot');
 
@@ -169,7 +176,7 @@ describe('filters and search', () => {
   });
 
   test('a search without matches says so', async () => {
-    const { server } = await renderInbox([]);
+    const { server } = await renderUnmatchedInbox();
 
     fireEvent.changeText(screen.getByRole('searchbox'), ' sofa ');
 

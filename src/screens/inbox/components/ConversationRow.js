@@ -36,7 +36,9 @@ function Snippet({ conversation }) {
   const { lastAuthor, lastUserId, lastSnippet, lastContentType, unreadCount } = conversation;
   const isOwn = useCurrentUser().id === lastUserId;
   const teammateName = useUser(lastUserId)?.displayName.split(' ')[0];
-  const senderName = lastAuthor === 'user' && (isOwn ? t('common:you') : teammateName);
+  const senderName = { ai: t('common:ai'), user: isOwn ? t('common:you') : teammateName }[
+    lastAuthor
+  ];
   const placeholder = lastAuthor ? t(`common:contentTypes.${lastContentType}`) : t('noMessages');
   // The sender is a Text of its own, so that the message keeps its own direction.
   return (
