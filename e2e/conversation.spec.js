@@ -121,7 +121,7 @@ test('taking over assigns the chat and silences the AI', async ({ openApp }) => 
 });
 
 test('editing a Telegram message changes the customer’s copy', async ({ openApp }) => {
-  const { app, listReceived } = await openChat(openApp, { name: 'Dilan Edit' });
+  const { app, listReceived } = await openChat(openApp, { name: 'Dilan Edited' });
   await sendAndOpenActions(app, 'It costs $40.');
   await expect(app.getButton('Edit')).toBeVisible();
   await expect(app.getButton('React with 👍')).toBeHidden();
@@ -137,7 +137,7 @@ test('editing a Telegram message changes the customer’s copy', async ({ openAp
 });
 
 test('a Messenger message offers Correct in place of Edit', async ({ openApp }) => {
-  const { app } = await openChat(openApp, { name: 'Nika Correct', channelType: 'messenger' });
+  const { app } = await openChat(openApp, { name: 'Nika Corrected', channelType: 'messenger' });
 
   await sendAndOpenActions(app, 'It costs $40.');
 
@@ -149,7 +149,7 @@ test('a reaction on Instagram shows on the bubble and reaches the customer', asy
   openApp,
 }) => {
   const { app, customer, waitForDraft } = await openChat(openApp, {
-    name: 'Shad Reaction',
+    name: 'Shad Reacted',
     channelType: 'instagram',
   });
   await waitForDraft();

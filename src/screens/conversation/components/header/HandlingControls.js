@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Avatar, Icon, Text, Touchable } from '../../../../components';
 import { useCurrentUser } from '../../../../hooks/useCurrentUser';
@@ -15,6 +15,8 @@ import {
 } from '../../../../redux/endpoints/conversations';
 import { colors, radius, spacing, TOUCH_TARGET } from '../../../../theme';
 import { useThread } from '../../ThreadContext';
+
+const MIN_STATUS_TEXT_WIDTH = 84;
 
 function AssigneeButton({ assigneeId, disabled }) {
   const { t } = useTranslation('conversation');
@@ -50,20 +52,27 @@ function AssigneeButton({ assigneeId, disabled }) {
   );
 }
 
-function AiStatus({ channelId }) {
+/** Takes the space between the two buttons, and shows only its icon where that is too narrow. */
+function AiStatus({ isReplying }) {
   const { t } = useTranslation('conversation');
-  const channel = useChannel(channelId);
-  if (!channel) {
-    return null;
-  }
-  const color = channel.autoSend ? 'ai' : 'textMuted';
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(Infinity);
+  const color = isReplying ? 'ai' : 'textMuted';
+  const label = isReplying ? t('mode.aiReplying') : t('mode.aiOff');
   return (
-    <>
+    <View
+      accessible
+      accessibilityLabel={label}
+      style={styles.status}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       <Icon icon={Sparkles} size={14} color={color} />
-      <Text variant="caption" color={color} numberOfLines={2} style={styles.text}>
-        {channel.autoSend ? t('mode.aiReplying') : t('mode.aiOff')}
-      </Text>
-    </>
+      {width >= MIN_STATUS_TEXT_WIDTH * fontScale && (
+        <Text variant="caption" color={color} numberOfLines={2} style={styles.text}>
+          {label}
+        </Text>
+      )}
+    </View>
   );
 }
 
@@ -98,12 +107,11 @@ function ModeButton({ conversation, disabled }) {
 /** Who handles the conversation: its assignee, and the AI or a person. */
 export function HandlingControls({ conversation }) {
   const isOffline = !useIsOnline();
+  const channel = useChannel(conversation.channelId);
   return (
     <View style={styles.row}>
       <AssigneeButton assigneeId={conversation.assigneeId} disabled={isOffline} />
-      <View style={styles.status}>
-        {conversation.mode === 'ai' && <AiStatus channelId={conversation.channelId} />}
-      </View>
+      {conversation.mode === 'ai' && channel && <AiStatus isReplying={channel.autoSend} />}
       <ModeButton conversation={conversation} disabled={isOffline} />
     </View>
   );
@@ -113,6 +121,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
   },
@@ -136,6 +145,6 @@ const styles = StyleSheet.create({
     borderColor: colors.accentBorder,
     backgroundColor: colors.accentSurface,
   },
-  status: { flex: 1, minWidth: 80, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  status: { flex: 1, minWidth: 14, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   text: { flexShrink: 1 },
 });

@@ -69,6 +69,15 @@ it('cannot be approved offline', async () => {
   expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
 });
 
+it('gives way to a reply that is queued offline', async () => {
+  const { setOnline } = await renderDraft();
+  await setOnline(false);
+
+  await sendText('Let me check.');
+
+  expect(screen.queryByTestId('draft-card')).not.toBeOnTheScreen();
+});
+
 it('is edited in the composer', async () => {
   const route = 'POST /drafts/:id/edit';
   const { getBodies } = await renderDraft({ [route]: createReply() });
