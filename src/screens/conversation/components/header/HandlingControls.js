@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
