@@ -1,0 +1,22 @@
+package ratelimit
+
+import (
+	"sync"
+
+	"github.com/google/uuid"
+	"golang.org/x/sync/semaphore"
+)
+
+// Semaphores bounds the work that one organization or channel has running on this instance, so that
+// its flood or outage cannot take every worker and database connection.
+type Semaphores struct {
+	Size int64
+
+	semaphoresByID sync.Map
+}
+
+// GetSemaphore returns the semaphore of the organization or channel with id.
+func (s *Semaphores) GetSemaphore(id uuid.UUID) *semaphore.Weighted {
+	stored, _ := s.semaphoresByID.LoadOrStore(id, semaphore.NewWeighted(s.Size))
+	return stored.(*semaphore.Weighted)
+}
