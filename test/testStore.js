@@ -15,7 +15,7 @@ import { createFakeSocket } from './fakeSocket';
 const openStores = new Set();
 
 /** Stops a store's listeners and timers and saves its cache, as when the app is closed. */
-export function closeStore(store) {
+function closeStore(store) {
   openStores.delete(store);
   store.dispatch(clearAllListeners());
   store.dispatch(foregroundChanged(false));

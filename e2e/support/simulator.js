@@ -4,7 +4,7 @@ import { expect } from '@playwright/test';
 import { getUrls } from './environment';
 import { createHttpClient } from './httpClient';
 
-export const SEEDED_EMAILS = {
+const SEEDED_EMAILS = {
   admin: 'sara@zagros.example',
   manager: 'aram@zagros.example',
   agent: 'lana@zagros.example',

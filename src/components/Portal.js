@@ -25,7 +25,7 @@ export function PortalHost({ children }) {
   );
 }
 
-/** Its children keep the app's contexts and the screen's navigation, but no context of the screen's own. */
+/** Its children keep the app's contexts and the navigation, but none that a screen provides. */
 export function Portal({ children }) {
   const id = useId();
   const setLayers = useContext(SetLayersContext);

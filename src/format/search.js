@@ -23,7 +23,7 @@ const EQUIVALENT_LETTER_PATTERN = new RegExp(`[${Object.keys(EQUIVALENT_LETTERS)
 const IGNORED_PATTERN = /[\p{Mn}\p{Cf}\u0640]/gu;
 
 /** Folds case, diacritics, digits and equivalent letters, for comparison only. */
-export function normalizeSearchText(text) {
+function normalizeSearchText(text) {
   return toLatinDigits(text.normalize('NFKD').toLowerCase())
     .replace(IGNORED_PATTERN, '')
     .replace(EQUIVALENT_LETTER_PATTERN, (letter) => EQUIVALENT_LETTERS[letter])

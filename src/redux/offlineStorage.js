@@ -1,5 +1,5 @@
 // Android cannot read back a value over about 2 MB, and holds 6 MB in all, the outbox included.
-export const MAX_ENTRY_BYTES = 1_000_000;
+const MAX_ENTRY_BYTES = 1_000_000;
 export const MAX_TOTAL_BYTES = 4_000_000;
 
 const KEY_PREFIX = 'cache:';

@@ -27,18 +27,17 @@ export const preferencesSlice = createSlice({
     });
   },
   selectors: {
-    selectLocale: (state) => state.locale,
     selectIsSetupDismissed: (state) => state.isSetupDismissed,
   },
 });
 
 export const { localeSelected, setupDismissed } = preferencesSlice.actions;
-export const { selectLocale, selectIsSetupDismissed } = preferencesSlice.selectors;
+export const { selectIsSetupDismissed } = preferencesSlice.selectors;
 
 /** Applies the preferred language. A change of direction reloads the app, so state is saved first. */
 export function applyLocale() {
   return async (_dispatch, getState, { services, flushPersistence }) => {
-    const locale = selectLocale(getState()) ?? matchLocale(services.getDeviceLanguageTags());
+    const locale = getState().preferences.locale ?? matchLocale(services.getDeviceLanguageTags());
     await i18n.changeLanguage(locale);
     await flushPersistence();
     await services.layoutDirection.applyDirection(getLanguage(locale).direction);

@@ -7,7 +7,7 @@ import { AppState } from 'react-native';
 import { video } from './video';
 
 const appState = {
-  /** Calls `listener(isForeground)`. iOS reports `inactive` under a system prompt, which is ignored. */
+  /** Calls `listener(isForeground)`. `inactive`, as under an iOS system prompt, is ignored. */
   subscribe(listener) {
     const subscription = AppState.addEventListener('change', (state) => {
       if (state !== 'inactive') {

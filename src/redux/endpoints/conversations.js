@@ -12,7 +12,7 @@ const countsOutdated = createThrottledInvalidation('conversations/countsOutdated
 ]);
 
 /** Stores a Conversation that came from the server. */
-export function receiveConversation(conversation) {
+function receiveConversation(conversation) {
   return (dispatch) => {
     dispatch(cacheConversation(conversation));
     dispatch(countsOutdated());
@@ -94,7 +94,6 @@ export const conversationsApi = api.injectEndpoints({
       getChanges: () => ({ needsReplySince: null, waitingSince: null, pendingDraftId: null }),
     }),
     deleteConversation: buildMutation(build, { method: 'DELETE' }),
-    restoreConversation: buildMutation(build, { path: '/restore' }),
   }),
 });
 
@@ -110,7 +109,6 @@ export const {
   useReturnConversationToAiMutation,
   useDismissConversationMutation,
   useDeleteConversationMutation,
-  useRestoreConversationMutation,
 } = conversationsApi;
 
 keepOffline('listConversations', {

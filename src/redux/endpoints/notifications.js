@@ -14,4 +14,4 @@ export const notificationsApi = api.injectEndpoints({
   }),
 });
 
-export const { useRegisterDeviceMutation, useSendTestNotificationMutation } = notificationsApi;
+export const { useSendTestNotificationMutation } = notificationsApi;
