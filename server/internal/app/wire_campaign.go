@@ -16,6 +16,7 @@ type CampaignOptions struct{}
 func (a *App) wireCampaign() error {
 	a.Campaigns = campaign.NewService(a.Resources, a.Inbox, a.Registry, a.optOutContact)
 	a.Inbox.Observers = append(a.Inbox.Observers, a.Campaigns.ObserveMessages)
+	a.Inbox.ResponseExemptions = append(a.Inbox.ResponseExemptions, campaign.IsOptOut)
 	return nil
 }
 

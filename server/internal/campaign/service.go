@@ -25,7 +25,7 @@ type Service struct {
 	optOutContact OptOutFunc
 }
 
-// NewService returns the service and registers its jobs. Add its ObserveMessages to the inbox's observers.
+// NewService returns the service and registers its jobs. Add its ObserveMessages, and IsOptOut, to the inbox's hooks.
 func NewService(resources infra.Resources, inbox *inbox.Service, channels *channel.Registry, optOutContact OptOutFunc) *Service {
 	service := &Service{Resources: resources, inbox: inbox, channels: channels, optOutContact: optOutContact}
 	resources.Jobs.Handle(sendJob, service.sendCampaign)

@@ -19,8 +19,8 @@ func startAnsweredCampaign(t *testing.T) (fixture, api.Campaign, api.Conversatio
 	return f, campaign, f.receiveText("Dara", "nice")
 }
 
-func startCompletedCampaign(t *testing.T, configure ...func(*testserver.Settings)) (fixture, api.Campaign) {
-	f := startFixture(t, api.ChannelTypeTelegram, configure...)
+func startCompletedCampaign(t *testing.T) (fixture, api.Campaign) {
+	f := startFixture(t, api.ChannelTypeTelegram)
 	f.receiveText("Dara", "hi")
 	return f, f.runCampaign(nil)
 }

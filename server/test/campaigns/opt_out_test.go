@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"karwan/api"
+	"karwan/test/fakes"
 	"karwan/test/testserver"
 )
 
@@ -35,6 +36,19 @@ func TestStopWord_OptsOutInEveryLanguageAndIsNoReply(t *testing.T) {
 		require.True(t, f.isOptedOut(f.receiveText(customerID, stopWord).ContactID), stopWord)
 	}
 	require.Zero(t, f.getCampaign(campaign).ReplyCount)
+}
+
+func TestStopWord_GetsNoAnswerAndStartsNoWait(t *testing.T) {
+	replyModel := fakes.NewReplyModel("We open at nine.", 1)
+	f := startFixture(t, api.ChannelTypeTelegram, func(settings *testserver.Settings) { settings.Options.ReplyModel = replyModel })
+	f.source = f.CreateChannel(api.ChannelTypeTelegram, true)
+	f.receiveText("Dara", "When do you open?")
+	f.runCampaign(nil)
+
+	f.receiveText("Dara", "stop")
+
+	require.Len(t, replyModel.ListQuestions(), 1)
+	require.Empty(t, f.Agent.ListConversations("filter=needs_reply"))
 }
 
 func TestStopWord_NeedsEarlierCampaign(t *testing.T) {
