@@ -1,0 +1,12 @@
+import { tapRow } from './knowledge';
+
+export async function openCampaigns(app) {
+  await app.openTab('settings');
+  await tapRow(app, app.t('settings:campaigns'));
+  await app.getButton(app.t('campaigns:form.title')).waitFor();
+}
+
+export async function chooseChannel(app, channelType) {
+  await app.getButton(app.t('campaigns:channel.title')).tap();
+  await tapRow(app, app.t(`channelTypes.${channelType}`));
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, ChannelIcon, ListRow, Sheet, Text } from '../../../components';
+import { useFormat } from '../../../hooks/useFormat';
+import { MessageSample } from './MessageSample';
+import { ReachCard } from './ReachCard';
+
+/** The last look at a campaign. It can be confirmed only with a current count of its recipients. */
+export function SendSheet({ visible, preview, channel, scheduledAt, onConfirm, onClose }) {
+  const { t } = useTranslation('campaigns');
+  const { formatDateTime } = useFormat();
+  return (
+    <Sheet
+      visible={visible}
+      title={scheduledAt ? t('confirm.scheduleTitle') : t('confirm.sendTitle')}
+      onClose={onClose}
+    >
+      <ListRow
+        leading={<ChannelIcon type={channel.type} />}
+        title={channel.label}
+        subtitle={scheduledAt ? formatDateTime(scheduledAt) : t('schedule.now')}
+      />
+      {Boolean(preview.data?.sampleText) && <MessageSample text={preview.data.sampleText} />}
+      <ReachCard preview={preview} channel={channel} />
+      <Text variant="label" color="textMuted">
+        {t('confirm.hint')}
+      </Text>
+      <Button
+        label={scheduledAt ? t('confirm.schedule') : t('confirm.send')}
+        loading={preview.isUpdating}
+        disabled={!preview.data?.reachableCount}
+        onPress={onConfirm}
+      />
+      <Button label={t('common:discard.cancel')} variant="plain" onPress={onClose} />
+    </Sheet>
+  );
+}
