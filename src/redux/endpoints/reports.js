@@ -1,0 +1,46 @@
+import { api } from '../api';
+import { keepOffline } from '../offlineCache';
+import { cursorPaging } from '../paging';
+
+/** Every endpoint but listAiEvents takes a range: `{from, to}`, two inclusive ISO dates. */
+const reportsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getReport: build.query({
+      query: (range) => ({ url: '/reports', params: range }),
+      providesTags: ['Report'],
+    }),
+    exportReport: build.mutation({
+      query: (range) => ({ url: '/reports/export', method: 'POST', params: range }),
+    }),
+    listAiConversations: build.infiniteQuery({
+      infiniteQueryOptions: cursorPaging,
+      query: ({ queryArg: range, pageParam }) => ({
+        url: '/reports/ai-conversations',
+        params: { ...range, cursor: pageParam },
+      }),
+      // PagedList identifies an item by `id`.
+      transformResponse: (page) => ({
+        ...page,
+        items: page.items.map((item) => ({ ...item, id: item.conversationId })),
+      }),
+      providesTags: ['AiEvent'],
+    }),
+    listAiEvents: build.infiniteQuery({
+      infiniteQueryOptions: cursorPaging,
+      query: ({ queryArg: conversationId, pageParam }) => ({
+        url: `/conversations/${conversationId}/ai-events`,
+        params: { cursor: pageParam },
+      }),
+      providesTags: ['AiEvent'],
+    }),
+  }),
+});
+
+export const {
+  useGetReportQuery,
+  useExportReportMutation,
+  useListAiConversationsInfiniteQuery,
+  useListAiEventsInfiniteQuery,
+} = reportsApi;
+
+keepOffline('getReport', { maxEntries: 3 });
