@@ -31,13 +31,20 @@ export function FunnelCard({ report: { funnel } }) {
     segments: [{ value, color }],
   }));
   return (
-    <ReportCard title={t('funnel.title')} headline={hasLeads && formatShare(funnel.wonCount)}>
+    <ReportCard
+      title={t('funnel.title')}
+      headline={hasLeads && formatShare(funnel.wonCount)}
+      change={{
+        current: getRatio(funnel.wonCount, funnel.conversationCount),
+        previous: getRatio(funnel.previousWonCount, funnel.previousConversationCount),
+      }}
+    >
       <BarChart rows={hasLeads ? rows : []} emptyMessage={t('funnel.empty')} />
     </ReportCard>
   );
 }
 
-export function StageMovementsCard({ report: { stageMovements } }) {
+export function StageMovementsCard({ report: { stageMovements, previousStageMoveCount } }) {
   const { t } = useTranslation('reports');
   const { formatNumber, joinParts } = useFormat();
   const getStageName = useStageName();
@@ -62,7 +69,11 @@ export function StageMovementsCard({ report: { stageMovements } }) {
     };
   });
   return (
-    <ReportCard title={t('movements.title')}>
+    <ReportCard
+      title={t('movements.title')}
+      headline={formatNumber(moveCount)}
+      change={{ current: moveCount, previous: previousStageMoveCount }}
+    >
       <BarChart rows={moveCount > 0 ? rows : []} emptyMessage={t('movements.empty')} />
       {moveCount > 0 && <Legend segments={totalSegments} />}
     </ReportCard>
