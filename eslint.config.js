@@ -42,5 +42,7 @@ module.exports = defineConfig([
   {
     files: ['*.config.js', 'dev/**', 'e2e/**'],
     languageOptions: { globals: globals.node },
+    // The rule protects Metro's inlining, which Node scripts do not go through.
+    rules: { 'expo/no-env-var-destructuring': 'off' },
   },
 ]);

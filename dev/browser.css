@@ -1,12 +1,13 @@
 :root {
   color-scheme: dark;
-  font-variant-emoji: unicode;
   background: #1c2027;
 }
 
 * {
   scrollbar-width: none;
   overflow-anchor: none;
+  /* Important, because react-native-web's `font` shorthand resets it. */
+  font-variant-emoji: unicode !important;
 }
 
 /* Fields draw their own focus border, as they do on a phone. */
