@@ -68,10 +68,10 @@ type App struct {
 // New connects to PostgreSQL and Redis and wires every service. Call Run, and then Close.
 func New(ctx context.Context, config config.Config, options Options) (*App, error) {
 	app := &App{config: config, options: options}
-	if err := app.connect(ctx); err != nil {
+	if err := app.connectResources(ctx); err != nil {
 		return nil, errors.Join(err, app.Close())
 	}
-	if err := app.wire(ctx); err != nil {
+	if err := app.wireServices(ctx); err != nil {
 		return nil, errors.Join(err, app.Close())
 	}
 	return app, nil
@@ -86,7 +86,7 @@ func (a *App) Run(ctx context.Context) error {
 	return group.Wait()
 }
 
-func (a *App) wire(ctx context.Context) (err error) {
+func (a *App) wireServices(ctx context.Context) (err error) {
 	if a.Media, err = media.NewStore(a.Resources, a.config.StorageDir); err != nil {
 		return err
 	}

@@ -19,8 +19,8 @@ import (
 	"karwan/internal/secret"
 )
 
-// connect fills a.Resources.
-func (a *App) connect(ctx context.Context) (err error) {
+// connectResources fills a.Resources.
+func (a *App) connectResources(ctx context.Context) (err error) {
 	a.Resources = infra.Resources{
 		Clock:     cmp.Or[clock.Clock](a.options.Clock, clock.System{}),
 		Logger:    cmp.Or(a.options.Logger, slog.Default()),

@@ -17,7 +17,11 @@ func (a *App) wireCRM() error {
 		return err
 	}
 	a.CRM = crm.NewService(a.Resources, a.Inbox, a.Media, extractor)
-	a.Inbox.Observers = append(a.Inbox.Observers, a.CRM.ObserveMessages)
+	if a.config.LLMURL == "" {
+		a.Inbox.Observers = append(a.Inbox.Observers, a.CRM.ObserveMessages)
+	} else {
+		a.Inbox.SlowObservers = append(a.Inbox.SlowObservers, a.CRM.ObserveMessages)
+	}
 	return nil
 }
 

@@ -78,19 +78,20 @@ func (s *Service) RequestCode(ctx context.Context, clientAddress string, input a
 	if err := s.Limiter.Check(ctx, accountLimit, user.ID.String()); err != nil {
 		return err
 	}
-	code, err := s.createCode(ctx, user)
+	number, err := rand.Int(rand.Reader, big.NewInt(codeCombinations))
 	if err != nil {
 		return err
 	}
-	locale := cmp.Or(api.ToValue(input.Locale), user.Locale)
+	code, locale := fmt.Sprintf("%06d", number), cmp.Or(api.ToValue(input.Locale), user.Locale)
 	err = s.Mailer.Send(ctx, mail.Message{
 		To: user.Email, Subject: codeSubject.Localize(locale), Text: fmt.Sprintf(codeText.Localize(locale), code),
 	})
 	if err != nil {
 		s.Logger.Error("sign-in mail failed", "userId", user.ID, "error", err)
+		s.resetAccountLimit(ctx, user)
 		return apperror.New(api.ErrorCodeUnavailable, "the SMTP server did not accept the sign-in mail")
 	}
-	return nil
+	return s.storeCode(context.WithoutCancel(ctx), user, code)
 }
 
 // VerifyCode uses up a sign-in code and starts a session.
@@ -122,8 +123,15 @@ func (s *Service) VerifyCode(ctx context.Context, clientAddress string, input ap
 	if session == nil || err != nil {
 		return api.Session{}, cmp.Or(err, invalidCode)
 	}
-	// Only codes that were never used count against the account, so signing in often locks nobody out.
-	return *session, s.Limiter.Reset(ctx, accountLimit, user.ID.String())
+	s.resetAccountLimit(ctx, user)
+	return *session, nil
+}
+
+// resetAccountLimit keeps frequent sign-ins, and retries during a mail outage, from locking a user out.
+func (s *Service) resetAccountLimit(ctx context.Context, user *model.User) {
+	if err := s.Limiter.Reset(ctx, accountLimit, user.ID.String()); err != nil {
+		s.Logger.Warn("resetting the sign-in limit failed", "userId", user.ID, "error", err)
+	}
 }
 
 func (s *Service) findActiveUser(ctx context.Context, clientAddress, email string) (*model.User, error) {
@@ -137,13 +145,8 @@ func (s *Service) findActiveUser(ctx context.Context, clientAddress, email strin
 	return database.FindOne[model.User](s.DB.WithContext(ctx).Where("email = ? AND active", address))
 }
 
-func (s *Service) createCode(ctx context.Context, user *model.User) (string, error) {
-	number, err := rand.Int(rand.Reader, big.NewInt(codeCombinations))
-	if err != nil {
-		return "", err
-	}
-	code := fmt.Sprintf("%06d", number)
-	return code, s.DB.WithContext(ctx).Exec(`
+func (s *Service) storeCode(ctx context.Context, user *model.User, code string) error {
+	return s.DB.WithContext(ctx).Exec(`
 		INSERT INTO sign_in_codes (user_id, code_hash, attempt_count, expires_at) VALUES (?, ?, 0, ?)
 		ON CONFLICT (user_id) DO UPDATE SET code_hash = excluded.code_hash, attempt_count = 0, expires_at = excluded.expires_at`,
 		user.ID, s.hashCode(user, code), s.Clock.Now().Add(codeTTL)).Error

@@ -45,7 +45,7 @@ func (s *Service) reportListenerError(ctx context.Context, source model.Channel,
 }
 
 func (s *Service) listenOnce(ctx context.Context, source model.Channel) (err error) {
-	// A listener parses what strangers send, and its panic must not stop the other organizations' server.
+	// A listener parses untrusted input, and its panic must not stop the other organizations' server.
 	defer func() {
 		if recovered := recover(); recovered != nil {
 			err = fmt.Errorf("panic: %v\n%s", recovered, debug.Stack())

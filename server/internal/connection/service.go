@@ -6,7 +6,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"karwan/api"
 	"karwan/internal/apperror"
@@ -36,7 +35,7 @@ func (s *Service) ListChannels(ctx context.Context, actor model.Actor) (api.Chan
 	var rows []model.Channel
 	err := s.DB.WithContext(ctx).Where("organization_id = ?", actor.OrganizationID).Order("created_at, id").Find(&rows).Error
 	items := api.ToArray(rows, func(row model.Channel) api.Channel { return s.presentChannel(actor, row) })
-	return api.ChannelList{Items: items, NextCursor: api.ToNullable[string](nil)}, err
+	return api.ChannelList{Items: items, NextCursor: database.NewEndCursor()}, err
 }
 
 // ListTemplates returns a channel's approved templates.
@@ -44,7 +43,7 @@ func (s *Service) ListTemplates(ctx context.Context, actor model.Actor, channelI
 	ctx, cancel := context.WithTimeout(ctx, platformTimeout)
 	defer cancel()
 	templates, err := s.channels.ListTemplates(ctx, actor.OrganizationID, channelID)
-	return api.TemplateList{Items: templates, NextCursor: api.ToNullable[string](nil)}, err
+	return api.TemplateList{Items: templates, NextCursor: database.NewEndCursor()}, err
 }
 
 // UpdateChannel changes a channel's label or auto-send.
@@ -77,7 +76,7 @@ func (s *Service) DisconnectChannel(ctx context.Context, actor model.Actor, chan
 // changeChannel runs apply on the locked row, stores the result and announces it.
 func (s *Service) changeChannel(ctx context.Context, organizationID, channelID uuid.UUID, apply func(*model.Channel) error) (model.Channel, error) {
 	return s.writeChannel(ctx, func(tx *gorm.DB) (*model.Channel, error) {
-		row, err := database.GetByID[model.Channel](tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}), "channel", organizationID, channelID)
+		row, err := database.GetByID[model.Channel](tx.Clauses(database.UpdateLock), "channel", organizationID, channelID)
 		if err != nil {
 			return nil, err
 		}

@@ -83,7 +83,7 @@ func getContact(db *gorm.DB, organizationID, contactID uuid.UUID) (*model.Contac
 }
 
 func (t *transaction) lockContact(contactID uuid.UUID) (*model.Contact, error) {
-	return getContact(t.tx.Clauses(updateLock), t.organizationID, contactID)
+	return getContact(t.tx.Clauses(database.UpdateLock), t.organizationID, contactID)
 }
 
 func (t *transaction) initializeContact(contact *model.Contact) {

@@ -82,7 +82,7 @@ func (t *transaction) lockDealConversation(actor model.Actor, conversationID *uu
 	if conversationID == nil {
 		return nil, nil
 	}
-	conversation, err := database.GetByID[model.Conversation](t.tx.Clauses(updateLock), "conversation", t.organizationID, *conversationID)
+	conversation, err := database.GetByID[model.Conversation](t.tx.Clauses(database.UpdateLock), "conversation", t.organizationID, *conversationID)
 	if err != nil {
 		return nil, err
 	}
@@ -94,7 +94,7 @@ func (t *transaction) lockDeal(dealID uuid.UUID) (*model.Deal, pipeline, error) 
 	if err != nil {
 		return nil, nil, err
 	}
-	deal, err := getDeal(t.tx.Clauses(updateLock), t.organizationID, dealID)
+	deal, err := getDeal(t.tx.Clauses(database.UpdateLock), t.organizationID, dealID)
 	return deal, stages, err
 }
 

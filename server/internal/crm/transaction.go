@@ -9,15 +9,13 @@ import (
 	"gorm.io/gorm/clause"
 
 	"karwan/api"
+	"karwan/internal/database"
 	"karwan/internal/inbox"
 	"karwan/internal/model"
 )
 
-var (
-	// updateLock lets other transactions insert rows that reference the locked one, and deletionLock does not.
-	updateLock   = clause.Locking{Strength: "NO KEY UPDATE"}
-	deletionLock = clause.Locking{Strength: "UPDATE"}
-)
+// deletionLock also blocks the inserts of rows that reference the locked one.
+var deletionLock = clause.Locking{Strength: "UPDATE"}
 
 // transaction is one organization's database transaction, with what is published after its commit.
 type transaction struct {
@@ -89,7 +87,7 @@ func (t *transaction) buildNextUpdateTime() clause.Expr {
 
 func (t *transaction) lockConversations(contactIDs ...uuid.UUID) ([]model.Conversation, error) {
 	var conversations []model.Conversation
-	err := inbox.SelectConversations(t.startQuery()).Clauses(updateLock).Where("contact_id IN ?", contactIDs).Order("id").Find(&conversations).Error
+	err := inbox.SelectConversations(t.startQuery()).Clauses(database.UpdateLock).Where("contact_id IN ?", contactIDs).Order("id").Find(&conversations).Error
 	return conversations, err
 }
 

@@ -51,15 +51,15 @@ func newProvider(pool *sql.DB) (*goose.Provider, error) {
 
 // checkLocale refuses a database in which pg_trgm would index no Arabic or Georgian text.
 func checkLocale(ctx context.Context, pool *sql.DB) error {
-	var knowsLetters bool
+	var hasUnicodeCtype bool
 	var characterType string
 	err := pool.QueryRowContext(ctx,
 		`SELECT 'سა' ~ '^[[:alpha:]]+$', datctype FROM pg_database WHERE datname = current_database()`,
-	).Scan(&knowsLetters, &characterType)
+	).Scan(&hasUnicodeCtype, &characterType)
 	if err != nil {
 		return fmt.Errorf("read the database's locale: %w", err)
 	}
-	if !knowsLetters {
+	if !hasUnicodeCtype {
 		return fmt.Errorf("search needs a database with a UTF-8 LC_CTYPE, got %q; "+
 			"create it with `createdb --template=template0 --encoding=UTF8 --locale=C.UTF-8`", characterType)
 	}

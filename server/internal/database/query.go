@@ -7,11 +7,15 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgconn"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"karwan/internal/apperror"
 )
 
 const uniqueViolationCode = "23505"
+
+// UpdateLock locks the selected rows. FOR UPDATE would deadlock with concurrent inserts of rows that reference them.
+var UpdateLock = clause.Locking{Strength: "NO KEY UPDATE"}
 
 var likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
 

@@ -13,6 +13,8 @@ import (
 
 	"karwan/api"
 	"karwan/internal/apperror"
+	"karwan/internal/cardscan"
+	"karwan/internal/knowledge"
 	"karwan/internal/media"
 	"karwan/internal/model"
 )
@@ -22,15 +24,14 @@ const (
 	// multipartOverheadBytes allows for the boundaries and headers around an upload.
 	multipartOverheadBytes = 16 << 10
 
-	maxCardBytes   = 5 << 20
 	maxImportBytes = 10 << 20
 )
 
 var maxUploadBytesByOperation = map[string]int64{
 	"uploadFile":      media.MaxUploadBytes,
-	"extractCard":     maxCardBytes,
+	"extractCard":     cardscan.MaxImageBytes,
 	"importContacts":  maxImportBytes,
-	"importKnowledge": maxImportBytes,
+	"importKnowledge": knowledge.MaxImportBytes,
 }
 
 type (

@@ -17,6 +17,8 @@ import (
 	"karwan/internal/media"
 )
 
+var errTruncatedUpload = apperror.NewForField("file", api.ErrorCodeInvalidRequest, "the multipart field file is truncated")
+
 func (h *Handlers) UploadFile(ctx context.Context, request api.UploadFileRequestObject) (api.UploadFileResponseObject, error) {
 	part, err := findFilePart(request.Body)
 	if err != nil {
@@ -25,6 +27,9 @@ func (h *Handlers) UploadFile(ctx context.Context, request api.UploadFileRequest
 	file, err := h.Media.CreateFile(ctx, media.NewFile{
 		OrganizationID: getActor(ctx).OrganizationID, Name: decodeFileName(part), Content: part, MaxBytes: media.MaxUploadBytes,
 	})
+	if errors.Is(err, io.ErrUnexpectedEOF) {
+		return nil, errTruncatedUpload
+	}
 	if err == nil && api.ToValue(request.Params.Voice) {
 		file, err = h.Media.CreateVoiceFile(ctx, file)
 	}
@@ -60,7 +65,7 @@ func readUpload(body *multipart.Reader, maxBytes int64) (name string, content []
 	}
 	content, err = io.ReadAll(http.MaxBytesReader(nil, part, maxBytes))
 	if err != nil {
-		return "", nil, errors.Join(err, apperror.NewForField("file", api.ErrorCodeInvalidRequest, "the multipart field file is truncated"))
+		return "", nil, errors.Join(err, errTruncatedUpload)
 	}
 	return decodeFileName(part), content, nil
 }

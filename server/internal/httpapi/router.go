@@ -47,7 +47,7 @@ func init() {
 	gin.SetMode(gin.ReleaseMode)
 }
 
-// NewRouter returns the server's HTTP handler. X-Forwarded-For is believed only from trustedProxies.
+// NewRouter returns the server's HTTP handler. X-Forwarded-For is trusted only from trustedProxies.
 func NewRouter(handlers *Handlers, trustedProxies []string, logger *slog.Logger) (http.Handler, error) {
 	routes, err := getRoutes()
 	if err != nil {

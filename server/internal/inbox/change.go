@@ -7,15 +7,11 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"karwan/api"
 	"karwan/internal/database"
 	"karwan/internal/model"
 )
-
-// FOR UPDATE would deadlock with concurrent inserts of rows that reference the conversation.
-var conversationLock = clause.Locking{Strength: "NO KEY UPDATE"}
 
 // Change is a transaction that holds one conversation's row lock. Fields of Conversation that
 // differ at the end are written and published. Run every query on Tx: a second connection taken
@@ -129,7 +125,7 @@ func SelectConversations(db *gorm.DB) *gorm.DB {
 }
 
 func lockConversation(tx *gorm.DB, organizationID, conversationID uuid.UUID) (*model.Conversation, error) {
-	return getConversation(tx.Clauses(conversationLock), organizationID, conversationID)
+	return getConversation(tx.Clauses(database.UpdateLock), organizationID, conversationID)
 }
 
 func getConversation(db *gorm.DB, organizationID, conversationID uuid.UUID) (*model.Conversation, error) {

@@ -29,12 +29,9 @@ func (s *Service) AssignConversation(ctx context.Context, actor model.Actor, con
 			conversation.AssigneeID = assigneeID
 			return nil
 		}
-		// The share lock makes a concurrent deactivation wait, and then see this assignment.
-		activeUsers := change.Tx.Clauses(clause.Locking{Strength: clause.LockingStrengthShare}).Where("active")
-		if _, err := database.GetByID[model.User](activeUsers, "user", actor.OrganizationID, *assigneeID); err != nil {
+		if err := change.setAssignee(*assigneeID); err != nil {
 			return err
 		}
-		conversation.AssigneeID = assigneeID
 		for _, hook := range s.AssignmentHooks {
 			if err := hook(change, actor); err != nil {
 				return err
@@ -42,6 +39,21 @@ func (s *Service) AssignConversation(ctx context.Context, actor model.Actor, con
 		}
 		return nil
 	})
+}
+
+// setAssignee takes a share lock on the user, so that a concurrent deactivation waits and then sees the assignment.
+func (c *Change) setAssignee(userID uuid.UUID) error {
+	activeUsers := c.Tx.Clauses(clause.Locking{Strength: clause.LockingStrengthShare}).Where("active")
+	_, err := database.GetByID[model.User](activeUsers, "user", c.Conversation.OrganizationID, userID)
+	c.Conversation.AssigneeID = &userID
+	return err
+}
+
+func (c *Change) assignIfUnassigned(userID uuid.UUID) error {
+	if c.Conversation.AssigneeID != nil {
+		return nil
+	}
+	return c.setAssignee(userID)
 }
 
 // MarkConversationRead sets the unread count, which the whole team shares, to zero.
@@ -63,7 +75,9 @@ func (s *Service) SetConversationDeleted(ctx context.Context, actor model.Actor,
 // TakeOverConversation stops the AI, and assigns an unassigned conversation to actor.
 func (s *Service) TakeOverConversation(ctx context.Context, actor model.Actor, conversationID uuid.UUID) (api.Conversation, error) {
 	return s.ChangeConversation(ctx, actor.OrganizationID, conversationID, func(change *Change) error {
-		change.Conversation.AssigneeID = cmp.Or(change.Conversation.AssigneeID, &actor.UserID)
+		if err := change.assignIfUnassigned(actor.UserID); err != nil {
+			return err
+		}
 		change.Conversation.TakenOver = true
 		change.scheduleDelivery() // The delivery job removes an automatic reply that is still queued.
 		return change.stopAI()

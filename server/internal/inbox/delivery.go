@@ -1,6 +1,7 @@
 package inbox
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"time"
@@ -18,10 +19,12 @@ import (
 const (
 	platformTimeout = time.Minute
 	// claimTimeout exceeds platformTimeout, so only the claim of a crashed instance expires.
-	claimTimeout     = platformTimeout + 15*time.Second
-	maxSendAttempts  = 10
-	busyChannelDelay = time.Second
-	maxRetryDelay    = 5 * time.Minute
+	claimTimeout      = platformTimeout + 15*time.Second
+	maxSendAttempts   = 10
+	maxRecordAttempts = 15
+	recordRetryDelay  = time.Second
+	busyChannelDelay  = time.Second
+	maxRetryDelay     = 5 * time.Minute
 )
 
 // claim is the right to send the next part of a message.
@@ -97,33 +100,35 @@ func (c *Change) claimNextMessage() (*claim, error) {
 	}
 }
 
-// isOvertaken reports whether a person took over, or the customer wrote again, while an automatic reply was queued.
-func (c *Change) isOvertaken(message *model.Message) bool {
-	if message.Origin != api.MessageOriginAutomatic || message.SentPartCount > 0 {
-		return false
-	}
-	return c.Conversation.Mode != api.ConversationModeAI ||
-		api.ToValue(c.Conversation.LastInboundID) != api.ToValue(message.Details.Answer).InReplyToID
-}
-
 func (s *Service) deliverPart(ctx context.Context, claimed *claim) error {
 	// A shutdown must not abandon a call whose outcome would then be unknown.
 	ctx = context.WithoutCancel(ctx)
 	partIndex := claimed.message.SentPartCount
 	source, externalID, failure := s.sendPart(ctx, claimed)
 	if failure == nil {
-		return s.changeMessage(ctx, &claimed.message, func(change *Change, message *model.Message) error {
+		return s.recordOutcome(ctx, claimed, func(change *Change, message *model.Message) error {
 			return change.recordSentPart(message, partIndex, sanitizeExternalID(externalID))
 		})
 	}
 	s.Logger.Warn("send failed", "messageId", claimed.message.ID, "code", failure.Code, "error", failure)
-	err := s.changeMessage(ctx, &claimed.message, func(change *Change, message *model.Message) error {
+	err := s.recordOutcome(ctx, claimed, func(change *Change, message *model.Message) error {
 		if message.Status != api.MessageStatusQueued || message.SentPartCount != partIndex {
 			return nil // An echo or a receipt has already settled this part.
 		}
 		return change.recordSendFailure(message, failure)
 	})
 	return errors.Join(err, s.channels.ReportError(ctx, source, failure))
+}
+
+// recordOutcome outlasts a restart of PostgreSQL, so that a known outcome does not become an unknown one.
+func (s *Service) recordOutcome(ctx context.Context, claimed *claim, record func(*Change, *model.Message) error) error {
+	for attemptCount := 1; ; attemptCount++ {
+		err := apperror.IgnoreNotFound(s.changeMessage(ctx, &claimed.message, record))
+		if err == nil || attemptCount == maxRecordAttempts {
+			return err
+		}
+		time.Sleep(recordRetryDelay)
+	}
 }
 
 // recordSentPart stores the external ID of a part, whether the send call, an echo or a receipt brought it first.
@@ -179,6 +184,7 @@ func (c *Change) recordSendFailure(message *model.Message, failure *channel.Erro
 func (c *Change) failMessage(message *model.Message, code api.ErrorCode) error {
 	resetDelivery(message, api.MessageStatusFailed)
 	message.FailureCode = &code
+	c.Conversation.FollowUpSince = cmp.Or(message.Details.EndedFollowUpSince, c.Conversation.FollowUpSince)
 	if err := c.UpdateMessage(message); err != nil {
 		return err
 	}
@@ -188,40 +194,4 @@ func (c *Change) failMessage(message *model.Message, code api.ErrorCode) error {
 func resetDelivery(message *model.Message, status api.MessageStatus) {
 	message.Status, message.FailureCode = status, nil
 	message.AttemptCount, message.NextAttemptAt, message.SendStartedAt = 0, nil, nil
-}
-
-// RetryMessage queues a failed message again, at the end of the timeline. Parts that the platform
-// took are not sent again, unless it reported the whole message as failed afterwards.
-func (s *Service) RetryMessage(ctx context.Context, actor model.Actor, messageID uuid.UUID) (api.Message, error) {
-	return s.ChangeMessage(ctx, actor.OrganizationID, messageID, func(change *Change, message *model.Message) error {
-		if message.Status != api.MessageStatusFailed {
-			return nil
-		}
-		if message.Details.Template == nil && !change.IsReplyWindowOpen(message.Author) {
-			return apperror.New(api.ErrorCodeWindowClosed, "the reply window of conversation %s is closed", message.ConversationID)
-		}
-		return change.requeueMessage(message)
-	})
-}
-
-func (c *Change) requeueMessage(message *model.Message) error {
-	if message.SentPartCount >= len(splitMessage(c.Conversation.ChannelType, message)) {
-		message.SentPartCount, message.ExternalID = 0, nil
-		message.Details.ResendCount++
-		if err := c.Tx.Exec("DELETE FROM message_parts WHERE message_id = ?", message.ID).Error; err != nil {
-			return err
-		}
-	}
-	if message.Origin == api.MessageOriginAutomatic {
-		message.Origin = api.MessageOriginLive // A person has approved it, so a takeover no longer removes it.
-	}
-	failedAt := message.CreatedAt
-	message.CreatedAt = c.getTimelineEnd()
-	resetDelivery(message, api.MessageStatusQueued)
-	if err := c.UpdateMessage(message); err != nil {
-		return err
-	}
-	c.updateSummary(message)
-	c.scheduleDelivery()
-	return c.recomputeWaits(failedAt)
 }

@@ -15,7 +15,11 @@ import (
 	"karwan/internal/model"
 )
 
-const downloadTimeout = 2 * time.Minute
+const (
+	downloadTimeout = 2 * time.Minute
+	// platformMediaTTL is how long WhatsApp keeps a received file.
+	platformMediaTTL = 7 * 24 * time.Hour
+)
 
 func (c *Change) scheduleDownload(message *model.Message) error {
 	if !slices.ContainsFunc(message.Attachments, func(attachment model.Attachment) bool { return attachment.Reference != "" }) {
@@ -52,7 +56,7 @@ func (s *Service) downloadMessageAttachments(ctx context.Context, organizationID
 		}
 		downloaded, err := s.downloadAttachment(ctx, message, pending)
 		if err != nil {
-			if isDownloadRetryable(err) && task.AttemptCount < maxTaskAttempts {
+			if isDownloadRetryable(err, task, s.Clock.Now().Sub(message.CreatedAt)) {
 				return err
 			}
 			s.Logger.Warn("attachment is unavailable", "messageId", message.ID, "error", err)
@@ -101,9 +105,13 @@ func (s *Service) downloadAttachment(ctx context.Context, message *model.Message
 	return file.ToAttachment(), nil
 }
 
-func isDownloadRetryable(err error) bool {
+func isDownloadRetryable(err error, task messageTask, messageAge time.Duration) bool {
+	class := channel.ClassifyError(err).Class
+	if class == channel.ClassReconnect {
+		return messageAge < platformMediaTTL // The download succeeds once an admin reconnects.
+	}
 	_, isRefused := errors.AsType[*apperror.Error](err)
-	return !isRefused && channel.ClassifyError(err).Class != channel.ClassPermanent
+	return !isRefused && class != channel.ClassPermanent && task.AttemptCount < maxTaskAttempts
 }
 
 func (c *Change) replaceAttachment(message *model.Message, index int, downloaded model.Attachment) error {

@@ -45,7 +45,7 @@ func (c *Change) LogAIEvent(event model.AIEvent) error {
 	return c.Tx.Create(&event).Error
 }
 
-// stopAI switches to human mode and drops what the AI was about to say.
+// stopAI switches to human mode and cancels the due reply and the pending draft.
 func (c *Change) stopAI() error {
 	c.Conversation.Mode, c.Conversation.ReplyDueAt = api.ConversationModeHuman, nil
 	_, err := c.CloseDraft(api.DraftStateDiscarded, nil)

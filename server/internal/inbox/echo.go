@@ -31,6 +31,10 @@ func (c *Change) matchOwnEcho(echo channel.InboundMessage) (isOwn bool, err erro
 		return false, err
 	}
 	for _, candidate := range candidates {
+		// With no text to compare, only the time says that this is the same file.
+		if echo.Text == "" && echo.SentAt.Sub(candidate.CreatedAt) > claimTimeout && candidate.SendStartedAt == nil {
+			continue
+		}
 		parts := splitMessage(c.Conversation.ChannelType, &candidate)
 		if candidate.SentPartCount < len(parts) && isSameContent(parts[candidate.SentPartCount], echo) {
 			return true, c.recordSentPart(&candidate, candidate.SentPartCount, echo.ExternalID)
@@ -49,8 +53,11 @@ func (c *Change) applyEcho(message *model.Message) error {
 	if c.isNewest(message) {
 		c.Conversation.FollowUpSince = nil
 	}
-	if err := c.stopAI(); err != nil {
-		return err
+	// A long-delayed echo must not discard the draft for a newer question.
+	if c.isNewest(message) || c.Now.Sub(message.CreatedAt) < maxEchoDelay {
+		if err := c.stopAI(); err != nil {
+			return err
+		}
 	}
 	return c.recomputeWaits(message.CreatedAt)
 }

@@ -82,7 +82,7 @@ func (s *Service) syncContact(tx *gorm.DB, organizationID uuid.UUID, identity *m
 // lockContact finds the identity's contact. A new identity joins a contact only through a phone or
 // address that the platform vouches for and that was not filled from chat, where anyone can claim it.
 func lockContact(tx *gorm.DB, organizationID uuid.UUID, identity *model.Identity, customer channel.Customer) (*model.Contact, error) {
-	query := tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Where("organization_id = ?", organizationID)
+	query := tx.Clauses(database.UpdateLock).Where("organization_id = ?", organizationID)
 	switch {
 	case identity != nil:
 		query = query.Where("id = ?", identity.ContactID)

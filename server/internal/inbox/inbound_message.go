@@ -177,7 +177,7 @@ func (c *Change) replacePlaceholder(source model.Channel, redelivered *model.Mes
 	if err := c.refreshSummary(); err != nil || !stored.AwaitsResponse {
 		return err
 	}
-	if err := c.addTask(observeJob, stored.ID); err != nil || c.Conversation.WaitingSince == nil {
+	if err := c.scheduleObservers(stored.ID); err != nil || c.Conversation.WaitingSince == nil {
 		return err
 	}
 	return c.routeToAI(source)

@@ -122,8 +122,14 @@ func (c *Change) applyResponseExemptions(message *model.Message) error {
 func (c *Change) applyCustomerMessage(source model.Channel, customer channel.Customer, message *model.Message) error {
 	conversation := c.Conversation
 	conversation.UnreadCount++
-	conversation.Deleted = false
-	if err := c.addTask(observeJob, message.ID); err != nil || message.Details.IsAutomated {
+	if conversation.Deleted {
+		// Whoever deleted the conversation chose not to answer its earlier messages.
+		conversation.Deleted = false
+		if err := c.clearWait(message.Sequence); err != nil {
+			return err
+		}
+	}
+	if err := c.scheduleObservers(message.ID); err != nil || message.Details.IsAutomated {
 		return err
 	}
 
@@ -140,11 +146,10 @@ func (c *Change) applyCustomerMessage(source model.Channel, customer channel.Cus
 	if err := c.routeToAI(source); err != nil {
 		return err
 	}
-	if !c.isNewest(message) {
-		return c.recomputeWaits(message.CreatedAt)
+	if err := c.removeOvertakenReplies(); err != nil {
+		return err
 	}
-	conversation.WaitingSince = cmp.Or(conversation.WaitingSince, &message.CreatedAt)
-	return nil
+	return c.startWait(message)
 }
 
 // recentHistoryPeriod is how recently a person must have answered an imported chat for it to start in human mode.

@@ -109,6 +109,8 @@ func (s *Service) loadOutboundFile(ctx context.Context, organizationID uuid.UUID
 	switch {
 	case apperror.HasCode(err, api.ErrorCodeTranscoderUnavailable):
 		return file, channel.NewError(channel.ClassPermanent, api.ErrorCodeTranscoderUnavailable, "%v", err)
+	case errors.Is(err, context.DeadlineExceeded):
+		return file, err // Every transcoder was busy, so the send is retried.
 	case err != nil:
 		return file, channel.NewError(channel.ClassPermanent, api.ErrorCodeMediaRejected, "read file %s: %v", *attachment.FileID, err)
 	}

@@ -44,7 +44,7 @@ func (s *Service) ingestReceipt(ctx context.Context, source model.Channel, recei
 			return err
 		}
 	}
-	message, err := s.findOrKeepEarly(ctx, row)
+	message, err := s.findMessageOrStoreReceipt(ctx, row)
 	if err != nil {
 		return err
 	}
@@ -56,8 +56,8 @@ func (s *Service) ingestReceipt(ctx context.Context, source model.Channel, recei
 	}))
 }
 
-// findOrKeepEarly returns the receipt's message, or stores the receipt until that external ID is known.
-func (s *Service) findOrKeepEarly(ctx context.Context, receipt earlyReceipt) (message *model.Message, err error) {
+// findMessageOrStoreReceipt returns the receipt's message, or stores the receipt until that external ID is known.
+func (s *Service) findMessageOrStoreReceipt(ctx context.Context, receipt earlyReceipt) (message *model.Message, err error) {
 	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := lockExternalID(tx, receipt.ChannelID, receipt.ExternalID); err != nil {
 			return err
@@ -110,7 +110,8 @@ func (c *Change) applyReceipt(message *model.Message, receipt earlyReceipt) erro
 	if message.Direction != api.MessageDirectionOut {
 		return nil
 	}
-	canFail := message.Status == api.MessageStatusQueued || message.Status == api.MessageStatusSent
+	// One part of a split message can fail after another was delivered.
+	canFail := message.Status == api.MessageStatusQueued || message.Status == api.MessageStatusSent || message.SentPartCount > 1
 	if receipt.Status == api.MessageStatusFailed && canFail && message.Origin != api.MessageOriginEcho {
 		// A retry must send every part again, since the failed one is among those already sent.
 		message.SentPartCount = len(splitMessage(c.Conversation.ChannelType, message))

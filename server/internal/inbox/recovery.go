@@ -33,6 +33,7 @@ func (s *Service) enqueuePendingWork(ctx context.Context) error {
 			now, now.Add(-claimTimeout)),
 		enqueueEach(replyJob, "SELECT DISTINCT organization_id FROM conversations WHERE reply_due_at <= ?", now),
 		enqueueEach(observeJob, selectTaskOrganizations, observeJob.Name, now),
+		enqueueEach(slowObserveJob, selectTaskOrganizations, slowObserveJob.Name, now),
 		enqueueEach(downloadJob, selectTaskOrganizations, downloadJob.Name, now),
 	)
 }

@@ -13,7 +13,7 @@ import (
 // replyLease is how long a Replier may take before another worker is given its conversation.
 const replyLease = time.Minute
 
-// routeToAI supersedes the pending draft, and asks the AI for a reply when it is in charge.
+// routeToAI supersedes the pending draft, and schedules a reply in ai mode with auto-send on.
 func (c *Change) routeToAI(source model.Channel) error {
 	if c.Conversation.Mode == api.ConversationModeAI && source.AutoSend {
 		// Each message of a burst moves the reply back, so that one reply covers them all.
@@ -55,4 +55,33 @@ func (s *Service) claimReply(ctx context.Context, organizationID uuid.UUID) (*mo
 		return nil, result.Error
 	}
 	return &claimed, nil
+}
+
+// isOvertaken reports whether a person took over, or the customer wrote again, while an automatic reply was queued.
+func (c *Change) isOvertaken(message *model.Message) bool {
+	if message.Origin != api.MessageOriginAutomatic || message.SentPartCount > 0 {
+		return false
+	}
+	return c.Conversation.Mode != api.ConversationModeAI ||
+		api.ToValue(c.Conversation.LastInboundID) != api.ToValue(message.Details.Answer).InReplyToID
+}
+
+// removeOvertakenReplies runs before the next reply is written, so that it also covers their questions.
+func (c *Change) removeOvertakenReplies() error {
+	if c.Conversation.LastAuthor != api.MessageAuthorAI {
+		return nil
+	}
+	var unclaimed []model.Message
+	if err := selectQueuedMessages(c.Tx, c.Conversation.ID).Where("send_started_at IS NULL").Find(&unclaimed).Error; err != nil {
+		return err
+	}
+	for _, message := range unclaimed {
+		if !c.isOvertaken(&message) {
+			continue
+		}
+		if err := c.removeMessage(&message); err != nil {
+			return err
+		}
+	}
+	return nil
 }

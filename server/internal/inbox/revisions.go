@@ -10,6 +10,7 @@ import (
 	"karwan/api"
 	"karwan/internal/apperror"
 	"karwan/internal/channel"
+	"karwan/internal/database"
 	"karwan/internal/model"
 )
 
@@ -39,7 +40,7 @@ func (s *Service) ingestRevision(ctx context.Context, channelID uuid.UUID, exter
 		case received.Edit != nil && received.Edit.IsEcho == isOutbound:
 			return change.applyEdit(message, *received.Edit)
 		case received.Deletion != nil && received.Deletion.IsEcho == isOutbound:
-			return change.markDeleted(message)
+			return change.applyDeletion(message)
 		}
 		return nil
 	}))
@@ -59,7 +60,42 @@ func (c *Change) applyEdit(message *model.Message, edit channel.Edit) error {
 	if edit.EditedAt.Before(api.ToValue(message.EditedAt)) || edit.Text == message.Text {
 		return nil
 	}
-	return c.setText(message, edit.Text, edit.EditedAt)
+	if err := c.setText(message, edit.Text, edit.EditedAt); err != nil {
+		return err
+	}
+	return c.rerouteQuestion(message)
+}
+
+func (c *Change) applyDeletion(message *model.Message) error {
+	if message.Direction == api.MessageDirectionOut {
+		return c.markDeleted(message)
+	}
+	if err := c.rerouteQuestion(message); err != nil {
+		return err
+	}
+	message.AwaitsResponse = false
+	if err := c.markDeleted(message); err != nil {
+		return err
+	}
+	if err := c.recomputeWaits(message.CreatedAt); err != nil {
+		return err
+	}
+	if c.Conversation.WaitingSince == nil {
+		c.Conversation.ReplyDueAt = nil
+	}
+	return c.Tx.Exec("UPDATE drafts SET question = '' WHERE conversation_id = ? AND created_at >= ?", message.ConversationID, message.CreatedAt).Error
+}
+
+// rerouteQuestion replaces the draft or the due reply when an unanswered customer message changes.
+func (c *Change) rerouteQuestion(message *model.Message) error {
+	if waitingSince := c.Conversation.WaitingSince; !message.AwaitsResponse || waitingSince == nil || message.CreatedAt.Before(*waitingSince) {
+		return nil
+	}
+	source, err := database.GetByID[model.Channel](c.Tx, "channel", message.OrganizationID, message.ChannelID)
+	if err != nil {
+		return err
+	}
+	return c.routeToAI(*source)
 }
 
 // setReaction keeps one reaction for the customer and one for the business, as the platforms do.

@@ -127,7 +127,7 @@ func (s *search) findMessageMatches(batchSize int) ([]messageMatch, error) {
 	if after := s.cursor.Message; after != nil {
 		newest = newest.Where("(created_at, sequence) < (?, ?)", after.CreatedAt, after.Sequence)
 	}
-	isUnlisted := s.filter(s.tx.Table("conversations")).Where("id = matches.conversation_id").
+	contactMismatchQuery := s.filter(s.tx.Table("conversations")).Where("id = matches.conversation_id").
 		Select("(SELECT search_text NOT LIKE ? FROM contacts WHERE contacts.id = conversations.contact_id)", s.pattern)
 
 	var matches []messageMatch
@@ -139,7 +139,7 @@ func (s *search) findMessageMatches(batchSize int) ([]messageMatch, error) {
 			WHERE newer.conversation_id = matches.conversation_id AND (newer.search_text || '') LIKE ?
 				AND (newer.created_at, newer.sequence) > (matches.created_at, matches.sequence)
 		) AS is_listed
-		FROM matches ORDER BY created_at DESC, sequence DESC`, newest, isUnlisted, s.pattern).Scan(&matches).Error
+		FROM matches ORDER BY created_at DESC, sequence DESC`, newest, contactMismatchQuery, s.pattern).Scan(&matches).Error
 	return matches, err
 }
 

@@ -79,7 +79,7 @@ func (c *Change) buildOutboundMessage(outbound Outbound) (*model.Message, error)
 		message.Attachments, message.ContentType = attachments, api.ContentType(attachments[0].Kind)
 	case outbound.Details.Template != nil:
 		message.ContentType = api.ContentTypeTemplate
-	case strings.TrimSpace(outbound.Text) == "":
+	case language.TrimText(outbound.Text) == "":
 		return nil, apperror.NewForField("text", api.ErrorCodeMissingValue, "a message needs text, fileIds or template")
 	}
 	return message, nil
@@ -151,6 +151,11 @@ func (s *Service) applyTemplate(ctx context.Context, organizationID, conversatio
 	if err != nil {
 		return err
 	}
+	if sent, err := findByClientID(s.DB.WithContext(ctx), conversationID, *outbound.ClientID); sent != nil || err != nil {
+		return err // A repeated request gets the first result, even when the platform is down.
+	}
+	ctx, cancel := context.WithTimeout(ctx, platformTimeout)
+	defer cancel()
 	template, err := s.channels.FindTemplate(ctx, organizationID, conversation.ChannelID, input)
 	if err != nil {
 		return err

@@ -19,10 +19,11 @@ import (
 )
 
 var (
-	replyJob    = jobs.Type{Name: "inbox:reply", Priority: jobs.PriorityLive}
-	deliveryJob = jobs.Type{Name: "inbox:deliver", Priority: jobs.PriorityLive}
-	observeJob  = jobs.Type{Name: "inbox:observe", Priority: jobs.PriorityLive}
-	downloadJob = jobs.Type{Name: "inbox:download", Priority: jobs.PriorityLive}
+	replyJob       = jobs.Type{Name: "inbox:reply", Priority: jobs.PriorityLive}
+	deliveryJob    = jobs.Type{Name: "inbox:deliver", Priority: jobs.PriorityDelivery}
+	observeJob     = jobs.Type{Name: "inbox:observe", Priority: jobs.PriorityLive}
+	slowObserveJob = jobs.Type{Name: "inbox:observe_slow", Priority: jobs.PriorityLive}
+	downloadJob    = jobs.Type{Name: "inbox:download", Priority: jobs.PriorityLive}
 )
 
 const recoveryInterval = 5 * time.Second
@@ -62,8 +63,10 @@ type Replier func(ctx context.Context, claimed model.Conversation) error
 // Service is the inbox. Other packages add their hooks during wiring, before the server starts.
 type Service struct {
 	infra.Resources
-	Replier            Replier
-	Observers          []Observer
+	Replier   Replier
+	Observers []Observer
+	// SlowObservers have tasks of their own, so that they cannot delay the Observers.
+	SlowObservers      []Observer
 	Interceptors       []Interceptor
 	ResponseExemptions []ResponseExemption
 	AssignmentHooks    []AssignmentHook
@@ -84,7 +87,8 @@ func NewService(resources infra.Resources, channels *channel.Registry, media *me
 	}
 	resources.Jobs.Handle(deliveryJob, service.deliverMessages)
 	resources.Jobs.Handle(replyJob, limitWorkers(maxReplyWorkers, service.runDueReplies))
-	resources.Jobs.Handle(observeJob, limitWorkers(maxObserveWorkers, service.observeMessages))
+	resources.Jobs.Handle(observeJob, limitWorkers(maxObserveWorkers, observation{service, observeJob, &service.Observers}.observeMessages))
+	resources.Jobs.Handle(slowObserveJob, limitWorkers(maxObserveWorkers, observation{service, slowObserveJob, &service.SlowObservers}.observeMessages))
 	resources.Jobs.Handle(downloadJob, limitWorkers(maxDownloadWorkers, service.downloadAttachments))
 	resources.Jobs.HandlePeriodic("inbox:recover", recoveryInterval, service.enqueuePendingWork)
 	resources.Jobs.HandlePeriodic("inbox:apply_early_revisions", recoveryInterval, service.applyEarlyRevisions)

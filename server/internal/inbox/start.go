@@ -1,7 +1,6 @@
 package inbox
 
 import (
-	"cmp"
 	"context"
 	"strings"
 	"time"
@@ -24,11 +23,11 @@ func (s *Service) StartConversation(ctx context.Context, actor model.Actor, inpu
 	}
 	subject := strings.Join(strings.Fields(api.ToValue(input.Subject)), " ")
 	return s.ChangeContactConversation(ctx, *source, input.ContactID, subject, func(change *Change) error {
-		if change.Conversation.LastAuthor == "" {
-			change.Conversation.AssigneeID = cmp.Or(change.Conversation.AssigneeID, &actor.UserID)
-		}
 		change.Conversation.Deleted = false
-		return nil
+		if change.Conversation.LastAuthor != "" {
+			return nil
+		}
+		return change.assignIfUnassigned(actor.UserID)
 	})
 }
 
@@ -44,8 +43,11 @@ func (s *Service) ChangeContactConversation(ctx context.Context, source model.Ch
 		if err != nil {
 			return nil, err
 		}
-		conversation, err := database.FindOne[model.Conversation](SelectConversations(tx).Clauses(conversationLock).
-			Where("contact_id = ? AND channel_id = ? AND subject = ?", contactID, source.ID, subject).Order("last_message_at DESC"))
+		// A conversation that nobody answered may have gone to a phone or address that was corrected since.
+		customer, _ := channel.BuildCustomer(source.Type, *contact)
+		conversation, err := database.FindOne[model.Conversation](SelectConversations(tx).Clauses(database.UpdateLock).
+			Where("contact_id = ? AND channel_id = ? AND subject = ?", contactID, source.ID, subject).
+			Where("last_inbound_at IS NOT NULL OR recipient_id IN ?", customer.ExternalIDs).Order("last_message_at DESC"))
 		if conversation != nil || err != nil {
 			return conversation, err
 		}

@@ -45,7 +45,7 @@ func (s *Service) lockThread(tx *gorm.DB, source model.Channel, inbound channel.
 
 // lockKnownChat is the usual case in one query: every identifier and the profile name are already stored.
 func lockKnownChat(tx *gorm.DB, source model.Channel, customer channel.Customer) (*model.Conversation, error) {
-	return database.FindOne[model.Conversation](SelectConversations(tx).Clauses(conversationLock).Where(`id = (
+	return database.FindOne[model.Conversation](SelectConversations(tx).Clauses(database.UpdateLock).Where(`id = (
 		SELECT conversation_id FROM identities
 		WHERE channel_id = ? AND external_id IN ? AND ? IN ('', profile_name)
 		GROUP BY conversation_id HAVING count(*) = ?
@@ -60,7 +60,7 @@ func lockExistingThread(tx *gorm.DB, source model.Channel, identity *model.Ident
 		return lockConversation(tx, source.OrganizationID, *identity.ConversationID)
 	}
 	// A reference joins only a thread with the same sender: many customers can answer one campaign mail.
-	return database.FindOne[model.Conversation](SelectConversations(tx).Clauses(conversationLock).
+	return database.FindOne[model.Conversation](SelectConversations(tx).Clauses(database.UpdateLock).
 		Where("recipient_id = ? AND id IN (?)", identity.ExternalID,
 			selectByExternalIDs(tx, source.ID, inbound.ThreadExternalIDs...).Select("conversation_id")).
 		Order("last_message_at DESC"))

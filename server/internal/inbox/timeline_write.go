@@ -108,8 +108,7 @@ func (c *Change) removeMessage(message *model.Message) error {
 // updateSummary shows a new message in the inbox row when it is the newest. A campaign or away
 // message neither hides what the customer wrote nor moves the row up.
 func (c *Change) updateSummary(message *model.Message) {
-	isBulk := message.Origin == api.MessageOriginCampaign || message.Origin == api.MessageOriginAway
-	if c.Conversation.LastAuthor == "" || (!isBulk && c.isNewest(message)) {
+	if c.Conversation.LastAuthor == "" || (!message.IsAnnouncement() && c.isNewest(message)) {
 		c.setSummary(message)
 	}
 }

@@ -2,6 +2,7 @@ package inbox
 
 import (
 	"cmp"
+	"math"
 	"time"
 
 	"karwan/api"
@@ -49,6 +50,22 @@ func (c *Change) recomputeWaits(changedAt time.Time) error {
 	return nil
 }
 
+// startWait starts or continues the wait with a customer message that was just inserted.
+func (c *Change) startWait(message *model.Message) error {
+	conversation := c.Conversation
+	if c.isNewest(message) {
+		conversation.WaitingSince = cmp.Or(conversation.WaitingSince, &message.CreatedAt)
+		return nil
+	}
+	err := c.recomputeWaits(message.CreatedAt)
+	// A late message sorts before a response whose author had not seen it, unless they wrote in the platform's own app.
+	isLastFromPlatformApp := conversation.LastAuthor == api.MessageAuthorUser && conversation.LastUserID == nil
+	if conversation.WaitingSince == nil && conversation.ReplyDueAt == nil && !isLastFromPlatformApp {
+		conversation.FollowUpSince = cmp.Or(conversation.FollowUpSince, &message.CreatedAt)
+	}
+	return err
+}
+
 // endWait makes response, which is about to be inserted as the newest message, end the current wait.
 func (c *Change) endWait(response *model.Message) {
 	response.WaitingSince = c.Conversation.WaitingSince
@@ -56,7 +73,7 @@ func (c *Change) endWait(response *model.Message) {
 		c.Conversation.FollowUpSince = c.Conversation.NeedsReplySince()
 	} else if response.Origin != api.MessageOriginAutomatic {
 		// An automatic answer to another question does not deliver what the team promised.
-		c.Conversation.FollowUpSince = nil
+		response.Details.EndedFollowUpSince, c.Conversation.FollowUpSince = c.Conversation.FollowUpSince, nil
 	}
 	c.Conversation.WaitingSince = nil
 }
@@ -64,19 +81,27 @@ func (c *Change) endWait(response *model.Message) {
 // DismissWait records that no reply is needed. The unanswered messages give no report sample, and
 // the pending draft is dropped without teaching the AI.
 func (c *Change) DismissWait() error {
+	c.Conversation.ReplyDueAt = nil
+	if _, err := c.CloseDraft(api.DraftStateDiscarded, nil); err != nil {
+		return err
+	}
+	return c.clearWait(math.MaxInt64)
+}
+
+// clearWait ends the wait, with no sample, for the unanswered messages stored before endSequence.
+func (c *Change) clearWait(endSequence int64) error {
 	if waitingSince := c.Conversation.WaitingSince; waitingSince != nil {
 		err := c.Tx.Exec(`
 			UPDATE messages SET awaits_response = false
-			WHERE conversation_id = ? AND created_at >= ? AND awaits_response AND NOT EXISTS (
+			WHERE conversation_id = ? AND created_at >= ? AND sequence < ? AND awaits_response AND NOT EXISTS (
 				SELECT FROM messages AS response
 				WHERE response.conversation_id = messages.conversation_id AND response.waiting_since IS NOT NULL
 					AND (response.created_at, response.sequence) > (messages.created_at, messages.sequence)
-			)`, c.Conversation.ID, *waitingSince).Error
+			)`, c.Conversation.ID, *waitingSince, endSequence).Error
 		if err != nil {
 			return err
 		}
 	}
-	c.Conversation.WaitingSince, c.Conversation.FollowUpSince, c.Conversation.ReplyDueAt = nil, nil, nil
-	_, err := c.CloseDraft(api.DraftStateDiscarded, nil)
-	return err
+	c.Conversation.WaitingSince, c.Conversation.FollowUpSince = nil, nil
+	return nil
 }

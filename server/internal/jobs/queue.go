@@ -16,13 +16,14 @@ import (
 	"github.com/redis/go-redis/v9"
 )
 
-// Priority selects a worker pool. The pools are separate, so bulk work never delays live work.
+// Priority selects a worker pool. The pools are separate, so neither bulk work nor a silent platform delays live work.
 type Priority string
 
 // The priorities.
 const (
-	PriorityLive Priority = "live"
-	PriorityBulk Priority = "bulk"
+	PriorityLive     Priority = "live"
+	PriorityDelivery Priority = "delivery"
+	PriorityBulk     Priority = "bulk"
 )
 
 const (

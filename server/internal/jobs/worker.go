@@ -13,13 +13,19 @@ import (
 	"golang.org/x/sync/errgroup"
 )
 
-const shutdownTimeout = 20 * time.Second
+const (
+	// At shutdown a handler's context is cancelled after cancelDelay. Only a call to a platform, which
+	// ignores that, can then run until shutdownTimeout.
+	cancelDelay     = 5 * time.Second
+	shutdownTimeout = 70 * time.Second
+)
 
-// Live jobs mostly wait for platforms, so their pool is large. Its short polling interval is the
+// Deliveries mostly wait for platforms, so their pool is large. Its short polling interval is the
 // latency of a send, and costs a few percent of a core.
 var workerConfigs = map[Priority]asynq.Config{
-	PriorityLive: {Concurrency: 128, TaskCheckInterval: 12 * time.Millisecond, DelayedTaskCheckInterval: 50 * time.Millisecond},
-	PriorityBulk: {Concurrency: 4, TaskCheckInterval: 200 * time.Millisecond, DelayedTaskCheckInterval: 500 * time.Millisecond},
+	PriorityDelivery: {Concurrency: 512, TaskCheckInterval: 10 * time.Millisecond, DelayedTaskCheckInterval: 250 * time.Millisecond},
+	PriorityLive:     {Concurrency: 128, TaskCheckInterval: 30 * time.Millisecond, DelayedTaskCheckInterval: 40 * time.Millisecond},
+	PriorityBulk:     {Concurrency: 4, TaskCheckInterval: 200 * time.Millisecond, DelayedTaskCheckInterval: 500 * time.Millisecond},
 }
 
 // Run processes jobs until ctx is cancelled, then waits for the running ones.
@@ -50,10 +56,14 @@ func (q *Queue) runWorkers(ctx context.Context, priority Priority) error {
 	config.Logger = asynqLogger{q.logger}
 	config.LogLevel = asynq.WarnLevel
 	server := asynq.NewServerFromRedisClient(q.redis, config)
-	if err := server.Start(asynq.HandlerFunc(q.processTask)); err != nil {
+	handlerCtx, cancelHandlers := context.WithCancel(context.WithoutCancel(ctx))
+	defer cancelHandlers()
+	handler := func(_ context.Context, task *asynq.Task) error { return q.processTask(handlerCtx, task) }
+	if err := server.Start(asynq.HandlerFunc(handler)); err != nil {
 		return fmt.Errorf("start %s workers: %w", priority, err)
 	}
 	<-ctx.Done()
+	defer time.AfterFunc(cancelDelay, cancelHandlers).Stop()
 	server.Shutdown()
 	return nil
 }

@@ -39,6 +39,11 @@ func (s *Store) Retain(tx *gorm.DB, organizationID, ownerID uuid.UUID, fileIDs [
 // Release ends the references of ownerIDs, a slice of IDs or a subquery. A file with no other
 // owner expires at once.
 func (s *Store) Release(tx *gorm.DB, ownerIDs any) error {
+	// Locking first lets the next statement see a reference that a concurrent Retain adds.
+	err := tx.Exec("SELECT FROM files WHERE id IN (SELECT file_id FROM file_references WHERE owner_id IN (?)) FOR NO KEY UPDATE", ownerIDs).Error
+	if err != nil {
+		return err
+	}
 	return tx.Exec(`
 		WITH released AS (DELETE FROM file_references WHERE owner_id IN (?) RETURNING owner_id, file_id)
 		UPDATE files SET expires_at = ?

@@ -56,8 +56,12 @@ type Message struct {
 
 // IsResponse reports whether the message ends a customer's wait.
 func (m Message) IsResponse() bool {
-	return m.Direction == api.MessageDirectionOut && m.Status != api.MessageStatusFailed && !m.Removed &&
-		m.Origin != api.MessageOriginCampaign && m.Origin != api.MessageOriginAway
+	return m.Direction == api.MessageDirectionOut && m.Status != api.MessageStatusFailed && !m.Removed && !m.IsAnnouncement()
+}
+
+// IsAnnouncement reports whether the message is a campaign or away message, which answers nothing.
+func (m Message) IsAnnouncement() bool {
+	return m.Origin == api.MessageOriginCampaign || m.Origin == api.MessageOriginAway
 }
 
 // MessageDetails holds the values that only some timeline items have.
@@ -74,6 +78,8 @@ type MessageDetails struct {
 	// FullText is an e-mail's text before its quotes were trimmed.
 	FullText       string `json:"fullText,omitempty"`
 	UnsubscribeURL string `json:"unsubscribeUrl,omitempty"`
+	// EndedFollowUpSince is the conversation's FollowUpSince that this response cleared, and restores if it fails.
+	EndedFollowUpSince *time.Time `json:"endedFollowUpSince,omitempty"`
 	// ResendCount counts the retries after the platform took the whole message and then reported a failure.
 	ResendCount int `json:"resendCount,omitempty"`
 	// IsAutomated marks mail that a program sent.

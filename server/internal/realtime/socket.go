@@ -18,13 +18,13 @@ const (
 	// A socket that falls frameBufferSize frames behind is closed, so that it slows nobody else.
 	frameBufferSize = 512
 	// readTimeout allows two of the client's 25-second pings to be lost.
-	readTimeout       = 80 * time.Second
-	writeTimeout      = 10 * time.Second
-	maxClientFrameLen = 256
+	readTimeout         = 80 * time.Second
+	writeTimeout        = 10 * time.Second
+	maxClientFrameBytes = 256
 )
 
 var upgrader = websocket.Upgrader{
-	ReadBufferSize:  maxClientFrameLen,
+	ReadBufferSize:  maxClientFrameBytes,
 	WriteBufferPool: &sync.Pool{},
 	// The token in the URL authenticates the socket. No cookie does, so the origin is irrelevant.
 	CheckOrigin: func(*http.Request) bool { return true },
@@ -80,7 +80,7 @@ func (h *Hub) writeFrames(s *socket) {
 // readPings treats every client frame as a ping: the protocol has no other.
 func (s *socket) readPings() {
 	defer s.requestClose(websocket.CloseNormalClosure)
-	s.connection.SetReadLimit(maxClientFrameLen)
+	s.connection.SetReadLimit(maxClientFrameBytes)
 	for s.connection.SetReadDeadline(time.Now().Add(readTimeout)) == nil {
 		if _, _, err := s.connection.ReadMessage(); err != nil {
 			return

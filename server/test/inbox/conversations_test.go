@@ -160,6 +160,17 @@ func TestStartConversation_ReceivesTheCustomersAnswer(t *testing.T) {
 	require.Equal(t, started.ID, chat.ReceiveText(whatsApp, "9647501234567@s.whatsapp.net", "Hi").ID)
 }
 
+func TestStartConversation_UsesACorrectedPhoneNumber(t *testing.T) {
+	server := testserver.Start(t)
+	contact := testserver.Decode[api.Contact](server.Agent.Post("/contacts", api.ContactInput{Phone: new("0750 123 4560")}))
+	input := api.ConversationInput{ContactID: contact.ID, ChannelID: server.CreateChannel(api.ChannelTypeWhatsappCloud, false).ID}
+	server.Agent.Post("/conversations", input).RequireSuccess()
+
+	server.Agent.Patch("/contacts/"+contact.ID.String(), api.ContactPatch{Phone: new("0750 123 4567")}).RequireSuccess()
+
+	require.Equal(t, "9647501234567", testserver.Decode[api.Conversation](server.Agent.Post("/conversations", input)).ExternalThreadID)
+}
+
 func TestStartConversation_NamesAMissingAddress(t *testing.T) {
 	chat := startChat(t, api.ChannelTypeTelegram)
 

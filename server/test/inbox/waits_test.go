@@ -51,3 +51,49 @@ func TestWaits_DoNotDependOnArrivalOrder(t *testing.T) {
 		require.Equal(t, listWaitStarts(messages), actual, "round %d", round)
 	}
 }
+
+func TestWaits_MessageThatCrossedAReplyNeedsAReply(t *testing.T) {
+	chat := startChat(t, api.ChannelTypeWhatsappCloud)
+	delayed := chat.NewInboundText(customerID, "And the price?")
+	chat.Clock.Advance(2 * time.Second)
+	chat.sendAndWait("Hello")
+
+	require.Equal(t, delayed.SentAt, chat.Receive(chat.channel, delayed).NeedsReplySince.MustGet())
+}
+
+func TestWaits_RestoredConversationStartsANewWait(t *testing.T) {
+	chat := startChat(t, api.ChannelTypeTelegram)
+	chat.Agent.Delete(chat.path).RequireSuccess()
+	chat.Clock.Advance(30 * 24 * time.Hour)
+
+	restored := chat.ReceiveText(chat.channel, customerID, "Hello again")
+
+	require.Equal(t, restored.LastMessageAt, restored.WaitingSince.MustGet())
+}
+
+func TestWaits_FailedAnswerKeepsADueReminder(t *testing.T) {
+	chat := startChat(t, api.ChannelTypeTelegram)
+	chat.sendAndWait("I will check")
+	chat.Agent.Put(chat.path+"/reminder", testserver.JSON{"remindAt": chat.Clock.Now().Add(time.Hour)}).RequireSuccess()
+	chat.Clock.Advance(time.Hour)
+	chat.RunPeriodicJobs()
+	chat.failText("It is in stock", channel.ClassPermanent, api.ErrorCodeRecipientUnreachable)
+
+	chat.sendAndWait("It is in stock")
+
+	require.Len(t, chat.Agent.ListConversations("filter=needs_reply"), 1)
+}
+
+func TestWaits_UnsentMessageLeavesNoWaitAndNoDraft(t *testing.T) {
+	server := testserver.Start(t)
+	source, message := server.CreateChannel(api.ChannelTypeInstagram, true), server.NewInboundText(customerID, "Sent by mistake")
+	conversation := server.Receive(source, message)
+	server.WaitForIdle()
+
+	server.Ingest(source, channel.Deletion{TargetExternalID: message.ExternalID})
+	server.WaitForIdle()
+
+	conversation = server.Agent.GetConversation(conversation.ID)
+	require.True(t, conversation.NeedsReplySince.IsNull())
+	require.True(t, conversation.PendingDraftID.IsNull())
+}

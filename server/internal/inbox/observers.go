@@ -1,0 +1,94 @@
+package inbox
+
+import (
+	"context"
+	"errors"
+
+	"github.com/google/uuid"
+
+	"karwan/api"
+	"karwan/internal/jobs"
+	"karwan/internal/model"
+)
+
+const observeBatchSize = 100
+
+// observation is a list of observers with the job that runs them.
+type observation struct {
+	*Service
+	jobType   jobs.Type
+	observers *[]Observer
+}
+
+func (c *Change) scheduleObservers(messageID uuid.UUID) error {
+	if err := c.addTask(observeJob, messageID); err != nil || len(c.service.SlowObservers) == 0 {
+		return err
+	}
+	return c.addTask(slowObserveJob, messageID)
+}
+
+// observeMessages passes the organization's new customer messages to the observers.
+func (o observation) observeMessages(ctx context.Context, organizationID uuid.UUID) error {
+	for {
+		tasks, err := o.claimTasks(ctx, o.jobType, organizationID, observeBatchSize, taskLease)
+		if len(tasks) == 0 || err != nil {
+			return err
+		}
+		if err := o.observeBatch(ctx, tasks); err != nil {
+			return errors.Join(err, o.observeSeparately(ctx, tasks))
+		}
+	}
+}
+
+// observeSeparately keeps one message that makes an observer fail from holding back its batch.
+func (o observation) observeSeparately(ctx context.Context, tasks []messageTask) error {
+	var errs []error
+	for _, task := range tasks {
+		err := o.observeBatch(ctx, []messageTask{task})
+		if err != nil && task.AttemptCount >= maxTaskAttempts {
+			o.Logger.Error("abandoned a message task", "messageId", task.MessageID, "error", err)
+			errs = append(errs, o.deleteTasks(ctx, o.jobType, task))
+		}
+	}
+	return errors.Join(errs...)
+}
+
+func (o observation) observeBatch(ctx context.Context, tasks []messageTask) error {
+	batch, err := o.loadCustomerMessages(ctx, listMessageIDs(tasks))
+	if err != nil {
+		return err
+	}
+	if len(batch) > 0 {
+		for _, observe := range *o.observers {
+			err = errors.Join(err, observe(ctx, batch))
+		}
+	}
+	if err != nil {
+		return err
+	}
+	return o.deleteTasks(ctx, o.jobType, tasks...)
+}
+
+func (s *Service) loadCustomerMessages(ctx context.Context, messageIDs []uuid.UUID) ([]CustomerMessage, error) {
+	db := s.DB.WithContext(ctx)
+	var messages []model.Message
+	if err := db.Where("id IN ?", messageIDs).Order("sequence").Find(&messages).Error; err != nil {
+		return nil, err
+	}
+	var conversations []model.Conversation
+	conversationIDs := api.ToArray(messages, func(message model.Message) uuid.UUID { return message.ConversationID })
+	if err := SelectConversations(db).Where("id IN ?", conversationIDs).Find(&conversations).Error; err != nil {
+		return nil, err
+	}
+	conversationsByID := make(map[uuid.UUID]model.Conversation, len(conversations))
+	for _, conversation := range conversations {
+		conversationsByID[conversation.ID] = conversation
+	}
+	batch := make([]CustomerMessage, 0, len(messages))
+	for _, message := range messages {
+		if conversation, ok := conversationsByID[message.ConversationID]; ok {
+			batch = append(batch, CustomerMessage{Message: message, Conversation: conversation})
+		}
+	}
+	return batch, nil
+}
