@@ -6,6 +6,8 @@ CREATE INDEX messages_volume ON messages (channel_id, direction, created_at)
     WHERE kind = 'message' AND origin <> 'history' AND failure_code IS NULL AND NOT removed;
 CREATE INDEX messages_from_ads ON messages (organization_id, created_at) INCLUDE (ad_id, conversation_id)
     WHERE ad_id IS NOT NULL AND origin <> 'history';
+CREATE INDEX messages_imported_or_automated ON messages (organization_id, created_at, conversation_id)
+    WHERE origin = 'history' OR details ->> 'isAutomated' = 'true';
 
 CREATE INDEX conversations_started ON conversations (organization_id, created_at) INCLUDE (id)
     WHERE last_inbound_at IS NOT NULL;

@@ -35,37 +35,26 @@ func (s *Service) ExportDeals(ctx context.Context, actor model.Actor) (api.Downl
 
 func (s *Service) createExport(ctx context.Context, actor model.Actor, namePrefix string, write func(export) error) (api.Download, error) {
 	db := s.DB.WithContext(ctx)
-	organization, err := getOrganization(db, actor.OrganizationID)
+	location, err := model.LoadLocation(db, actor.OrganizationID)
 	if err != nil {
 		return api.Download{}, err
 	}
-	location, err := time.LoadLocation(organization.TimeZone)
-	if err != nil {
-		return api.Download{}, err
-	}
-	workbook := spreadsheet.NewWorkbook(actor.Locale)
-	defer workbook.Close()
-	if err := write(export{Workbook: workbook, db: db, actor: actor, location: location}); err != nil {
-		return api.Download{}, err
-	}
-	content, err := workbook.Encode()
-	if err != nil {
-		return api.Download{}, err
-	}
-	name := namePrefix + "-" + s.Clock.Now().In(location).Format(time.DateOnly) + ".xlsx"
-	return s.media.CreateDownload(ctx, actor.OrganizationID, name, content)
+	baseName := namePrefix + "-" + s.Clock.Now().In(location).Format(time.DateOnly)
+	return spreadsheet.CreateDownload(ctx, s.media, actor, baseName, func(workbook *spreadsheet.Workbook) error {
+		return write(export{Workbook: workbook, db: db, actor: actor, location: location})
+	})
 }
 
 func (e export) writeContacts() error {
 	e.AddSheet(contactsLabel, nameLabel, companyLabel, jobTitleLabel, phoneLabel, emailLabel,
-		channelLabel, otherValuesLabel, sourceLabel, optedOutLabel, createdLabel)
+		spreadsheet.ChannelLabel, otherValuesLabel, sourceLabel, optedOutLabel, createdLabel)
 	var rows []model.Contact
 	return e.db.Where("organization_id = ?", e.actor.OrganizationID).FindInBatches(&rows, batchSize, func(*gorm.DB, int) error {
 		contacts, err := presentContacts(e.db, rows)
 		for index, contact := range contacts {
 			otherValues := api.ToArray(contact.OtherValues, func(other api.ContactValue) string { return other.Value })
 			e.AddRow(cmp.Or(contact.Name, rows[index].ProfileName), contact.Company, contact.Title, contact.Phone, contact.Email,
-				formatHandles(contact.Handles), strings.Join(otherValues, "; "), sourceLabels[contact.Source].Localize(e.actor.Locale),
+				formatHandles(contact.Handles), strings.Join(otherValues, "; "), sourceLabels[contact.Source],
 				contact.OptedOut, contact.CreatedAt.In(e.location))
 		}
 		return err
@@ -77,8 +66,8 @@ func (e export) writeDeals() error {
 	if err != nil {
 		return err
 	}
-	e.AddSheet(dealsLabel, dealLabel, contactLabel, valueLabel, currencyLabel, stageLabel, outcomeLabel,
-		channelLabel, adLabel, createdLabel, closedLabel)
+	e.AddSheet(dealsLabel, dealLabel, contactLabel, valueLabel, spreadsheet.CurrencyLabel, spreadsheet.StageLabel, outcomeLabel,
+		spreadsheet.ChannelLabel, spreadsheet.AdLabel, createdLabel, closedLabel)
 	var deals []dealRow
 	return selectDeals(e.db).Where("organization_id = ?", e.actor.OrganizationID).FindInBatches(&deals, batchSize, func(*gorm.DB, int) error {
 		for _, deal := range deals {
@@ -93,14 +82,13 @@ func (e export) writeDeal(deal dealRow, stage model.Stage) {
 	if deal.ClosedAt != nil {
 		closedAt = deal.ClosedAt.In(e.location)
 	}
-	stageName := cmp.Or(defaultStageLabels[api.ToValue(stage.DefaultKey)].Localize(e.actor.Locale), stage.Name)
 	e.AddRow(deal.Title, deal.ContactName, api.Money{Currency: deal.Currency, ValueMinor: deal.ValueMinor}, deal.Currency,
-		stageName, outcomeLabels[deal.Outcome].Localize(e.actor.Locale), channelNames[api.ToValue(deal.SourceChannelType)],
+		e.GetStageName(stage.ToAPI()), outcomeLabels[deal.Outcome], spreadsheet.GetChannelName(api.ToValue(deal.SourceChannelType)),
 		api.ToValue(deal.Ad).Headline, deal.CreatedAt.In(e.location), closedAt)
 }
 
 func formatHandles(handles map[string]string) string {
 	return strings.Join(api.ToArray(slices.Sorted(maps.Keys(handles)), func(channelType string) string {
-		return channelNames[api.ChannelType(channelType)] + ": " + handles[channelType]
+		return spreadsheet.GetChannelName(api.ChannelType(channelType)) + ": " + handles[channelType]
 	}), "; ")
 }

@@ -3,6 +3,7 @@ package crm
 import (
 	"karwan/api"
 	"karwan/internal/language"
+	"karwan/internal/spreadsheet"
 )
 
 var (
@@ -13,7 +14,6 @@ var (
 	jobTitleLabel    = language.Translation{En: "Job title", Ar: "المسمى الوظيفي", Ckb: "ناونیشانی کار", Tr: "Unvan", Ka: "თანამდებობა"}
 	phoneLabel       = language.Translation{En: "Phone", Ar: "الهاتف", Ckb: "تەلەفۆن", Tr: "Telefon", Ka: "ტელეფონი"}
 	emailLabel       = language.Translation{En: "E-mail", Ar: "البريد الإلكتروني", Ckb: "ئیمەیڵ", Tr: "E-posta", Ka: "ელფოსტა"}
-	channelLabel     = language.Translation{En: "Channel", Ar: "القناة", Ckb: "کەناڵ", Tr: "Kanal", Ka: "არხი"}
 	otherValuesLabel = language.Translation{En: "Other details", Ar: "بيانات أخرى", Ckb: "زانیاریی تر", Tr: "Diğer bilgiler", Ka: "სხვა მონაცემები"}
 	sourceLabel      = language.Translation{En: "Source", Ar: "المصدر", Ckb: "سەرچاوە", Tr: "Kaynak", Ka: "წყარო"}
 	optedOutLabel    = language.Translation{En: "Unsubscribed", Ar: "ألغى الاشتراك", Ckb: "بەشداریی هەڵوەشاندووەتەوە", Tr: "Abonelikten çıktı", Ka: "გამოწერა გაუქმებულია"}
@@ -21,10 +21,7 @@ var (
 	dealsLabel       = language.Translation{En: "Deals", Ar: "الصفقات", Ckb: "مامەڵەکان", Tr: "Fırsatlar", Ka: "გარიგებები"}
 	dealLabel        = language.Translation{En: "Deal", Ar: "الصفقة", Ckb: "مامەڵە", Tr: "Fırsat", Ka: "გარიგება"}
 	valueLabel       = language.Translation{En: "Value", Ar: "القيمة", Ckb: "بەها", Tr: "Tutar", Ka: "ღირებულება"}
-	currencyLabel    = language.Translation{En: "Currency", Ar: "العملة", Ckb: "دراو", Tr: "Para birimi", Ka: "ვალუტა"}
-	stageLabel       = language.Translation{En: "Stage", Ar: "المرحلة", Ckb: "قۆناغ", Tr: "Aşama", Ka: "ეტაპი"}
 	outcomeLabel     = language.Translation{En: "Status", Ar: "الحالة", Ckb: "دۆخ", Tr: "Durum", Ka: "სტატუსი"}
-	adLabel          = language.Translation{En: "Ad", Ar: "الإعلان", Ckb: "ڕیکلام", Tr: "Reklam", Ka: "რეკლამა"}
 	closedLabel      = language.Translation{En: "Closed", Ar: "تاريخ الإغلاق", Ckb: "بەرواری داخستن", Tr: "Kapanış tarihi", Ka: "დახურვის თარიღი"}
 )
 
@@ -36,22 +33,6 @@ var sourceLabels = map[api.ContactSource]language.Translation{
 
 var outcomeLabels = map[api.DealOutcome]language.Translation{
 	api.DealOutcomeOpen: {En: "Open", Ar: "مفتوحة", Ckb: "کراوە", Tr: "Açık", Ka: "ღია"},
-	api.DealOutcomeWon:  {En: "Won", Ar: "رابحة", Ckb: "براوە", Tr: "Kazanıldı", Ka: "მოგებული"},
+	api.DealOutcomeWon:  spreadsheet.WonLabel,
 	api.DealOutcomeLost: {En: "Lost", Ar: "خاسرة", Ckb: "دۆڕاو", Tr: "Kaybedildi", Ka: "წაგებული"},
-}
-
-var defaultStageLabels = map[string]language.Translation{
-	"new":         {En: "New", Ar: "جديدة", Ckb: "نوێ", Tr: "Yeni", Ka: "ახალი"},
-	"qualified":   {En: "Qualified", Ar: "مؤهلة", Ckb: "شیاو", Tr: "Nitelikli", Ka: "შერჩეული"},
-	"proposal":    {En: "Proposal", Ar: "عرض سعر", Ckb: "پێشنیار", Tr: "Teklif", Ka: "შეთავაზება"},
-	"negotiation": {En: "Negotiation", Ar: "تفاوض", Ckb: "دانوستان", Tr: "Pazarlık", Ka: "მოლაპარაკება"},
-}
-
-var channelNames = map[api.ChannelType]string{
-	api.ChannelTypeWhatsappCloud: "WhatsApp",
-	api.ChannelTypeWhatsappQR:    "WhatsApp (QR)",
-	api.ChannelTypeInstagram:     "Instagram",
-	api.ChannelTypeMessenger:     "Messenger",
-	api.ChannelTypeTelegram:      "Telegram",
-	api.ChannelTypeEmail:         "E-mail",
 }

@@ -15,3 +15,8 @@ func (h *Handlers) ListAIConversations(ctx context.Context, request api.ListAICo
 	list, err := h.Reports.ListAIConversations(ctx, getActor(ctx), request.Params)
 	return api.ListAIConversations200JSONResponse(list), err
 }
+
+func (h *Handlers) ExportReport(ctx context.Context, request api.ExportReportRequestObject) (api.ExportReportResponseObject, error) {
+	download, err := h.Reports.ExportReport(ctx, getActor(ctx), request.Params.From.Time, request.Params.To.Time)
+	return api.ExportReport200JSONResponse(download), err
+}

@@ -27,6 +27,15 @@ func addStageMovements(tx *gorm.DB, current period, report *api.Report) error {
 	return err
 }
 
+func addPreviousStageMovements(tx *gorm.DB, current period, report *api.Report) error {
+	var previous api.Report
+	err := addStageMovements(tx, current.getPrevious(), &previous)
+	for _, movement := range previous.StageMovements {
+		report.PreviousStageMoveCount += movement.ByAICount + movement.ByUserCount
+	}
+	return err
+}
+
 // progressRow counts the conversations whose furthest deal is in one stage. Position is nil for those with no deal.
 type progressRow struct {
 	Position          *int
@@ -35,6 +44,7 @@ type progressRow struct {
 }
 
 // addFunnel counts a conversation in every stage up to that of its furthest deal, and in all stages once a deal is won.
+// A conversation that began with imported history or automated mail is not a lead.
 func addFunnel(tx *gorm.DB, current period, report *api.Report) error {
 	stages, err := queryRows[model.Stage](tx, current, "SELECT * FROM stages WHERE organization_id = @organizationID AND NOT removed ORDER BY position")
 	if err != nil {
@@ -49,6 +59,11 @@ func addFunnel(tx *gorm.DB, current period, report *api.Report) error {
 			GROUP BY conversation_id
 		) AS progress ON progress.conversation_id = conversations.id
 		WHERE organization_id = @organizationID AND created_at >= @start AND created_at < @end AND last_inbound_at IS NOT NULL
+			AND NOT EXISTS (
+				SELECT FROM messages
+				WHERE organization_id = @organizationID AND created_at = conversations.created_at AND conversation_id = conversations.id
+					AND (origin = 'history' OR details ->> 'isAutomated' = 'true')
+			)
 		GROUP BY position, is_won`)
 
 	funnel := &report.Funnel
@@ -64,5 +79,12 @@ func addFunnel(tx *gorm.DB, current period, report *api.Report) error {
 			}
 		}
 	}
+	return err
+}
+
+func addPreviousFunnel(tx *gorm.DB, current period, report *api.Report) error {
+	var previous api.Report
+	err := addFunnel(tx, current.getPrevious(), &previous)
+	report.Funnel.PreviousConversationCount, report.Funnel.PreviousWonCount = previous.Funnel.ConversationCount, previous.Funnel.WonCount
 	return err
 }

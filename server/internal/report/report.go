@@ -11,6 +11,7 @@ import (
 
 	"karwan/api"
 	"karwan/internal/infra"
+	"karwan/internal/media"
 	"karwan/internal/model"
 )
 
@@ -20,6 +21,7 @@ const maxConcurrentQueries = 4
 // Service calculates reports.
 type Service struct {
 	infra.Resources
+	Media *media.Store
 	// ListCampaigns returns the organization's campaigns that were scheduled from start up to, not including, end.
 	ListCampaigns func(ctx context.Context, organizationID uuid.UUID, start, end time.Time) ([]api.Campaign, error)
 }
@@ -30,7 +32,8 @@ type section func(tx *gorm.DB, current period, report *api.Report) error
 // The slowest come first.
 var sections = []section{
 	addFirstResponse, addReplyTimes, addTeammates, addPreviousFirstResponse, addPreviousReplyTimes,
-	addMessageVolume, addPreviousMessageVolume, addFunnel, addAICounts, addStageMovements, addRevenue, addAds,
+	addMessageVolume, addPreviousMessageVolume, addFunnel, addPreviousFunnel, addAICounts,
+	addStageMovements, addPreviousStageMovements, addRevenue, addAds,
 }
 
 // GetReport returns the figures for the days from to to, both inclusive, in the organization's time zone.

@@ -50,7 +50,8 @@ func (w *Workbook) AddSheet(name language.Translation, headers ...language.Trans
 
 // AddRow appends a row to the current sheet. A string becomes text and never a formula; a time.Time
 // shows in its own location; a types.Date becomes a date; an api.Money becomes a number in major
-// units; numbers and booleans keep their type; nil leaves the cell empty.
+// units; a language.Translation is localized; numbers and booleans keep their type; nil leaves the
+// cell empty.
 func (w *Workbook) AddRow(values ...any) {
 	cells := api.ToArray(values, w.buildCell)
 	if w.err == nil {
@@ -126,6 +127,8 @@ func (w *Workbook) buildCell(value any) any {
 	switch value := value.(type) {
 	case string:
 		return w.formatCell(value, textFormat)
+	case language.Translation:
+		return w.formatCell(value.Localize(w.locale), textFormat)
 	case time.Time:
 		return w.formatCell(value, timeFormat)
 	case types.Date:
