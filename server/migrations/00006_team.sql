@@ -45,10 +45,10 @@ CREATE TABLE telegram_links (
     expires_at timestamptz NOT NULL
 );
 
--- The latest wait of a conversation that managers were told of.
+-- When managers were last told that a conversation's customer waits.
 CREATE TABLE escalations (
     conversation_id uuid PRIMARY KEY REFERENCES conversations ON DELETE CASCADE,
-    waiting_since timestamptz NOT NULL
+    escalated_at timestamptz NOT NULL
 );
 
 CREATE INDEX conversations_returnable ON conversations (organization_id, last_message_at)

@@ -6,16 +6,13 @@ import (
 	"strings"
 
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"karwan/api"
 	"karwan/internal/apperror"
+	"karwan/internal/database"
 	"karwan/internal/infra"
 	"karwan/internal/model"
 )
-
-// FOR UPDATE would block the insert of every row that references the locked one.
-var rowLock = clause.Locking{Strength: "NO KEY UPDATE"}
 
 // Service manages an organization's settings and users.
 type Service struct {
@@ -33,7 +30,7 @@ func (s *Service) GetOrganization(ctx context.Context, actor model.Actor) (api.O
 func (s *Service) UpdateOrganization(ctx context.Context, actor model.Actor, patch api.OrganizationPatch) (api.Organization, error) {
 	var organization model.Organization
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := tx.Clauses(rowLock).Take(&organization, "id = ?", actor.OrganizationID).Error; err != nil {
+		if err := tx.Clauses(database.UpdateLock).Take(&organization, "id = ?", actor.OrganizationID).Error; err != nil {
 			return err
 		}
 		if err := applyOrganizationPatch(&organization, patch); err != nil {

@@ -71,7 +71,7 @@ func (s *Service) UpdateUser(ctx context.Context, actor model.Actor, userID uuid
 func (s *Service) ChangeUser(ctx context.Context, organizationID, userID uuid.UUID, apply func(tx *gorm.DB, user *model.User) error) (api.User, error) {
 	var user *model.User
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		if user, err = getUser(tx.Clauses(rowLock), organizationID, userID); err != nil {
+		if user, err = getUser(tx.Clauses(database.UpdateLock), organizationID, userID); err != nil {
 			return err
 		}
 		if err := apply(tx, user); err != nil {

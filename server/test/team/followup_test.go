@@ -94,7 +94,6 @@ func TestEscalation_IsSentOncePerWait(t *testing.T) {
 	patchOrganization(server, testserver.JSON{"escalationMinutes": 10})
 	conversation, source := createAssignedConversation(server)
 	advanceAndRunJobs(server, 10*time.Minute)
-	receiveAndWait(server, source, "Dara", "Are you there?")
 	advanceAndRunJobs(server, 10*time.Minute)
 	require.Equal(t, 1, countEscalations(server.Manager))
 
@@ -103,6 +102,25 @@ func TestEscalation_IsSentOncePerWait(t *testing.T) {
 	advanceAndRunJobs(server, 10*time.Minute)
 
 	require.Equal(t, 2, countEscalations(server.Manager))
+}
+
+func TestEscalation_CoversReturningCustomerWhoseLastMessageWasNeverAnswered(t *testing.T) {
+	for name, firstCheckDelay := range map[string]time.Duration{"and was escalated": time.Hour, "and is too old to escalate": 7 * 24 * time.Hour} {
+		t.Run(name, func(t *testing.T) {
+			server := startFrozen(t, mondayNoon)
+			patchOrganization(server, testserver.JSON{"escalationMinutes": 10})
+			_, source := createAssignedConversation(server)
+			advanceAndRunJobs(server, firstCheckDelay)
+			previousCount := countEscalations(server.Manager)
+
+			receiveAndWait(server, source, "Dara", "Do you have it in blue?")
+			advanceAndRunJobs(server, 9*time.Minute)
+			require.Equal(t, previousCount, countEscalations(server.Manager))
+
+			advanceAndRunJobs(server, time.Minute)
+			require.Equal(t, previousCount+1, countEscalations(server.Manager))
+		})
+	}
 }
 
 func TestEscalation_SkipsUnassignedAndDismissedConversations(t *testing.T) {

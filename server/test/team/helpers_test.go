@@ -29,17 +29,17 @@ func (r *recordingSender) SendPush(_ context.Context, push notification.Push) {
 	r.pushes = append(r.pushes, push)
 }
 
-// listUserIDs returns the addressee of each notification that was pushed to token.
-func (r *recordingSender) listUserIDs(token string) []uuid.UUID {
+// listNotifications returns what was pushed to token.
+func (r *recordingSender) listNotifications(token string) []api.Notification {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
-	var userIDs []uuid.UUID
+	var notifications []api.Notification
 	for _, push := range r.pushes {
 		if slices.Contains(push.DeviceTokens, token) {
-			userIDs = append(userIDs, slices.Repeat([]uuid.UUID{push.UserID}, len(push.Notifications))...)
+			notifications = append(notifications, push.Notifications...)
 		}
 	}
-	return userIDs
+	return notifications
 }
 
 func startWithRecordingSender(t *testing.T) (*testserver.Server, *recordingSender) {

@@ -5,7 +5,6 @@ import (
 	"testing"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"karwan/api"
@@ -81,7 +80,7 @@ func TestMessageNotification_IsPushedOnceForConcurrentRedeliveries(t *testing.T)
 	group.Wait()
 	server.WaitForIdle()
 
-	require.Len(t, sender.listUserIDs(deviceToken), 1)
+	require.Len(t, sender.listNotifications(deviceToken), 1)
 }
 
 func TestMessageNotification_IsPushedOnceWhenObserverRunsAgain(t *testing.T) {
@@ -94,7 +93,7 @@ func TestMessageNotification_IsPushedOnceWhenObserverRunsAgain(t *testing.T) {
 
 	require.NoError(t, server.App.Notifications.NotifyMessages(t.Context(), []inbox.CustomerMessage{observed}))
 
-	require.Len(t, sender.listUserIDs(deviceToken), 1)
+	require.Len(t, sender.listNotifications(deviceToken), 1)
 }
 
 func TestMessageNotification_IsNotSentForEchoOrHistory(t *testing.T) {
@@ -127,7 +126,7 @@ func TestDraftNotification_AddsNoSecondPushForItsMessage(t *testing.T) {
 	receiveAndWait(server, server.CreateChannel(api.ChannelTypeTelegram, true), "Dara", "Do you repair pianos?")
 
 	require.Len(t, server.Manager.ListConversations("filter=awaiting_approval"), 1)
-	require.Len(t, sender.listUserIDs(deviceToken), 1)
+	require.Len(t, sender.listNotifications(deviceToken), 1)
 }
 
 func TestDraftNotification_ReachesManagersWhoWereNotToldOfMessage(t *testing.T) {
@@ -193,9 +192,11 @@ func TestDevice_ReceivesOnlyItsLatestUsersNotifications(t *testing.T) {
 	registerDevice(server.Agent)
 	registerDevice(server.Manager)
 
-	createConversation(server)
+	server.Agent.Post("/notifications/test", nil).RequireSuccess()
+	require.Empty(t, sender.listNotifications(deviceToken))
 
-	require.Equal(t, []uuid.UUID{server.Manager.User.ID}, sender.listUserIDs(deviceToken))
+	server.Manager.Post("/notifications/test", nil).RequireSuccess()
+	require.Len(t, sender.listNotifications(deviceToken), 1)
 }
 
 func TestDevice_ReceivesNothingAfterSignOut(t *testing.T) {
@@ -205,7 +206,7 @@ func TestDevice_ReceivesNothingAfterSignOut(t *testing.T) {
 
 	createConversation(server)
 
-	require.Empty(t, sender.listUserIDs(deviceToken))
+	require.Empty(t, sender.listNotifications(deviceToken))
 }
 
 func TestDevice_ReceivesNothingAfterDeactivation(t *testing.T) {
@@ -215,7 +216,7 @@ func TestDevice_ReceivesNothingAfterDeactivation(t *testing.T) {
 
 	createConversation(server)
 
-	require.Empty(t, sender.listUserIDs(deviceToken))
+	require.Empty(t, sender.listNotifications(deviceToken))
 }
 
 func TestAcknowledgeNotifications_LeavesTeammatesCopies(t *testing.T) {
