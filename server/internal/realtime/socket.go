@@ -17,7 +17,9 @@ const CloseUnauthorized = 4001
 const (
 	// A socket that falls frameBufferSize frames behind is closed, so that it slows nobody else.
 	frameBufferSize = 512
-	// readTimeout allows two of the client's 25-second pings to be lost.
+	// Android pauses the app's own pings in the background, but still answers a ping frame.
+	pingInterval = 25 * time.Second
+	// readTimeout allows two pings to be lost.
 	readTimeout         = 80 * time.Second
 	writeTimeout        = 10 * time.Second
 	maxClientFrameBytes = 256
@@ -64,8 +66,12 @@ func (h *Hub) ServeSocket(writer http.ResponseWriter, request *http.Request, act
 
 func (h *Hub) writeFrames(s *socket) {
 	err := s.writeEvent(api.RealtimeEvent{Type: api.RealtimeEventTypeReady, At: h.bus.clock.Now()})
+	pingTicker := time.NewTicker(pingInterval)
+	defer pingTicker.Stop()
 	for err == nil {
 		select {
+		case <-pingTicker.C:
+			err = s.writeFrame(websocket.PingMessage, nil)
 		case frame := <-s.frames:
 			err = s.writeFrame(websocket.TextMessage, frame)
 		case <-s.pings:
@@ -81,7 +87,9 @@ func (h *Hub) writeFrames(s *socket) {
 func (s *socket) readPings() {
 	defer s.requestClose(websocket.CloseNormalClosure)
 	s.connection.SetReadLimit(maxClientFrameBytes)
-	for s.connection.SetReadDeadline(time.Now().Add(readTimeout)) == nil {
+	extendDeadline := func(string) error { return s.connection.SetReadDeadline(time.Now().Add(readTimeout)) }
+	s.connection.SetPongHandler(extendDeadline)
+	for extendDeadline("") == nil {
 		if _, _, err := s.connection.ReadMessage(); err != nil {
 			return
 		}
