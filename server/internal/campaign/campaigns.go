@@ -91,7 +91,7 @@ func (s *Service) publishCampaign(ctx context.Context, organizationID, campaignI
 	var userIDs []uuid.UUID
 	err = s.DB.WithContext(ctx).Model(&model.User{}).Where("organization_id = ? AND role <> ?", organizationID, api.RoleAgent).Pluck("id", &userIDs).Error
 	for _, userID := range userIDs {
-		s.Events.PublishToUser(ctx, organizationID, userID, api.RealtimeEvent{Type: api.RealtimeEventTypeCampaignUpdated, Campaign: &presented})
+		s.Events.PublishToUsers(ctx, organizationID, []uuid.UUID{userID}, api.RealtimeEvent{Type: api.RealtimeEventTypeCampaignUpdated, Campaign: &presented})
 	}
 	return presented, err
 }

@@ -48,7 +48,7 @@ type JobQueue interface {
 // EventBus is implemented by realtime.Bus.
 type EventBus interface {
 	Publish(ctx context.Context, organizationID uuid.UUID, events ...api.RealtimeEvent)
-	PublishToUser(ctx context.Context, organizationID, userID uuid.UUID, events ...api.RealtimeEvent)
+	PublishToUsers(ctx context.Context, organizationID uuid.UUID, userIDs []uuid.UUID, events ...api.RealtimeEvent)
 	DisconnectUser(ctx context.Context, organizationID, userID uuid.UUID)
 	DisconnectSession(ctx context.Context, organizationID, sessionID uuid.UUID)
 }

@@ -59,17 +59,15 @@ var contentLabels = map[api.ContentType]language.Translation{
 	api.ContentTypeLocation: {En: "Location", Ar: "موقع", Ckb: "شوێن", Tr: "Konum", Ka: "მდებარეობა"},
 }
 
-func presentNotifications(notifications []notification, locale api.Locale) []api.Notification {
-	return api.ToArray(notifications, func(row notification) api.Notification {
-		return api.Notification{
-			ID:             row.ID,
-			Kind:           row.Kind,
-			ConversationID: api.ToNullable(row.ConversationID),
-			Title:          row.getTitle(),
-			Body:           row.buildBody(locale),
-			CreatedAt:      row.CreatedAt,
-		}
-	})
+func (n notification) toAPI(locale api.Locale) api.Notification {
+	return api.Notification{
+		ID:             n.ID,
+		Kind:           n.Kind,
+		ConversationID: api.ToNullable(n.ConversationID),
+		Title:          n.getTitle(),
+		Body:           n.buildBody(locale),
+		CreatedAt:      n.CreatedAt,
+	}
 }
 
 func (n notification) getTitle() string {

@@ -11,22 +11,22 @@ import (
 	"karwan/internal/infra"
 )
 
-// Push is a batch of notifications for one user, in that user's language.
+// Push is a batch of notifications for users who share a language.
 type Push struct {
 	OrganizationID uuid.UUID
-	UserID         uuid.UUID
-	// DeviceTokens are the user's registered installations; empty while their notifications are off.
+	UserIDs        []uuid.UUID
+	// DeviceTokens are the registered installations of those users who have notifications on.
 	DeviceTokens  []string
 	Notifications []api.Notification
 }
 
-// PushSender delivers notifications to a user's phones. It reports no failure, because what is not
+// PushSender delivers notifications to users' phones. It reports no failure, because what is not
 // acknowledged is listed on the next reconnect, and forwarded in the meantime.
 type PushSender interface {
 	SendPush(ctx context.Context, push Push)
 }
 
-// SocketSender is the PushSender that needs no vendor: it writes to the user's open WebSockets.
+// SocketSender is the PushSender that needs no vendor: it writes to the users' open WebSockets.
 type SocketSender struct {
 	Events infra.EventBus
 }
@@ -36,7 +36,7 @@ func (s SocketSender) SendPush(ctx context.Context, push Push) {
 	events := api.ToArray(push.Notifications, func(presented api.Notification) api.RealtimeEvent {
 		return api.RealtimeEvent{Type: api.RealtimeEventTypeNotificationNew, Notification: &presented}
 	})
-	s.Events.PublishToUser(ctx, push.OrganizationID, push.UserID, events...)
+	s.Events.PublishToUsers(ctx, push.OrganizationID, push.UserIDs, events...)
 }
 
 // member is an active user of an organization.
@@ -79,17 +79,38 @@ func (t team) selectRecipients(matches func(member) bool) []uuid.UUID {
 	return recipientIDs
 }
 
-// pushNotifications sends each recipient their share of notifications as one Push.
-func (s *Service) pushNotifications(ctx context.Context, recipients team, notifications []notification) {
-	presentedByLocale := map[api.Locale][]api.Notification{}
-	for _, user := range recipients.members {
-		if presentedByLocale[user.Locale] == nil {
-			presentedByLocale[user.Locale] = presentNotifications(notifications, user.Locale)
+// pushKey is equal for users who get the same notifications in the same language.
+type pushKey struct {
+	locale api.Locale
+	// mask has one byte per notification, which is 1 when the user is a recipient.
+	mask string
+}
+
+func buildPushKey(user member, notifications []notification) pushKey {
+	mask := make([]byte, len(notifications))
+	for index := range notifications {
+		if slices.Contains(notifications[index].RecipientIDs, user.ID) {
+			mask[index] = 1
 		}
-		push := Push{OrganizationID: recipients.organizationID, UserID: user.ID, DeviceTokens: user.DeviceTokens}
-		for index, presented := range presentedByLocale[user.Locale] {
-			if slices.Contains(notifications[index].RecipientIDs, user.ID) {
-				push.Notifications = append(push.Notifications, presented)
+	}
+	return pushKey{locale: user.Locale, mask: string(mask)}
+}
+
+// pushNotifications sends one Push per pushKey, so that a large team costs no more than a small one.
+func (s *Service) pushNotifications(ctx context.Context, recipients team, notifications []notification) {
+	pushes := map[pushKey]Push{}
+	for _, user := range recipients.members {
+		key := buildPushKey(user, notifications)
+		pushes[key] = Push{
+			OrganizationID: recipients.organizationID,
+			UserIDs:        append(pushes[key].UserIDs, user.ID),
+			DeviceTokens:   append(pushes[key].DeviceTokens, user.DeviceTokens...),
+		}
+	}
+	for key, push := range pushes {
+		for index, row := range notifications {
+			if key.mask[index] == 1 {
+				push.Notifications = append(push.Notifications, row.toAPI(key.locale))
 			}
 		}
 		if len(push.Notifications) > 0 {

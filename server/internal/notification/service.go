@@ -50,7 +50,8 @@ func (s *Service) RegisterDevice(ctx context.Context, actor model.Actor, token s
 func (s *Service) ListNotifications(ctx context.Context, actor model.Actor, params api.ListNotificationsParams) (api.NotificationList, error) {
 	query := selectUnacknowledged(s.DB.WithContext(ctx), actor.OrganizationID, actor.UserID)
 	notifications, nextCursor, err := newestFirst.FindPage(query, database.NewPage(params.Cursor, params.Limit))
-	return api.NotificationList{Items: presentNotifications(notifications, actor.Locale), NextCursor: nextCursor}, err
+	items := api.ToArray(notifications, func(row notification) api.Notification { return row.toAPI(actor.Locale) })
+	return api.NotificationList{Items: items, NextCursor: nextCursor}, err
 }
 
 // AcknowledgeNotifications records that notifications reached actor's phone. Unknown IDs are ignored.

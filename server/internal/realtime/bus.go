@@ -16,11 +16,11 @@ import (
 
 const publishTimeout = 2 * time.Second
 
-// audience selects sockets. A zero UserID or SessionID matches any.
+// audience selects sockets. Nil UserIDs or a zero SessionID match any.
 type audience struct {
-	OrganizationID uuid.UUID `json:"organizationId"`
-	UserID         uuid.UUID `json:"userId,omitzero"`
-	SessionID      uuid.UUID `json:"sessionId,omitzero"`
+	OrganizationID uuid.UUID   `json:"organizationId"`
+	UserIDs        []uuid.UUID `json:"userIds,omitzero"`
+	SessionID      uuid.UUID   `json:"sessionId,omitzero"`
 }
 
 // envelope is a Redis message. Frame is api.RealtimeEvent when it is written, and raw JSON when it is read.
@@ -46,11 +46,11 @@ func NewBus(client redis.UniversalClient, namespace string, clock clock.Clock, l
 
 // Publish sends events, in order, to every socket of the organization. It sets their At field.
 func (b *Bus) Publish(ctx context.Context, organizationID uuid.UUID, events ...api.RealtimeEvent) {
-	b.PublishToUser(ctx, organizationID, uuid.Nil, events...)
+	b.PublishToUsers(ctx, organizationID, nil, events...)
 }
 
-// PublishToUser is Publish for the sockets of one user.
-func (b *Bus) PublishToUser(ctx context.Context, organizationID, userID uuid.UUID, events ...api.RealtimeEvent) {
+// PublishToUsers is Publish for the sockets of userIDs.
+func (b *Bus) PublishToUsers(ctx context.Context, organizationID uuid.UUID, userIDs []uuid.UUID, events ...api.RealtimeEvent) {
 	if len(events) == 0 {
 		return
 	}
@@ -58,12 +58,12 @@ func (b *Bus) PublishToUser(ctx context.Context, organizationID, userID uuid.UUI
 	for index := range events {
 		events[index].At = now
 	}
-	b.send(ctx, envelope[api.RealtimeEvent]{Audience: audience{OrganizationID: organizationID, UserID: userID}, Frames: events})
+	b.send(ctx, envelope[api.RealtimeEvent]{Audience: audience{OrganizationID: organizationID, UserIDs: userIDs}, Frames: events})
 }
 
 // DisconnectUser closes the user's sockets on every instance.
 func (b *Bus) DisconnectUser(ctx context.Context, organizationID, userID uuid.UUID) {
-	b.send(ctx, envelope[api.RealtimeEvent]{Audience: audience{OrganizationID: organizationID, UserID: userID}, Disconnect: true})
+	b.send(ctx, envelope[api.RealtimeEvent]{Audience: audience{OrganizationID: organizationID, UserIDs: []uuid.UUID{userID}}, Disconnect: true})
 }
 
 // DisconnectSession closes the session's sockets on every instance.

@@ -4,6 +4,7 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
+	"slices"
 	"sync"
 
 	"github.com/google/uuid"
@@ -86,7 +87,7 @@ func (h *Hub) dispatch(payload string) {
 }
 
 func (a audience) includes(actor model.Actor) bool {
-	return (a.UserID == uuid.Nil || a.UserID == actor.UserID) && (a.SessionID == uuid.Nil || a.SessionID == actor.SessionID)
+	return (a.UserIDs == nil || slices.Contains(a.UserIDs, actor.UserID)) && (a.SessionID == uuid.Nil || a.SessionID == actor.SessionID)
 }
 
 func (h *Hub) closeSockets(code int) {
