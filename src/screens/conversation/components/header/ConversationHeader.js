@@ -30,7 +30,7 @@ function ContactSummary({ conversation }) {
     <TextLine
       variant="caption"
       color="textMuted"
-      numberOfLines={1}
+      numberOfLines={2}
       parts={parts.some(Boolean) ? parts : [t(`channelTypes.${conversation.channelType}`)]}
     />
   );

@@ -17,7 +17,7 @@ import {
 import { colors, radius, spacing, TOUCH_TARGET } from '../../../../theme';
 import { useThread } from '../../ThreadContext';
 
-const MIN_STATUS_TEXT_WIDTH = 84;
+const MIN_STATUS_TEXT_WIDTH = 78;
 
 function AssigneeButton({ assigneeId, disabled }) {
   const { t } = useTranslation('conversation');

@@ -94,22 +94,24 @@ function DraftActions({ draft }) {
           style={styles.approve}
           onPress={() => approveDraft({ draft }).unwrap().catch(handleError)}
         />
-        <Button
-          label={t('draft.edit')}
-          variant="secondary"
-          compact
-          disabled={disabled}
-          style={styles.button}
-          onPress={() => dispatch(revisionStarted({ conversationId, revision }))}
-        />
-        <Button
-          label={t('draft.discard')}
-          variant="ghost"
-          compact
-          disabled={disabled}
-          style={styles.button}
-          onPress={() => discardDraft({ draft }).unwrap().catch(handleError)}
-        />
+        <View style={styles.secondaryButtons}>
+          <Button
+            label={t('draft.edit')}
+            variant="secondary"
+            compact
+            disabled={disabled}
+            style={styles.button}
+            onPress={() => dispatch(revisionStarted({ conversationId, revision }))}
+          />
+          <Button
+            label={t('draft.discard')}
+            variant="ghost"
+            compact
+            disabled={disabled}
+            style={styles.button}
+            onPress={() => discardDraft({ draft }).unwrap().catch(handleError)}
+          />
+        </View>
       </View>
     </View>
   );
@@ -169,5 +171,7 @@ const styles = StyleSheet.create({
   link: { minHeight: TOUCH_TARGET, maxWidth: '60%', justifyContent: 'center' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   approve: { flexGrow: 8 },
-  button: { flexGrow: 1, paddingHorizontal: 10 },
+  // In a long language these two move to a second line together.
+  secondaryButtons: { maxWidth: '100%', flexGrow: 1, flexDirection: 'row', gap: 6 },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 10 },
 });
