@@ -34,13 +34,15 @@ type chat struct {
 // step is a customer's message, or something that User does: a Reply, a Note or an Action such as "take-over".
 type step struct {
 	MinutesAgo int
-	Customer   string
-	Subject    string
-	Ad         *standin.Ad
-	User       string
-	Reply      string
-	Note       string
-	Action     string
+	// IsAtNight replaces MinutesAgo with a time when the shop was closed.
+	IsAtNight bool
+	Customer  string
+	Subject   string
+	Ad        *standin.Ad
+	User      string
+	Reply     string
+	Note      string
+	Action    string
 
 	chat *chat
 }
@@ -55,6 +57,9 @@ func (s *seeder) playChats(ctx context.Context) error {
 	for _, chat := range chats {
 		for _, step := range chat.Steps {
 			step.chat = chat
+			if step.IsAtNight {
+				step.MinutesAgo = int(s.getNightAge().Minutes())
+			}
 			steps = append(steps, step)
 		}
 	}
@@ -71,7 +76,9 @@ func (s *seeder) playChats(ctx context.Context) error {
 
 func (s *seeder) playStep(ctx context.Context, step step) error {
 	play := s.playUserStep
-	if step.User == "" {
+	if step.IsAtNight {
+		play = s.playNightStep
+	} else if step.User == "" {
 		play = s.playCustomerStep
 	}
 	if err := play(ctx, step); err != nil {
@@ -91,12 +98,16 @@ func (s *seeder) playCustomerStep(ctx context.Context, step step) error {
 	if _, err := platform.SendMessage(ctx, customer, standin.Message{Text: step.Customer, Subject: step.Subject, Ad: step.Ad}); err != nil {
 		return err
 	}
-	return process.WaitUntil(ctx, "the message is stored", func() bool {
-		var stored model.Message
-		err := s.server.App.Resources.DB.Take(&stored, "direction = 'in' AND text = ?", step.Customer).Error
-		step.chat.conversationID = stored.ConversationID
-		return err == nil
+	stored, err := s.waitForMessage(ctx, "direction = 'in' AND text = ?", step.Customer)
+	step.chat.conversationID = stored.ConversationID
+	return err
+}
+
+func (s *seeder) waitForMessage(ctx context.Context, condition string, argument any) (stored model.Message, err error) {
+	err = process.WaitUntil(ctx, "a message has "+condition, func() bool {
+		return s.server.App.Resources.DB.Take(&stored, condition, argument).Error == nil
 	})
+	return stored, err
 }
 
 func (s *seeder) playUserStep(ctx context.Context, step step) error {

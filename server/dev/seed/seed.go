@@ -8,6 +8,8 @@ import (
 	"net/http"
 	"time"
 
+	"github.com/google/uuid"
+
 	"karwan/api"
 	"karwan/dev/simulator"
 	"karwan/internal/model"
@@ -19,6 +21,8 @@ const (
 	emailDomain = "@zagros.example"
 	// setupAge is how long ago the channels were connected: before the first step of chats.json.
 	setupAge = 48 * time.Hour
+	// sofaAdID is the platform's ID of the ad in chats.json.
+	sofaAdID = "120210001"
 )
 
 //go:embed knowledge.json
@@ -45,6 +49,10 @@ type seeder struct {
 	clock  *fakes.Clock
 	// age is how far clock is behind the machine's.
 	age time.Duration
+
+	companyID uuid.UUID
+	location  *time.Location
+	knowledge []api.KnowledgeEntry
 }
 
 // EnsureCompany seeds a database that has no organization, through the API and the stand-in
@@ -61,7 +69,9 @@ func EnsureCompany(ctx context.Context, server *simulator.Server, world *simulat
 	s := &seeder{server: server, world: world, clock: clock}
 	s.setAge(setupAge)
 	defer s.setAge(0)
-	for _, runStep := range []func(context.Context) error{s.createTeam, s.createKnowledge, s.connectChannels, s.playChats} {
+	for _, runStep := range []func(context.Context) error{
+		s.createTeam, s.createKnowledge, s.createSavedReplies, s.connectChannels, s.insertHistory, s.importWhatsAppChat, s.playChats, s.linkSofaAd,
+	} {
 		if err := runStep(ctx); err != nil {
 			return err
 		}
@@ -80,6 +90,10 @@ func (s *seeder) createTeam(ctx context.Context) error {
 		Name: "Zagros Furniture", AdminEmail: simulator.AdminEmail, Country: "IQ", Currency: "USD", TimeZone: "Asia/Baghdad",
 	})
 	if err != nil {
+		return err
+	}
+	s.companyID = company.ID
+	if s.location, err = time.LoadLocation(company.TimeZone); err != nil {
 		return err
 	}
 	for _, teammate := range teammates {
@@ -101,9 +115,11 @@ func (s *seeder) createKnowledge(ctx context.Context) error {
 		return err
 	}
 	for _, entry := range entries {
-		if _, err := simulator.CallAPI[api.KnowledgeEntry](ctx, s.server, simulator.AdminEmail, http.MethodPost, "/knowledge", entry); err != nil {
+		created, err := simulator.CallAPI[api.KnowledgeEntry](ctx, s.server, simulator.AdminEmail, http.MethodPost, "/knowledge", entry)
+		if err != nil {
 			return err
 		}
+		s.knowledge = append(s.knowledge, created)
 	}
 	return nil
 }
@@ -115,4 +131,15 @@ func (s *seeder) connectChannels(ctx context.Context) error {
 		}
 	}
 	return nil
+}
+
+// linkSofaAd runs after playChats, in which a person and not the AI answers the question under the ad.
+func (s *seeder) linkSofaAd(ctx context.Context) error {
+	return s.server.App.Resources.DB.WithContext(ctx).
+		Exec("UPDATE ads SET entry_id = (SELECT id FROM knowledge_entries WHERE title = 'Oslo sofa') WHERE external_id = ?", sofaAdID).Error
+}
+
+func (s *seeder) callAsAdmin(ctx context.Context, method, path string, body any) error {
+	_, err := simulator.CallAPI[json.RawMessage](ctx, s.server, simulator.AdminEmail, method, path, body)
+	return err
 }
