@@ -23,7 +23,6 @@ import (
 
 // Handlers implements api.StrictServerInterface.
 type Handlers struct {
-	api.StrictServerInterface
 	AssistantServices
 	CampaignServices
 	CardServices
