@@ -10,16 +10,45 @@ import (
 	"karwan/test/testserver"
 )
 
-func TestMedia_ImageOverThePlatformsLimitGoesAsADocument(t *testing.T) {
-	channelTypes := []api.ChannelType{api.ChannelTypeTelegram, api.ChannelTypeWhatsappCloud, api.ChannelTypeMessenger}
-	runOnChannels(t, channelTypes, func(t *testing.T, f *fixture) {
-		file := createImageFile(t)
-		file.Content = append(file.Content, make([]byte, 10<<20)...)
+func createOversizedImageFile(t *testing.T) standin.File {
+	file := createImageFile(t)
+	file.Content = append(file.Content, make([]byte, 10<<20)...)
+	return file
+}
 
-		f.replyWithFile(f.receiveQuestion(), file, "")
+func TestMedia_ImageOverThePlatformsLimitGoesAsADocument(t *testing.T) {
+	channelTypes := []api.ChannelType{api.ChannelTypeTelegram, api.ChannelTypeMessenger}
+	runOnChannels(t, channelTypes, func(t *testing.T, f *fixture) {
+		f.replyWithFile(f.receiveQuestion(), createOversizedImageFile(t), "")
 
 		require.Equal(t, api.AttachmentKindDocument, f.getOnlyDelivered().Files[0].Kind)
 	})
+}
+
+func TestMedia_WhatsAppCloudRefusesAnImageOverItsLimit(t *testing.T) {
+	f := startConnectedFixture(t, api.ChannelTypeWhatsappCloud)
+
+	answer := f.replyWithFile(f.receiveQuestion(), createOversizedImageFile(t), "")
+
+	require.Equal(t, new(api.ErrorCodeMediaTooLarge), answer.FailureCode)
+}
+
+func TestMedia_WhatsAppCloudRefusesAnUnsupportedDocumentType(t *testing.T) {
+	f := startConnectedFixture(t, api.ChannelTypeWhatsappCloud)
+
+	answer := f.replyWithFile(f.receiveQuestion(), standin.File{Name: "catalog.zip", Content: []byte("PK\x03\x04catalog")}, "")
+
+	require.Equal(t, new(api.ErrorCodeMediaRejected), answer.FailureCode)
+}
+
+func TestMedia_WhatsAppCloudSendsACSVFileAsPlainText(t *testing.T) {
+	f := startConnectedFixture(t, api.ChannelTypeWhatsappCloud)
+	content := []byte("item,price\nsofa,500\nbed,700\n")
+
+	f.replyWithFile(f.receiveQuestion(), standin.File{Name: "prices.csv", Content: content}, "")
+
+	expected := standin.File{Kind: api.AttachmentKindDocument, Name: "prices.csv", MIME: "text/plain", Content: content}
+	require.Equal(t, []standin.File{expected}, f.getOnlyDelivered().Files)
 }
 
 func TestMedia_InstagramRefusesADocumentThatIsNotAPDF(t *testing.T) {

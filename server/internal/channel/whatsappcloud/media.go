@@ -22,7 +22,9 @@ type mediaFormat struct {
 	maxBytes    int
 }
 
-// formatsByMIME lists what WhatsApp shows inline. Anything else goes as a document.
+var documentFormat = mediaFormat{"document", 100 << 20}
+
+// formatsByMIME is the Cloud API's table of supported media types, without stickers.
 var formatsByMIME = map[string]mediaFormat{
 	"image/jpeg": {"image", 5 << 20},
 	"image/png":  {"image", 5 << 20},
@@ -33,6 +35,16 @@ var formatsByMIME = map[string]mediaFormat{
 	"audio/mpeg": {"audio", 16 << 20},
 	"audio/mp4":  {"audio", 16 << 20},
 	"audio/ogg":  {"audio", 16 << 20},
+
+	"text/plain":                    documentFormat,
+	"application/pdf":               documentFormat,
+	"application/msword":            documentFormat,
+	"application/vnd.ms-excel":      documentFormat,
+	"application/vnd.ms-powerpoint": documentFormat,
+
+	"application/vnd.openxmlformats-officedocument.wordprocessingml.document":   documentFormat,
+	"application/vnd.openxmlformats-officedocument.spreadsheetml.sheet":         documentFormat,
+	"application/vnd.openxmlformats-officedocument.presentationml.presentation": documentFormat,
 }
 
 // mimeAliases gives the names under which the upload endpoint accepts these types.
@@ -42,6 +54,10 @@ var mimeAliases = map[string]string{"audio/x-m4a": "audio/mp4", "text/csv": "tex
 func (c *Connector) prepareMedia(ctx context.Context, account channel.Account, file channel.OutboundFile, caption string) (string, platformhttp.Object, error) {
 	mime, _, _ := strings.Cut(file.MIME, ";")
 	file.MIME = cmp.Or(mimeAliases[mime], mime)
+	format, err := selectFormat(file)
+	if err != nil {
+		return "", nil, err
+	}
 	var uploaded struct {
 		ID string `json:"id"`
 	}
@@ -54,15 +70,25 @@ func (c *Connector) prepareMedia(ctx context.Context, account channel.Account, f
 	if caption != "" {
 		content["caption"] = caption
 	}
-	format, isInline := formatsByMIME[file.MIME]
-	if !isInline || len(file.Content) > format.maxBytes {
+	if format == documentFormat {
 		content["filename"] = file.Name
-		return "document", content, nil
 	}
 	if file.Kind == api.AttachmentKindVoice {
 		content["voice"] = true
 	}
 	return format.messageType, content, nil
+}
+
+func selectFormat(file channel.OutboundFile) (mediaFormat, error) {
+	format, isSupported := formatsByMIME[file.MIME]
+	if !isSupported {
+		return format, channel.NewError(channel.ClassPermanent, api.ErrorCodeMediaRejected, "WhatsApp does not accept MIME type %q", file.MIME)
+	}
+	if len(file.Content) > format.maxBytes {
+		return format, channel.NewError(channel.ClassPermanent, api.ErrorCodeMediaTooLarge,
+			"WhatsApp accepts at most %d bytes of %s, got %d", format.maxBytes, file.MIME, len(file.Content))
+	}
+	return format, nil
 }
 
 // DownloadMedia implements channel.Connector. reference is a media ID, whose URL lasts five minutes.

@@ -11,15 +11,20 @@ import (
 	"karwan/test/standin/meta"
 )
 
-// mediaRules has no MIME types for a document, which can have any.
+// mediaRules holds the supported media types, by message type.
 var mediaRules = map[string]struct {
 	maxBytes  int
 	mimeTypes []string
 }{
-	"image":    {5 << 20, []string{"image/jpeg", "image/png"}},
-	"video":    {16 << 20, []string{"video/mp4", "video/3gpp"}},
-	"audio":    {16 << 20, []string{"audio/aac", "audio/amr", "audio/mpeg", "audio/mp4", "audio/ogg"}},
-	"document": {100 << 20, nil},
+	"image": {5 << 20, []string{"image/jpeg", "image/png"}},
+	"video": {16 << 20, []string{"video/mp4", "video/3gpp"}},
+	"audio": {16 << 20, []string{"audio/aac", "audio/amr", "audio/mpeg", "audio/mp4", "audio/ogg"}},
+	"document": {100 << 20, []string{
+		"text/plain", "application/pdf", "application/msword", "application/vnd.ms-excel", "application/vnd.ms-powerpoint",
+		"application/vnd.openxmlformats-officedocument.wordprocessingml.document",
+		"application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+		"application/vnd.openxmlformats-officedocument.presentationml.presentation",
+	}},
 }
 
 type mediaRequest struct {
@@ -38,7 +43,12 @@ func (a *Account) acceptUpload(request *http.Request) (any, *meta.Error) {
 	if err != nil || request.FormValue("messaging_product") != "whatsapp" {
 		return nil, meta.NewParameterError("The parameters file and messaging_product are required")
 	}
-	return standin.Object{"id": a.storeFile(file)}, nil
+	for _, rule := range mediaRules {
+		if slices.Contains(rule.mimeTypes, file.MIME) {
+			return standin.Object{"id": a.storeFile(file)}, nil
+		}
+	}
+	return nil, meta.NewParameterError("Param file must be a file with one of the supported types")
 }
 
 func (a *Account) getMediaURL(request *http.Request) (any, *meta.Error) {
@@ -58,7 +68,7 @@ func (a *Account) readMedia(messageType string, media mediaRequest) (standin.Fil
 		return file, meta.NewParameterError("The type or the media ID is invalid")
 	case utf8.RuneCountInString(media.Caption) > maxCaptionLength, messageType == "audio" && media.Caption != "":
 		return file, meta.NewParameterError("The caption is too long, or not allowed on this type")
-	case len(file.Content) > rule.maxBytes, rule.mimeTypes != nil && !slices.Contains(rule.mimeTypes, file.MIME),
+	case len(file.Content) > rule.maxBytes, !slices.Contains(rule.mimeTypes, file.MIME),
 		media.Voice && file.MIME != "audio/ogg":
 		return file, &meta.Error{Code: 131053, Message: "Media upload error"}
 	}
