@@ -53,6 +53,10 @@ type Listener interface {
 type Sink interface {
 	// Ingest returns nil once events are committed. Only then may the platform be acknowledged.
 	Ingest(ctx context.Context, events ...Event) error
+	// IngestAnswered is Ingest for events that end with the business's answer. It schedules no AI reply.
+	IngestAnswered(ctx context.Context, events ...Event) error
+	// ReportConnected ends an outage. Listen calls it, from its own goroutine, whenever it is up to date with the platform.
+	ReportConnected(ctx context.Context) error
 	// SaveCursor stores the position that the next Listen call finds in account.SyncCursor.
 	SaveCursor(ctx context.Context, cursor string) error
 }

@@ -18,7 +18,7 @@ type Registry struct {
 	infra.Resources
 	// Connectors has an entry for every channel type.
 	Connectors map[api.ChannelType]Connector
-	// ErrorHooks run once each time a connected channel's status becomes error.
+	// ErrorHooks run once each time a channel's status becomes error, and when an outage turns into an error of ClassReconnect.
 	ErrorHooks []func(ctx context.Context, failed model.Channel) error
 }
 
@@ -69,14 +69,19 @@ func (r *Registry) ReportError(ctx context.Context, failed model.Channel, failur
 	if failure.Class != ClassReconnect {
 		return nil
 	}
+	return r.setError(ctx, failed, failure, OutageCodes)
+}
+
+// setError changes a channel that is connected, or whose error is one of replacedCodes.
+func (r *Registry) setError(ctx context.Context, failed model.Channel, failure *Error, replacedCodes []api.ErrorCode) error {
 	result := r.DB.WithContext(ctx).Raw(`
 		UPDATE channels SET status = 'error', last_error = ?
-		WHERE id = ? AND status = 'connected' AND credentials_updated_at = ? RETURNING *`,
-		failure.Code, failed.ID, failed.CredentialsUpdatedAt).Scan(&failed)
+		WHERE id = ? AND (status = 'connected' OR last_error IN ?) AND credentials_updated_at = ? RETURNING *`,
+		failure.Code, failed.ID, replacedCodes, failed.CredentialsUpdatedAt).Scan(&failed)
 	if result.Error != nil || result.RowsAffected == 0 {
 		return result.Error
 	}
-	r.Logger.Warn("channel needs to be reconnected", "channelId", failed.ID, "code", failure.Code, "error", failure)
+	r.Logger.Warn("channel failed", "channelId", failed.ID, "code", failure.Code, "error", failure)
 	r.PublishStatus(ctx, failed)
 	for _, hook := range r.ErrorHooks {
 		if err := hook(ctx, failed); err != nil {

@@ -1,11 +1,9 @@
 package connection
 
 import (
-	"strings"
-	"unicode"
-
 	"karwan/api"
 	"karwan/internal/apperror"
+	"karwan/internal/language"
 )
 
 var requiredFieldsByType = map[api.ChannelType][]string{
@@ -31,7 +29,7 @@ func normalizeCredentials(channelType api.ChannelType, credentials api.ChannelCr
 		"smtpHost":          &credentials.SMTPHost,
 	}
 	for _, field := range fields {
-		*field = api.ToOptional(strings.TrimFunc(api.ToValue(*field), isInvisible))
+		*field = api.ToOptional(language.TrimText(api.ToValue(*field)))
 	}
 	// A password is not trimmed: white space can be part of it.
 	fields["password"] = &credentials.Password
@@ -42,9 +40,4 @@ func normalizeCredentials(channelType api.ChannelType, credentials api.ChannelCr
 		}
 	}
 	return credentials, nil
-}
-
-// isInvisible also matches the direction marks that a right-to-left page adds to copied text.
-func isInvisible(character rune) bool {
-	return unicode.IsSpace(character) || unicode.Is(unicode.Cf, character)
 }

@@ -59,6 +59,9 @@ func (l *listener) run(ctx context.Context) error {
 				return err
 			}
 		}
+		if err := l.sink.ReportConnected(ctx); err != nil {
+			return err
+		}
 		if err := l.waitForChange(ctx); err != nil {
 			return err
 		}

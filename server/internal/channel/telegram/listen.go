@@ -34,41 +34,44 @@ func (c *Connector) Listen(ctx context.Context, account channel.Account, sink ch
 		return err
 	}
 	offset, _ := strconv.ParseInt(account.SyncCursor, 10, 64) // A new channel has no cursor, and starts at 0.
-	for {
-		updates, err := c.waitForUpdates(ctx, account, offset)
+	for lastUpdateAt := time.Now(); ; {
+		updates, err := c.pollUpdates(ctx, account, offset)
 		if err != nil {
 			return err
 		}
-		if err := sink.Ingest(ctx, convertUpdates(updates)...); err != nil {
-			return err
+		if len(updates) > 0 {
+			offset, lastUpdateAt = updates[len(updates)-1].ID+1, time.Now()
+			if err := storeUpdates(ctx, sink, updates, offset); err != nil {
+				return err
+			}
+		} else if time.Since(lastUpdateAt) > offsetTTL {
+			offset = 0
 		}
-		offset = updates[len(updates)-1].ID + 1
-		if err := sink.SaveCursor(ctx, strconv.FormatInt(offset, 10)); err != nil {
+		if err := sink.ReportConnected(ctx); err != nil {
 			return err
 		}
 	}
 }
 
-// waitForUpdates polls until there is at least one update.
-func (c *Connector) waitForUpdates(ctx context.Context, account channel.Account, offset int64) ([]update, error) {
-	waitingSince := time.Now()
-	for conflictCount := 0; ; {
-		startedAt := time.Now()
-		updates, err := c.getUpdates(ctx, account, offset)
-		switch {
-		case hasErrorCode(err, api.ErrorCodeChannelInUse) && conflictCount+1 < maxConflictCount:
-			conflictCount++
-			channel.Sleep(ctx, conflictDelay)
-		case err != nil || len(updates) > 0:
-			return updates, err
-		default:
-			conflictCount = 0
-			if time.Since(waitingSince) > offsetTTL {
-				offset = 0
-			}
-			channel.Sleep(ctx, minPollInterval-time.Since(startedAt))
-		}
+func storeUpdates(ctx context.Context, sink channel.Sink, updates []update, nextOffset int64) error {
+	if err := sink.Ingest(ctx, convertUpdates(updates)...); err != nil {
+		return err
 	}
+	return sink.SaveCursor(ctx, strconv.FormatInt(nextOffset, 10))
+}
+
+// pollUpdates runs one long poll, and repeats it after a conflict.
+func (c *Connector) pollUpdates(ctx context.Context, account channel.Account, offset int64) ([]update, error) {
+	startedAt := time.Now()
+	updates, err := c.getUpdates(ctx, account, offset)
+	for conflictCount := 1; hasErrorCode(err, api.ErrorCodeChannelInUse) && conflictCount < maxConflictCount; conflictCount++ {
+		channel.Sleep(ctx, conflictDelay)
+		updates, err = c.getUpdates(ctx, account, offset)
+	}
+	if err == nil && len(updates) == 0 {
+		channel.Sleep(ctx, minPollInterval-time.Since(startedAt))
+	}
+	return updates, err
 }
 
 func (c *Connector) getUpdates(ctx context.Context, account channel.Account, offset int64) ([]update, error) {

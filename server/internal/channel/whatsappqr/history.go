@@ -3,6 +3,7 @@ package whatsappqr
 import (
 	"cmp"
 	"context"
+	"errors"
 	"slices"
 	"time"
 
@@ -21,7 +22,8 @@ const (
 	historyRetryDelay      = 5 * time.Second
 )
 
-// importHistory stores the recent messages that the phone sends after pairing.
+// importHistory stores the recent messages that the phone sends after pairing. Those that the channel
+// missed while it was logged out are stored as live messages.
 func (s *session) importHistory(ctx context.Context, history *waHistorySync.HistorySync) {
 	aliases := map[string]string{}
 	for _, mapping := range history.GetPhoneNumberToLidMappings() {
@@ -32,7 +34,7 @@ func (s *session) importHistory(ctx context.Context, history *waHistorySync.Hist
 		for _, event := range s.parseConversation(conversation, aliases) {
 			converted = append(converted, s.convertHistoryMessage(ctx, event, conversation)...)
 		}
-		if err := s.ingestWithRetry(ctx, converted); err != nil && ctx.Err() == nil {
+		if err := s.importConversation(ctx, converted); err != nil && ctx.Err() == nil {
 			s.Logger.Error("importing a chat's history failed", "channelId", s.source.ID, "error", err)
 		}
 	}
@@ -69,9 +71,9 @@ func (s *session) convertHistoryMessage(ctx context.Context, event *events.Messa
 		if !ok {
 			continue
 		}
-		inbound.IsHistory = true
+		inbound.IsHistory = !s.isMissed(inbound.SentAt)
 		inbound.Customer.ProfileName = cmp.Or(inbound.Customer.ProfileName, conversation.GetName(), conversation.GetDisplayName())
-		if len(inbound.Attachments) > 0 && s.Clock.Now().Sub(inbound.SentAt) > historyMediaPeriod {
+		if inbound.IsHistory && len(inbound.Attachments) > 0 && s.Clock.Now().Sub(inbound.SentAt) > historyMediaPeriod {
 			inbound.Attachments[0].Reference = ""
 		}
 		converted[index] = inbound
@@ -79,12 +81,26 @@ func (s *session) convertHistoryMessage(ctx context.Context, event *events.Messa
 	return converted
 }
 
+// importConversation withholds everything up to the business's last answer from the AI, which could
+// otherwise reply to a question before that answer is stored.
+func (s *session) importConversation(ctx context.Context, converted []channel.Event) error {
+	answeredCount := 0
+	for index, event := range converted {
+		if inbound, ok := event.(channel.InboundMessage); ok && inbound.IsEcho {
+			answeredCount = index + 1
+		}
+	}
+	return errors.Join(
+		s.ingestWithRetry(ctx, s.sink.IngestAnswered, converted[:answeredCount]),
+		s.ingestWithRetry(ctx, s.sink.Ingest, converted[answeredCount:]))
+}
+
 // ingestWithRetry exists because the library delivers history once, whatever its handler returns.
-func (s *session) ingestWithRetry(ctx context.Context, converted []channel.Event) error {
-	err := s.ingest(ctx, converted...)
+func (s *session) ingestWithRetry(ctx context.Context, ingest ingestFunc, converted []channel.Event) error {
+	err := s.ingestWhenAccepted(ctx, ingest, converted)
 	for attemptCount := 1; err != nil && attemptCount < maxHistoryAttemptCount; attemptCount++ {
 		channel.Sleep(ctx, historyRetryDelay)
-		err = s.ingest(ctx, converted...)
+		err = s.ingestWhenAccepted(ctx, ingest, converted)
 	}
 	return err
 }

@@ -3,6 +3,7 @@ package whatsappqr
 import (
 	"context"
 	"errors"
+	"fmt"
 	"time"
 
 	"go.mau.fi/whatsmeow/store"
@@ -14,7 +15,11 @@ import (
 	"karwan/internal/model"
 )
 
-const logoutTimeout = 10 * time.Second
+const (
+	logoutTimeout = 10 * time.Second
+	// reconnectTimeout bounds the library's own reconnection, which retries forever and reports no failure.
+	reconnectTimeout = time.Minute
+)
 
 // session is one connection of a channel's device.
 type session struct {
@@ -29,8 +34,9 @@ type session struct {
 	socketContext context.Context
 	closeSocket   context.CancelFunc
 	// accepted is closed once the channel has accepted the device's number. Nothing is stored before that.
-	accepted chan struct{}
-	failures chan error
+	accepted        chan struct{}
+	failures        chan error
+	lastConnectedAt time.Time
 }
 
 // Listen runs the channel's linked device, after pairing one when an admin has asked for that.
@@ -39,7 +45,7 @@ func (c *Connector) Listen(ctx context.Context, account channel.Account, sink ch
 	switch {
 	case err != nil:
 		return err
-	case account.Status != api.ChannelStatusConnected:
+	case account.Status != api.ChannelStatusConnected && !channel.HasOutage(account.Channel):
 		return c.pairAndListen(ctx, account.Channel, sink)
 	case device == nil:
 		return errLoggedOut
@@ -90,14 +96,18 @@ func (s *session) connect(ctx context.Context) error {
 	return s.client.ConnectContext(s.socketContext)
 }
 
-// serve returns the error that ended the session. The library itself reconnects after a network failure.
+// serve returns the error that ended the session.
 func (s *session) serve(ctx context.Context) error {
 	s.clients.Store(s.source.ID, s.client)
 	defer s.clients.Delete(s.source.ID)
 	close(s.accepted)
+	s.lastConnectedAt = s.Clock.Now()
 	for {
 		select {
 		case <-time.After(pollInterval):
+			if err := s.checkConnection(ctx); err != nil && ctx.Err() == nil {
+				return err
+			}
 			s.executeRelayedCommands(ctx)
 		case err := <-s.failures:
 			if errors.Is(err, errLoggedOut) {
@@ -111,6 +121,18 @@ func (s *session) serve(ctx context.Context) error {
 			return ctx.Err()
 		}
 	}
+}
+
+// checkConnection fails once the client has been offline for reconnectTimeout.
+func (s *session) checkConnection(ctx context.Context) error {
+	if s.client.WaitForConnection(0) {
+		s.lastConnectedAt = s.Clock.Now()
+		return s.sink.ReportConnected(ctx)
+	}
+	if s.Clock.Now().Sub(s.lastConnectedAt) > reconnectTimeout {
+		return newUnavailableError(fmt.Errorf("no connection to WhatsApp for %s", reconnectTimeout))
+	}
+	return nil
 }
 
 // logOut removes the device from the phone's list, and deletes its keys even when WhatsApp cannot be reached.
@@ -148,11 +170,11 @@ func (s *session) handleEvent(event any) bool {
 func (s *session) storeEvent(ctx context.Context, event any) error {
 	switch event := event.(type) {
 	case *events.Message:
-		return s.ingest(ctx, s.convertMessage(ctx, event)...)
+		return s.ingestWhenAccepted(ctx, s.sink.Ingest, s.convertMessage(ctx, event))
 	case *events.UndecryptableMessage:
-		return s.ingest(ctx, s.convertUndecryptable(ctx, event)...)
+		return s.ingestWhenAccepted(ctx, s.sink.Ingest, s.convertUndecryptable(ctx, event))
 	case *events.Receipt:
-		return s.ingest(ctx, convertReceipt(event)...)
+		return s.ingestWhenAccepted(ctx, s.sink.Ingest, convertReceipt(event))
 	case *events.HistorySync:
 		s.importHistory(ctx, event.Data)
 	case events.PermanentDisconnect:
@@ -161,13 +183,16 @@ func (s *session) storeEvent(ctx context.Context, event any) error {
 	return nil
 }
 
-func (s *session) ingest(ctx context.Context, converted ...channel.Event) error {
+// ingestFunc is Ingest or IngestAnswered of channel.Sink.
+type ingestFunc func(context.Context, ...channel.Event) error
+
+func (s *session) ingestWhenAccepted(ctx context.Context, ingest ingestFunc, converted []channel.Event) error {
 	if len(converted) == 0 {
 		return nil
 	}
 	select {
 	case <-s.accepted:
-		return s.sink.Ingest(ctx, converted...)
+		return ingest(ctx, converted...)
 	case <-ctx.Done():
 		return ctx.Err()
 	}

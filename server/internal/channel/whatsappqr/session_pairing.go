@@ -18,6 +18,9 @@ var errPairingReplaced = apperror.New(api.ErrorCodePairingExpired, "the pairing 
 
 // pairDevice connects a new device, and publishes its codes until the phone has accepted one.
 func (s *session) pairDevice(ctx context.Context, pairing *whatsappPairing) error {
+	if err := s.saveHistoryCutoff(ctx); err != nil {
+		return err
+	}
 	items, err := s.client.GetQRChannel(s.socketContext)
 	if err != nil {
 		return err

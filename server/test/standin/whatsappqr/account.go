@@ -25,8 +25,9 @@ type Account struct {
 	number  string
 	faults  standin.Faults
 	// client is the linked device's connection, or nil.
-	client      atomic.Pointer[client]
-	logoutCount atomic.Int32
+	client        atomic.Pointer[client]
+	logoutCount   atomic.Int32
+	isUnreachable atomic.Bool
 
 	// mutex makes the device handle one event at a time, as the library does.
 	mutex          sync.Mutex
@@ -81,6 +82,11 @@ func (a *Account) EmitEvent(event any) (isAcknowledged bool) {
 // RevokeCredentials removes the device from the phone's list.
 func (a *Account) RevokeCredentials() {
 	a.EmitEvent(&events.LoggedOut{Reason: events.ConnectFailureLoggedOut})
+}
+
+// SetUnreachable drops or restores the network between the linked device and WhatsApp.
+func (a *Account) SetUnreachable(isUnreachable bool) {
+	a.isUnreachable.Store(isUnreachable)
 }
 
 // FailNextSends answers each of the next sends with one of faults, in order.

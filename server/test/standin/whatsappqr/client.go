@@ -56,12 +56,17 @@ func (c *client) ConnectContext(context.Context) error {
 		c.network.pairingClients.Store(c.channelID, c)
 		return nil
 	}
-	c.network.GetAccount(c.device.ID.User).attachClient(c)
+	account := c.network.GetAccount(c.device.ID.User)
+	if account.isUnreachable.Load() {
+		return errors.New("failed to dial the websocket")
+	}
+	account.attachClient(c)
 	return nil
 }
 
 func (c *client) WaitForConnection(time.Duration) bool {
-	return c.account.Load() != nil
+	account := c.account.Load()
+	return account != nil && !account.isUnreachable.Load()
 }
 
 func (c *client) Disconnect() {
