@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+import { conversationErased } from './erasedConversations';
 import { addUserScopeCases } from './userScope';
 
 /**
@@ -7,6 +8,7 @@ import { addUserScopeCases } from './userScope';
  * @property {'edit' | 'correct' | 'draft'} type
  * @property {object} source The Draft, or the message's quote.
  * @property {string} text
+ * @property {string} initialText
  */
 
 const EMPTY_COMPOSITION = {
@@ -22,6 +24,18 @@ const initialState = { userId: null, compositions: {} };
 
 function isEmpty({ kind, text, attachments, replyTo, revision }) {
   return kind === 'message' && !text && attachments.length === 0 && !replyTo && !revision;
+}
+
+function detachRevision({ text, revision }) {
+  return { text: [text, revision?.text].filter(Boolean).join('\n'), revision: null };
+}
+
+/** Ends the revision in favour of another action, and keeps its text if the user has changed it. */
+function interruptRevision(composition) {
+  const { revision } = composition;
+  return revision?.text === revision?.initialText
+    ? { revision: null }
+    : detachRevision(composition);
 }
 
 /** A reducer that merges `getChanges(composition, payload)` into `payload.conversationId`'s composition. */
@@ -52,28 +66,31 @@ const composerSlice = createSlice({
     attachmentRemoved: createCompositionReducer(({ attachments }, payload) => ({
       attachments: attachments.filter((_attachment, index) => index !== payload.index),
     })),
-    replyStarted: createCompositionReducer((_composition, { replyTo }) => ({
+    replyStarted: createCompositionReducer((composition, { replyTo }) => ({
+      ...interruptRevision(composition),
       kind: 'message',
       replyTo,
-      revision: null,
     })),
     replyEnded: createCompositionReducer(() => ({ replyTo: null })),
-    revisionStarted: createCompositionReducer((_composition, { revision }) => ({
+    revisionStarted: createCompositionReducer((composition, { revision }) => ({
+      ...interruptRevision(composition),
       kind: 'message',
-      revision,
+      revision: { ...revision, initialText: revision.text },
     })),
     revisionEnded: createCompositionReducer(() => ({ revision: null })),
     /** Turns the revised text into ordinary text, for when its source is gone. */
-    revisionDetached: createCompositionReducer(({ text, revision }) => ({
-      text: [text, revision?.text].filter(Boolean).join('\n'),
-      revision: null,
-    })),
+    revisionDetached: createCompositionReducer(detachRevision),
     /** A note takes only the text, so the quote and the attachments wait for the next message. */
     compositionSent: createCompositionReducer(({ kind }) =>
       kind === 'note' ? { text: '' } : EMPTY_COMPOSITION,
     ),
   },
-  extraReducers: (builder) => addUserScopeCases(builder, initialState),
+  extraReducers: (builder) => {
+    addUserScopeCases(builder, initialState);
+    builder.addCase(conversationErased, ({ compositions }, { payload: erasedId }) => {
+      delete compositions[erasedId];
+    });
+  },
   selectors: {
     selectCompositions: (state) => state.compositions,
     selectComposition: (state, conversationId) =>

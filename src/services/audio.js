@@ -3,6 +3,7 @@ import {
   RecordingPresets,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
+  setIsAudioActiveAsync,
   useAudioRecorder,
   useAudioRecorderState,
 } from 'expo-audio';
@@ -16,27 +17,35 @@ const VOICE_OPTIONS = { ...RecordingPresets.HIGH_QUALITY, numberOfChannels: 1, b
 let activePlayer = null;
 let isRecordingMode = false;
 
-// iOS resets each field that a call leaves out, and records only with `playsInSilentMode`.
-function setAudioMode({ allowsRecording }) {
+async function activateSession({ allowsRecording }) {
   isRecordingMode = allowsRecording;
-  return setAudioModeAsync({
+  // iOS resets each field that a call leaves out, and records only with `playsInSilentMode`.
+  await setAudioModeAsync({
     allowsRecording,
     playsInSilentMode: true,
     interruptionMode: 'doNotMix',
   });
+  await setIsAudioActiveAsync(true);
+}
+
+// Lets other apps resume their audio. iOS refuses while sound is still running, which harms nothing.
+function deactivateSession() {
+  isRecordingMode = false;
+  setIsAudioActiveAsync(false).catch(() => {});
 }
 
 /** A recorder that is released, which also stops it, when the component unmounts. */
 function useRecorder() {
   const recorder = useAudioRecorder(VOICE_OPTIONS);
   const { durationMillis } = useAudioRecorderState(recorder, STATUS_INTERVAL_MS);
-  useEffect(() => () => void setAudioMode({ allowsRecording: false }), []);
+  useEffect(() => deactivateSession, []);
 
   return {
     durationMs: durationMillis,
     async startRecording() {
       activePlayer?.pause();
-      await setAudioMode({ allowsRecording: true });
+      activePlayer = null;
+      await activateSession({ allowsRecording: true });
       await recorder.prepareToRecordAsync();
       recorder.record();
     },
@@ -53,7 +62,11 @@ function useRecorder() {
  * `onStatus`. The caller must release it.
  */
 function createPlayer(url, onStatus) {
-  const player = createAudioPlayer({ uri: url }, { updateInterval: STATUS_INTERVAL_MS });
+  // By default iOS deactivates the session shortly after a pause, which would end a new recording.
+  const player = createAudioPlayer(
+    { uri: url },
+    { updateInterval: STATUS_INTERVAL_MS, keepAudioSessionActive: true },
+  );
   const subscription = player.addListener('playbackStatusUpdate', onStatus);
 
   return {
@@ -64,7 +77,7 @@ function createPlayer(url, onStatus) {
       }
       activePlayer?.pause();
       activePlayer = player;
-      await setAudioMode({ allowsRecording: false });
+      await activateSession({ allowsRecording: false });
       if (activePlayer === player) {
         player.play();
       }
@@ -75,6 +88,7 @@ function createPlayer(url, onStatus) {
     release() {
       if (activePlayer === player) {
         activePlayer = null;
+        deactivateSession();
       }
       subscription.remove();
       player.pause();

@@ -1,11 +1,15 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { toApiError } from '../../api/apiError';
+import { i18n } from '../../i18n';
 import { selectIsOnline } from '../connectionSlice';
 import { createUploadRequest } from '../endpoints/files';
 import { receiveMessage } from '../endpoints/messages';
+import { checkConversation } from '../erasedConversations';
 import { realtimeConnected, registerListener } from '../listeners';
+import { selectOpenConversationId } from '../notificationsSlice';
 import { selectCurrentUser } from '../sessionSlice';
+import { showToast } from '../toastSlice';
 import {
   attachmentUploaded,
   itemFailed,
@@ -28,6 +32,10 @@ const isSendOpportunity = isAnyOf(itemQueued, itemRetried, realtimeConnected);
 
 function shouldFlush(action, state, previousState) {
   return selectCanSend(state) && (isSendOpportunity(action) || !selectCanSend(previousState));
+}
+
+function selectHasItem(state, clientId) {
+  return selectOutboxItems(state).some((item) => item.clientId === clientId);
 }
 
 // A failed item waits for the user and does not hold back the ones after it.
@@ -64,7 +72,7 @@ function createSendRequest(item) {
 async function uploadAttachment({ clientId, attachments }, index, { dispatch, extra, getState }) {
   const controller = new AbortController();
   function reportProgress(ratio) {
-    if (!selectOutboxItems(getState()).some((item) => item.clientId === clientId)) {
+    if (!selectHasItem(getState(), clientId)) {
       controller.abort();
     }
     const stepCount = Math.floor(((index + ratio) / attachments.length) * PROGRESS_STEP_COUNT);
@@ -92,8 +100,22 @@ async function sendNextRequest(item, listenerApi) {
   }
 }
 
+function failItem({ clientId, conversationId }, failureCode, { dispatch, getState }) {
+  // An event may have confirmed the item while its request was timing out.
+  if (!selectHasItem(getState(), clientId)) {
+    return;
+  }
+  dispatch(itemFailed({ clientId, failureCode }));
+  if (selectOpenConversationId(getState()) !== conversationId) {
+    dispatch(showToast(i18n.t('conversation:composer.sendFailed'), 'error'));
+  }
+  if (failureCode === 'not_found') {
+    dispatch(checkConversation(conversationId));
+  }
+}
+
 async function flushConversation(conversationId, activeIds, listenerApi) {
-  const { condition, dispatch, getState, signal } = listenerApi;
+  const { condition, getState, signal } = listenerApi;
   let retryDelayMs = MIN_RETRY_DELAY_MS;
   let item = selectNextItem(getState(), conversationId);
   activeIds.add(conversationId);
@@ -105,7 +127,7 @@ async function flushConversation(conversationId, activeIds, listenerApi) {
       await condition(shouldFlush, retryDelayMs);
       retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
     } else {
-      dispatch(itemFailed({ clientId: item.clientId, failureCode: error.code }));
+      failItem(item, error.code, listenerApi);
     }
     item = selectNextItem(getState(), conversationId);
   }

@@ -5,6 +5,7 @@ export {
   itemRemoved,
   itemRetried,
   outboxReducer,
+  selectHasFailedMessage,
   selectOutboxItems,
   selectUnsentCount,
 } from './outboxSlice';

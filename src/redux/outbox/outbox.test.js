@@ -13,7 +13,14 @@ import { networkChanged } from '../connectionSlice';
 import { messagesApi } from '../endpoints/messages';
 import { realtimeConnected, realtimeEventReceived } from '../listeners';
 import { selectCurrentUser, signedIn, signedOut } from '../sessionSlice';
-import { itemRetried, keepAttachment, queueMessage, selectOutboxItems } from '.';
+import { selectToast } from '../toastSlice';
+import {
+  itemRetried,
+  keepAttachment,
+  queueMessage,
+  selectHasFailedMessage,
+  selectOutboxItems,
+} from '.';
 
 const SEND_ROUTE = 'POST /conversations/:id/messages';
 const PHOTO = { uri: 'file:///sofa.jpg', name: 'sofa.jpg', mime: 'image/jpeg', size: 2048 };
@@ -188,4 +195,27 @@ it('refuses a message before the queue grows too large to read back', async () =
 
   expect(results.at(-1)).toBe(false);
   expect(app.getItems()).toHaveLength(results.filter(Boolean).length);
+});
+
+it('reports a failure in a conversation that is not open', async () => {
+  const app = await startApp();
+  app.failNextSend(createErrorResponse(502, 'unavailable'));
+
+  app.queueText('first');
+
+  await waitFor(() =>
+    expect(selectHasFailedMessage(app.store.getState(), CONVERSATION_ID)).toBe(true),
+  );
+  expect(selectToast(app.store.getState())).toMatchObject({ tone: 'error' });
+});
+
+it('drops the messages of a conversation that was erased meanwhile', async () => {
+  const notFound = createErrorResponse(404, 'not_found');
+  const app = await startApp({
+    routes: { [SEND_ROUTE]: notFound, 'GET /conversations/:id': notFound },
+  });
+
+  app.queueText('too late');
+
+  await waitFor(() => expect(app.getItems()).toEqual([]));
 });

@@ -1,6 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 import { messageReceived, messagesApi } from '../endpoints/messages';
+import { conversationErased } from '../erasedConversations';
 import { getListItems } from '../paging';
 import { addUserScopeCases } from '../userScope';
 
@@ -69,6 +70,9 @@ const outboxSlice = createSlice({
   },
   extraReducers: (builder) => {
     addUserScopeCases(builder, initialState);
+    builder.addCase(conversationErased, (state, { payload: erasedId }) => {
+      state.items = state.items.filter(({ conversationId }) => conversationId !== erasedId);
+    });
     // The server's copy confirms an item by any route, also when the send's response was lost.
     builder
       .addCase(messageReceived, (state, { payload }) => removeItem(state, payload))
@@ -79,6 +83,10 @@ const outboxSlice = createSlice({
   selectors: {
     /** @returns {OutboxItem[]} Oldest first. */
     selectOutboxItems: (state) => state.items,
+    selectHasFailedMessage: (state, conversationId) =>
+      state.items.some(
+        (item) => item.conversationId === conversationId && Boolean(item.failureCode),
+      ),
     /** The number of messages that a sign-out would discard. */
     selectUnsentCount: (state) => state.items.length,
   },
@@ -93,4 +101,5 @@ export const {
   itemRetried,
   uploadProgressed,
 } = outboxSlice.actions;
-export const { selectOutboxItems, selectUnsentCount } = outboxSlice.selectors;
+export const { selectHasFailedMessage, selectOutboxItems, selectUnsentCount } =
+  outboxSlice.selectors;

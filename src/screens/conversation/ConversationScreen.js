@@ -2,9 +2,10 @@ import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import { QueryContent, Screen, StackHeader } from '../../components';
+import { ErrorState, QueryContent, Screen, StackHeader } from '../../components';
 import { useChannel } from '../../hooks/useSharedData';
 import { useGetConversationQuery } from '../../redux/endpoints/conversations';
+import { isErased } from '../../redux/erasedConversations';
 import { Composer } from './components/composer/Composer';
 import { ConversationHeader } from './components/header/ConversationHeader';
 import { Overlay } from './components/Overlay';
@@ -47,12 +48,17 @@ function Thread({ conversation }) {
 export function ConversationScreen({ route }) {
   const query = useGetConversationQuery(route.params.conversationId);
   const conversation = query.currentData;
-  if (conversation) {
+  const wasErased = isErased(conversation, query.error);
+  if (conversation && !wasErased) {
     return <Thread key={conversation.id} conversation={conversation} />;
   }
   return (
     <Screen header={<StackHeader />}>
-      <QueryContent query={query} skeleton={<TimelineSkeleton />} />
+      {wasErased ? (
+        <ErrorState error={{ code: 'not_found' }} />
+      ) : (
+        <QueryContent query={query} skeleton={<TimelineSkeleton />} />
+      )}
     </Screen>
   );
 }

@@ -5,7 +5,6 @@ export const routes = [
   {
     name: 'Conversation',
     component: ConversationScreen,
-    getId: ({ params }) => params.conversationId,
     // On iOS 26 a swipe anywhere goes back by default, which would take the swipe to reply.
     options: { fullScreenGestureEnabled: false },
   },

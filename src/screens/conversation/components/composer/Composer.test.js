@@ -1,6 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createAttachment } from '../../../../../test/conversationFactories';
+import { CONVERSATION_ID, createAttachment } from '../../../../../test/conversationFactories';
 import {
   createWhatsAppChannel,
   getInput,
@@ -12,6 +12,7 @@ import {
 import { createId, createList } from '../../../../../test/factories';
 import { createErrorResponse } from '../../../../../test/fakeServer';
 import { stopApp } from '../../../../../test/testStore';
+import { selectComposition } from '../../../../redux/composerSlice';
 
 const TEMPLATE = {
   name: 'order_ready',
@@ -173,4 +174,26 @@ it('asks for a template’s missing value', async () => {
   await pressButton('Send template');
 
   expect(await screen.findByText('Fill in this field')).toBeOnTheScreen();
+});
+
+it('asks before closing a template whose values were typed', async () => {
+  await openTemplateForm();
+  fireEvent.changeText(screen.getByLabelText(/Value for/), '1042');
+
+  await pressButton('Close');
+  await pressButton('Keep editing');
+
+  expect(screen.getByLabelText(/Value for/)).toHaveDisplayValue('1042');
+});
+
+it('keeps a running recording in the composer when the user goes back', async () => {
+  const { navigation, store } = await renderConversation();
+  await pressButton('Record a voice message');
+
+  await act(async () => navigation.goBack());
+
+  await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Previous'));
+  expect(selectComposition(store.getState(), CONVERSATION_ID).attachments).toMatchObject([
+    { kind: 'voice' },
+  ]);
 });

@@ -1,6 +1,7 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -8,7 +9,7 @@ import { useDispatch } from 'react-redux';
 import { IconButton, Skeleton, Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useToast } from '../../../../hooks/useToast';
-import { replyEnded } from '../../../../redux/composerSlice';
+import { attachmentsAdded, replyEnded } from '../../../../redux/composerSlice';
 import { keepAttachment, queueMessage } from '../../../../redux/outbox';
 import { useServices } from '../../../../services/ServicesContext';
 import { colors, radius, spacing } from '../../../../theme';
@@ -17,10 +18,12 @@ import { useThread } from '../../ThreadContext';
 // Android's recorder fails when it is stopped before it has received any audio.
 const MIN_DURATION_MS = 500;
 
-/** Records from the moment it mounts, until the voice note is sent or discarded. */
+/** Records from the moment it mounts, until the voice note is sent or discarded or the screen is left. */
 export function VoiceRecorder({ replyTo, onClose }) {
   const { t } = useTranslation('conversation');
   const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const completionRef = useRef(null);
   const { formatTimer } = useFormat();
   const { showToast } = useToast();
   const { conversationId } = useThread();
@@ -39,13 +42,30 @@ export function VoiceRecorder({ replyTo, onClose }) {
   });
   useEffect(() => handleMount(), []);
 
-  async function sendRecording() {
-    setIsSending(true);
+  async function storeRecording(shouldSend) {
     const file = await stopRecording();
-    const attachment = await dispatch(keepAttachment(file, { kind: 'voice', durationMs }));
-    dispatch(queueMessage({ conversationId, attachments: [attachment], replyTo }));
-    dispatch(replyEnded({ conversationId }));
+    const attachments = [await dispatch(keepAttachment(file, { kind: 'voice', durationMs }))];
+    if (shouldSend && dispatch(queueMessage({ conversationId, attachments, replyTo }))) {
+      dispatch(replyEnded({ conversationId }));
+    } else {
+      dispatch(attachmentsAdded({ conversationId, attachments }));
+    }
   }
+
+  /** A recording that is not sent waits in the composer. Later calls await the first. */
+  function finishRecording({ shouldSend }) {
+    setIsSending(true);
+    completionRef.current ??= Promise.resolve(
+      durationMs >= MIN_DURATION_MS && storeRecording(shouldSend),
+    ).then(onClose, handleFailure);
+    return completionRef.current;
+  }
+
+  usePreventRemove(true, ({ data }) =>
+    finishRecording({ shouldSend: false }).then(() => navigation.dispatch(data.action)),
+  );
+  const handleBlur = useEffectEvent(() => finishRecording({ shouldSend: false }));
+  useEffect(() => navigation.addListener('blur', () => handleBlur()), [navigation]);
 
   return (
     <View style={styles.row}>
@@ -72,7 +92,7 @@ export function VoiceRecorder({ replyTo, onClose }) {
         variant="primary"
         label={t('composer.send')}
         disabled={isSending || durationMs < MIN_DURATION_MS}
-        onPress={() => sendRecording().then(onClose, handleFailure)}
+        onPress={() => finishRecording({ shouldSend: true })}
       />
     </View>
   );

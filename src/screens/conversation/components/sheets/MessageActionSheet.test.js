@@ -102,6 +102,18 @@ it.each([
   },
 );
 
+it('keeps a changed correction as text when the user starts a reply instead', async () => {
+  await renderChat();
+  openActions(reply.text);
+  await pressButton('Correct');
+  fireEvent.changeText(getInput(), 'Only in Erbil.');
+
+  openActions(question.text);
+  await pressButton('Reply');
+
+  expect(getInput()).toHaveDisplayValue('Only in Erbil.');
+});
+
 it('deletes a sent message after confirmation', async () => {
   const deleted = { ...reply, text: '', deletedAt: LATER_TIMESTAMP, updatedAt: LATER_TIMESTAMP };
   await renderChat({ routes: { 'DELETE /messages/:id': deleted } });

@@ -1,5 +1,5 @@
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
-import { Fragment, useState } from 'react';
+import { Fragment, useEffect, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   Badge,
   Button,
+  ConfirmSheet,
   Divider,
   EmptyState,
   FormTextField,
@@ -54,7 +55,7 @@ function TemplateList({ templates, onSelect }) {
   );
 }
 
-function TemplateForm({ template, hint, submitLabel, onSubmit, onBack }) {
+function TemplateForm({ template, hint, submitLabel, hasValuesRef, onSubmit, onBack }) {
   const { t } = useTranslation('conversation');
   const rules = useValidationRules();
   const { control, handleSubmit } = useForm({
@@ -62,6 +63,11 @@ function TemplateForm({ template, hint, submitLabel, onSubmit, onBack }) {
   });
   const values = useWatch({ control, name: 'values' }).map((value) => value.trim());
   const text = renderTemplate(template, values);
+  const hasValues = values.some(Boolean);
+  useEffect(() => {
+    hasValuesRef.current = hasValues;
+    return () => void (hasValuesRef.current = false);
+  }, [hasValues, hasValuesRef]);
   const submitForm = handleSubmit(() =>
     onSubmit({ template: { name: template.name, language: template.language, values }, text }),
   );
@@ -101,6 +107,8 @@ export function TemplateSheet({ channelId, hint, submitLabel, onSubmit, onClose 
   const { t } = useTranslation('conversation');
   const query = useListTemplatesQuery(channelId);
   const [template, setTemplate] = useState(null);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const hasValuesRef = useRef(false);
 
   function submitTemplate(result) {
     onClose();
@@ -108,28 +116,40 @@ export function TemplateSheet({ channelId, hint, submitLabel, onSubmit, onClose 
   }
 
   return (
-    <Sheet
-      visible
-      title={template ? getTemplateTitle(template) : t('templates.title')}
-      onClose={onClose}
-    >
-      {template ? (
-        <TemplateForm
-          template={template}
-          hint={hint}
-          submitLabel={submitLabel}
-          onSubmit={submitTemplate}
-          onBack={() => setTemplate(null)}
-        />
-      ) : (
-        <QueryContent
-          query={query}
-          skeleton={<SkeletonCards height={56} style={styles.skeleton} />}
-        >
-          {(templates) => <TemplateList templates={templates} onSelect={setTemplate} />}
-        </QueryContent>
-      )}
-    </Sheet>
+    <>
+      <Sheet
+        visible
+        title={template ? getTemplateTitle(template) : t('templates.title')}
+        onClose={() => (hasValuesRef.current ? setIsConfirming(true) : onClose())}
+      >
+        {template ? (
+          <TemplateForm
+            template={template}
+            hint={hint}
+            submitLabel={submitLabel}
+            hasValuesRef={hasValuesRef}
+            onSubmit={submitTemplate}
+            onBack={() => setTemplate(null)}
+          />
+        ) : (
+          <QueryContent
+            query={query}
+            skeleton={<SkeletonCards height={56} style={styles.skeleton} />}
+          >
+            {(templates) => <TemplateList templates={templates} onSelect={setTemplate} />}
+          </QueryContent>
+        )}
+      </Sheet>
+      <ConfirmSheet
+        visible={isConfirming}
+        title={t('common:discard.title')}
+        confirmLabel={t('common:discard.confirm')}
+        cancelLabel={t('common:discard.cancel')}
+        destructive
+        onConfirm={onClose}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
   );
 }
 
