@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { isolateLeftToRight } from '../format';
+import { detectDirection, isolateLeftToRight } from '../format';
+import { useIsRightToLeft } from './useIsRightToLeft';
 import { useMoney } from './useMoney';
 import { useStages } from './useSharedData';
 import { useStageName } from './useStageName';
@@ -9,17 +10,18 @@ import { useStageName } from './useStageName';
 export function useCrmChangeText() {
   const { t } = useTranslation('conversation');
   const { formatMoney } = useMoney();
+  const isRightToLeft = useIsRightToLeft();
   const stages = useStages();
   const getStageName = useStageName();
 
-  function formatValue({ type, field, value, amount }) {
+  function formatValue({ type, value, amount }) {
     if (type === 'deal_valued') {
       return formatMoney(amount);
     }
     if (type === 'stage_moved' || type === 'stage_suggested') {
       return getStageName(stages.find(({ name }) => name === value)) || value;
     }
-    return field === 'phone' || field === 'email' ? isolateLeftToRight(value) : value;
+    return isRightToLeft && detectDirection(value) === 'ltr' ? isolateLeftToRight(value) : value;
   }
 
   return (change) =>
