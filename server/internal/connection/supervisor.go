@@ -14,7 +14,7 @@ import (
 	"karwan/internal/model"
 )
 
-// reconcileInterval bounds how long a channel whose owner died has no listener.
+// reconcileInterval bounds how long a channel whose instance crashed has no listener.
 const reconcileInterval = time.Second
 
 // supervisor runs the listeners of the channels whose advisory locks its session holds.
@@ -52,7 +52,7 @@ func (s *Service) superviseListeners(ctx context.Context, databaseURL string) er
 	supervisor := supervisor{service: s, locks: locks, running: map[uuid.UUID]*runningListener{}}
 	defer supervisor.stopAll()
 	for {
-		if err := supervisor.reconcile(ctx); err != nil {
+		if err := supervisor.reconcileListeners(ctx); err != nil {
 			return err
 		}
 		if err := locks.waitForChange(ctx, reconcileInterval); err != nil {
@@ -61,7 +61,7 @@ func (s *Service) superviseListeners(ctx context.Context, databaseURL string) er
 	}
 }
 
-func (s *supervisor) reconcile(ctx context.Context) error {
+func (s *supervisor) reconcileListeners(ctx context.Context) error {
 	queryContext, cancel := context.WithTimeout(ctx, lockQueryTimeout)
 	defer cancel()
 	expected, err := s.listExpectedChannels(queryContext)

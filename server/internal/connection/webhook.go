@@ -73,16 +73,16 @@ func (s *Service) parseWebhook(ctx context.Context, row model.Channel, header ht
 
 func (s *Service) ingestWebhookEvents(ctx context.Context, account channel.Account, events []channel.Event) error {
 	if fetcher, ok := s.channels.Connectors[account.Type].(channel.CustomerFetcher); ok {
-		if err := s.nameCustomers(ctx, fetcher, account, events); err != nil {
+		if err := s.fillCustomerProfiles(ctx, fetcher, account, events); err != nil {
 			return err
 		}
 	}
 	return s.inbox.IngestEvents(ctx, account.Channel, events...)
 }
 
-// nameCustomers fills in the profile of each sender who has no stored name. When the platform does
+// fillCustomerProfiles fills in the profile of each sender who has no stored name. When the platform does
 // not give one, the message is stored without it and the next message tries again.
-func (s *Service) nameCustomers(ctx context.Context, fetcher channel.CustomerFetcher, account channel.Account, events []channel.Event) error {
+func (s *Service) fillCustomerProfiles(ctx context.Context, fetcher channel.CustomerFetcher, account channel.Account, events []channel.Event) error {
 	unnamedIDs, err := s.listUnnamedCustomerIDs(ctx, account.ID, events)
 	if err != nil {
 		return err

@@ -56,7 +56,7 @@ func TestContract_TakeoverStopsAReplyInProgress(t *testing.T) {
 
 func TestContract_ReplyFromThePlatformsOwnAppStopsAReplyInProgress(t *testing.T) {
 	runOnChannels(t, socialTypes, func(t *testing.T, f *fixture) {
-		conversation := f.interruptModel(func(receivedMessage) { f.receive(standin.Message{Text: "One moment", IsFromBusiness: true}) })
+		conversation := f.interruptModel(func(receivedMessage) { f.receiveMessage(standin.Message{Text: "One moment", IsFromBusiness: true}) })
 
 		require.NotContains(t, listTexts(f.listAllMessages()), automaticReply)
 		require.True(t, conversation.PendingDraftID.IsNull())

@@ -20,7 +20,7 @@ var (
 
 func TestContract_ReceivesTextWithTheSendersName(t *testing.T) {
 	runOnChannels(t, testserver.ChannelTypes, func(t *testing.T, f *fixture) {
-		received := f.receive(standin.Message{Text: "سڵاو، نرخی چەندە؟ 🛋"})
+		received := f.receiveMessage(standin.Message{Text: "سڵاو، نرخی چەندە؟ 🛋"})
 
 		conversation := f.Agent.GetConversation(received.ConversationID)
 		require.Equal(t, "سڵاو، نرخی چەندە؟ 🛋", received.Text)
@@ -60,9 +60,9 @@ func TestContract_ConcurrentFirstMessagesShareOneConversationAndContact(t *testi
 func TestContract_OrdersLateMessagesByPlatformTime(t *testing.T) {
 	runOnChannels(t, listTypesExcept(api.ChannelTypeEmail), func(t *testing.T, f *fixture) {
 		secondAt := f.Clock.Now().Add(-3 * time.Hour).Truncate(time.Second)
-		second := f.receive(standin.Message{Text: "second", SentAt: secondAt})
+		second := f.receiveMessage(standin.Message{Text: "second", SentAt: secondAt})
 
-		f.receive(standin.Message{Text: "first", SentAt: secondAt.Add(-time.Minute)})
+		f.receiveMessage(standin.Message{Text: "first", SentAt: secondAt.Add(-time.Minute)})
 
 		require.Equal(t, []string{"first", "second"}, listTexts(f.listAllMessages()))
 		require.Equal(t, secondAt, second.CreatedAt)
@@ -74,7 +74,7 @@ func TestContract_LinksTheMessageThatTheCustomerQuotes(t *testing.T) {
 	runOnChannels(t, listTypesExcept(api.ChannelTypeEmail), func(t *testing.T, f *fixture) {
 		answer := f.replyWithText(f.receiveQuestion(), "500 USD")
 
-		received := f.receive(standin.Message{Text: "With delivery?", ReplyToID: f.getOnlyDelivered().ID})
+		received := f.receiveMessage(standin.Message{Text: "With delivery?", ReplyToID: f.getOnlyDelivered().ID})
 
 		require.Equal(t, &answer.ID, api.ToPointer(received.ReplyToID))
 	})
@@ -83,7 +83,7 @@ func TestContract_LinksTheMessageThatTheCustomerQuotes(t *testing.T) {
 func TestContract_StoresTheCustomersFiles(t *testing.T) {
 	runOnChannels(t, listTypesExcept(api.ChannelTypeInstagram), func(t *testing.T, f *fixture) {
 		for _, file := range []standin.File{createImageFile(t), pdfFile} {
-			attachment := f.waitForAttachment(f.receive(standin.Message{Files: []standin.File{file}}).Message)
+			attachment := f.waitForAttachment(f.receiveMessage(standin.Message{Files: []standin.File{file}}).Message)
 
 			require.Equal(t, file.Kind, attachment.Kind)
 			require.Equal(t, file.Content, f.NewAnonymousClient().Get(strings.TrimPrefix(attachment.URL, f.URL)).Body)
@@ -95,7 +95,7 @@ func TestContract_ShowsALocation(t *testing.T) {
 	runOnChannels(t, append([]api.ChannelType{api.ChannelTypeTelegram}, whatsAppTypes...), func(t *testing.T, f *fixture) {
 		expected := &api.Location{Latitude: 36.19, Longitude: 44.01, Name: "Citadel", Address: "Erbil"}
 
-		received := f.receive(standin.Message{Location: expected})
+		received := f.receiveMessage(standin.Message{Location: expected})
 
 		require.Equal(t, expected, received.Location)
 	})
@@ -103,7 +103,7 @@ func TestContract_ShowsALocation(t *testing.T) {
 
 func TestContract_ShowsTheAdThatTheCustomerWroteFrom(t *testing.T) {
 	runOnChannels(t, socialTypes, func(t *testing.T, f *fixture) {
-		received := f.receive(standin.Message{Text: "price?", Ad: &standin.Ad{ID: "120210", Headline: "Corner sofa", URL: "https://fb.example/ad"}})
+		received := f.receiveMessage(standin.Message{Text: "price?", Ad: &standin.Ad{ID: "120210", Headline: "Corner sofa", URL: "https://fb.example/ad"}})
 
 		require.Equal(t, "Corner sofa", api.ToValue(received.Ad).Headline)
 	})
@@ -158,7 +158,7 @@ func TestContract_ShowsAReplyFromThePlatformsOwnAppOnceAsOutbound(t *testing.T) 
 	runOnChannels(t, socialTypes, func(t *testing.T, f *fixture) {
 		question := f.receiveQuestion()
 
-		echo := f.receive(standin.Message{Text: "500 USD", IsFromBusiness: true})
+		echo := f.receiveMessage(standin.Message{Text: "500 USD", IsFromBusiness: true})
 
 		conversation := f.Agent.GetConversation(question.ConversationID)
 		require.Equal(t, []string{question.Text, "500 USD"}, listTexts(f.Agent.ListMessages(conversation.ID)))
@@ -170,10 +170,10 @@ func TestContract_ShowsAReplyFromThePlatformsOwnAppOnceAsOutbound(t *testing.T) 
 
 func TestContract_KeepsReceivingAfterARestart(t *testing.T) {
 	runOnChannels(t, testserver.ChannelTypes, func(t *testing.T, f *fixture) {
-		f.receive(standin.Message{Text: "before"})
+		f.receiveMessage(standin.Message{Text: "before"})
 
 		f.Restart()
-		f.receive(standin.Message{Text: "after"})
+		f.receiveMessage(standin.Message{Text: "after"})
 
 		require.ElementsMatch(t, []string{"before", "after"}, listTexts(f.listAllMessages()))
 	})

@@ -34,7 +34,7 @@ func TestContract_RepeatedSendRequestReachesTheCustomerOnce(t *testing.T) {
 	runOnChannels(t, testserver.ChannelTypes, func(t *testing.T, f *fixture) {
 		question, input := f.receiveQuestion(), api.MessageInput{ClientID: uuid.New(), Text: new("25,000 IQD")}
 
-		first, second := f.reply(question, input), f.reply(question, input)
+		first, second := f.sendReply(question, input), f.sendReply(question, input)
 
 		require.Equal(t, first.ID, second.ID)
 		require.Equal(t, []string{"25,000 IQD"}, f.listDeliveredTexts())
@@ -57,7 +57,7 @@ func TestContract_RepliesToASpecificMessage(t *testing.T) {
 	runOnChannels(t, testserver.ChannelTypes, func(t *testing.T, f *fixture) {
 		question := f.receiveQuestion()
 
-		f.reply(question, api.MessageInput{Text: new("500 USD"), ReplyToID: &question.ID})
+		f.sendReply(question, api.MessageInput{Text: new("500 USD"), ReplyToID: &question.ID})
 
 		require.Equal(t, question.platformID, f.getOnlyDelivered().ReplyToID)
 	})
@@ -137,7 +137,7 @@ func TestContract_CorrectionQuotesTheWrongMessage(t *testing.T) {
 		question := f.receiveQuestion()
 		answer := f.replyWithText(question, "The price is 500 USD")
 
-		f.reply(question, api.MessageInput{Text: new("The price is 450 USD"), ReplyToID: &answer.ID, IsCorrection: new(true)})
+		f.sendReply(question, api.MessageInput{Text: new("The price is 450 USD"), ReplyToID: &answer.ID, IsCorrection: new(true)})
 
 		delivered := f.listDelivered()
 		require.Equal(t, "Correction: The price is 450 USD", delivered[1].Text)

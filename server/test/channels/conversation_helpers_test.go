@@ -31,8 +31,8 @@ type receivedMessage struct {
 	platformID string
 }
 
-// receive has Shilan send message, and waits until the team sees it.
-func (f *fixture) receive(message standin.Message) receivedMessage {
+// receiveMessage has Shilan send message, and waits until the team sees it.
+func (f *fixture) receiveMessage(message standin.Message) receivedMessage {
 	f.t.Helper()
 	expectedCount := len(f.listAllMessages()) + 1
 	platformID := f.sendAsCustomer(shilan, message)
@@ -42,7 +42,7 @@ func (f *fixture) receive(message standin.Message) receivedMessage {
 
 func (f *fixture) receiveQuestion() receivedMessage {
 	f.t.Helper()
-	return f.receive(standin.Message{Text: "How much is the sofa?"})
+	return f.receiveMessage(standin.Message{Text: "How much is the sofa?"})
 }
 
 func (f *fixture) sendAsCustomer(customer standin.Customer, message standin.Message) (platformID string) {
@@ -52,8 +52,8 @@ func (f *fixture) sendAsCustomer(customer standin.Customer, message standin.Mess
 	return platformID
 }
 
-// reply sends input in the conversation of question, and returns the message once it has left the queue.
-func (f *fixture) reply(question receivedMessage, input api.MessageInput) api.Message {
+// sendReply sends input in the conversation of question, and returns the message once it has left the queue.
+func (f *fixture) sendReply(question receivedMessage, input api.MessageInput) api.Message {
 	f.t.Helper()
 	queued := testserver.Decode[api.Message](f.postReply(question, input))
 	return f.waitForMessage(queued, "leaves the queue", func(message api.Message) bool { return *message.Status != api.MessageStatusQueued })
@@ -68,7 +68,7 @@ func (f *fixture) postReply(question receivedMessage, input api.MessageInput) te
 
 func (f *fixture) replyWithText(question receivedMessage, text string) api.Message {
 	f.t.Helper()
-	return f.reply(question, api.MessageInput{Text: &text})
+	return f.sendReply(question, api.MessageInput{Text: &text})
 }
 
 func (f *fixture) replyWithFile(question receivedMessage, file standin.File, caption string) api.Message {
@@ -78,7 +78,7 @@ func (f *fixture) replyWithFile(question receivedMessage, file standin.File, cap
 		path += "?voice=true"
 	}
 	uploaded := testserver.Decode[api.Attachment](f.Agent.Upload(path, file.Name, file.Content))
-	return f.reply(question, api.MessageInput{Text: api.ToOptional(caption), FileIds: &[]uuid.UUID{*uploaded.FileID}})
+	return f.sendReply(question, api.MessageInput{Text: api.ToOptional(caption), FileIds: &[]uuid.UUID{*uploaded.FileID}})
 }
 
 func (f *fixture) listAllMessages() (messages []api.Message) {

@@ -87,7 +87,7 @@ func TestRevokedToken_FailsTheMessageAndTellsTheAdmin(t *testing.T) {
 
 func TestReconnect_WithStoredCredentialsResumesTheChannel(t *testing.T) {
 	runOnChannels(t, httpTypes, func(t *testing.T, f *fixture) {
-		f.breakCredentials()
+		f.triggerCredentialError()
 		f.platform.(httpPlatform).RestoreCredentials()
 
 		reconnected := testserver.Decode[api.Channel](f.Admin.Post(f.buildChannelPath("/reconnect"), testserver.JSON{}))
@@ -108,8 +108,8 @@ func TestChangedSecretKey_SetsTheChannelToError(t *testing.T) {
 
 func TestSecrets_ReachNoLogResponseOrPlainColumn(t *testing.T) {
 	runOnChannels(t, httpTypes, func(t *testing.T, f *fixture) {
-		f.waitForAttachment(f.receive(standin.Message{Text: "a private text", Files: []standin.File{pdfFile}}).Message)
-		f.breakCredentials()
+		f.waitForAttachment(f.receiveMessage(standin.Message{Text: "a private text", Files: []standin.File{pdfFile}}).Message)
+		f.triggerCredentialError()
 		refusal := f.Admin.Post(f.buildChannelPath("/reconnect"), testserver.JSON{})
 		refusal.RequireError(http.StatusUnprocessableEntity, api.ErrorCodeCredentialsInvalid)
 
@@ -123,8 +123,8 @@ func TestSecrets_ReachNoLogResponseOrPlainColumn(t *testing.T) {
 	})
 }
 
-// breakCredentials revokes the token and waits until a send has revealed that.
-func (f *fixture) breakCredentials() {
+// triggerCredentialError revokes the token and waits until a send has revealed that.
+func (f *fixture) triggerCredentialError() {
 	question := f.receiveQuestion()
 	f.platform.(httpPlatform).RevokeCredentials()
 	f.replyWithText(question, "undeliverable")

@@ -60,7 +60,7 @@ func TestListener_IsTakenOverWhenItsInstanceStops(t *testing.T) {
 
 	f.Restart(func() {
 		f.sendAsCustomer(shilan, standin.Message{Text: "anyone there?"})
-		f.WaitUntil("the survivor confirms the update", func() bool { return bot.CountPendingUpdates() == 0 })
+		f.WaitUntil("the second instance confirms the update", func() bool { return bot.CountPendingUpdates() == 0 })
 	})
 
 	require.Equal(t, []string{"anyone there?"}, listTexts(f.listAllMessages()))

@@ -62,7 +62,7 @@ func TestMedia_InstagramRefusesADocumentThatIsNotAPDF(t *testing.T) {
 func TestMedia_FromInstagramIsLinkedAndNotStored(t *testing.T) {
 	f := startConnectedFixture(t, api.ChannelTypeInstagram)
 
-	attachment := f.waitForAttachment(f.receive(standin.Message{Files: []standin.File{createImageFile(t)}}).Message)
+	attachment := f.waitForAttachment(f.receiveMessage(standin.Message{Files: []standin.File{createImageFile(t)}}).Message)
 
 	require.Nil(t, attachment.FileID)
 	require.Contains(t, attachment.URL, f.Settings.Environment["INSTAGRAM_GRAPH_URL"]+"/cdn/")
@@ -73,7 +73,7 @@ func TestMedia_AtAPrivateAddressFromAWebhookIsNotFetched(t *testing.T) {
 		delete(settings.Environment, "ALLOWED_PRIVATE_NETWORKS")
 	})
 
-	attachment := f.waitForAttachment(f.receive(standin.Message{Files: []standin.File{pdfFile}}).Message)
+	attachment := f.waitForAttachment(f.receiveMessage(standin.Message{Files: []standin.File{pdfFile}}).Message)
 
 	require.Equal(t, api.AttachmentStateUnavailable, attachment.State)
 }
@@ -82,7 +82,7 @@ func TestMedia_OverTelegramsDownloadLimitIsUnavailable(t *testing.T) {
 	f := startConnectedFixture(t, api.ChannelTypeTelegram)
 	video := standin.File{Kind: api.AttachmentKindVideo, MIME: "video/mp4", Content: make([]byte, 21<<20)}
 
-	attachment := f.waitForAttachment(f.receive(standin.Message{Files: []standin.File{video}}).Message)
+	attachment := f.waitForAttachment(f.receiveMessage(standin.Message{Files: []standin.File{video}}).Message)
 
 	require.Equal(t, api.AttachmentStateUnavailable, attachment.State)
 }

@@ -104,7 +104,7 @@ func TestWhatsAppCloud_TemplateAfterTheWindowReadsTheSameOnBothSides(t *testing.
 	} {
 		template.Language = "en"
 
-		answer := f.reply(question, api.MessageInput{Template: &template})
+		answer := f.sendReply(question, api.MessageInput{Template: &template})
 
 		require.Equal(t, expected, answer.Text)
 		require.Contains(t, f.listDeliveredTexts(), expected)

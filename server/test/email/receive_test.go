@@ -171,6 +171,14 @@ func TestReceive_ReadsSentMailboxCreatedAfterConnection(t *testing.T) {
 	require.Equal(t, api.MessageOriginEcho, f.WaitForText("answer").Origin)
 }
 
+func TestReceive_ReadsInboxWhenSentMailboxIsRefused(t *testing.T) {
+	f := startUnconnected(t, nil)
+	f.provider.SetFaults(email.Faults{SentSelectError: &imap.Error{Type: imap.StatusResponseTypeNo, Code: imap.ResponseCodeNoPerm, Text: "denied"}})
+	f.connect()
+
+	require.Equal(t, "question", f.receiveMail(fromField, "question").Text)
+}
+
 func TestReceive_KeepsForwardedSignInCodeOutOfInbox(t *testing.T) {
 	f := startConnected(t)
 	sink, err := smtpsink.Start(nil)

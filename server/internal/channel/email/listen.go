@@ -29,6 +29,8 @@ type listener struct {
 	// positions is the channel's sync cursor, by mailbox name.
 	positions map[string]position
 	changes   chan struct{}
+	// isSentMailboxRefused lasts until the next connection. The inbox is read without the sent mailbox.
+	isSentMailboxRefused bool
 }
 
 // Listen passes new mail of the inbox, and replies in the sent mailbox, to sink.
@@ -46,10 +48,10 @@ func (c *Connector) Listen(ctx context.Context, account channel.Account, sink ch
 	if err := reader.addMailbox(ctx, inboxName); err != nil {
 		return err
 	}
-	return reader.run(ctx)
+	return reader.runSyncLoop(ctx)
 }
 
-func (l *listener) run(ctx context.Context) error {
+func (l *listener) runSyncLoop(ctx context.Context) error {
 	for {
 		if err := l.addSentMailbox(ctx); err != nil {
 			return err
@@ -70,7 +72,7 @@ func (l *listener) run(ctx context.Context) error {
 
 // addSentMailbox looks again on each round: on Dovecot, the mailbox does not exist until a mail client first sends.
 func (l *listener) addSentMailbox(ctx context.Context) error {
-	if len(l.mailboxes) > 1 {
+	if len(l.mailboxes) > 1 || l.isSentMailboxRefused {
 		return nil
 	}
 	listed, err := l.mailboxes[0].client.List("", "*", nil).Collect()
@@ -78,9 +80,13 @@ func (l *listener) addSentMailbox(ctx context.Context) error {
 		return fmt.Errorf("IMAP LIST: %w", err)
 	}
 	if name := findSentMailbox(listed); name != "" {
-		return l.addMailbox(ctx, name)
+		err = l.addMailbox(ctx, name)
 	}
-	return nil
+	if _, l.isSentMailboxRefused = findRefusal(err); l.isSentMailboxRefused {
+		l.Logger.Warn("the IMAP server refused to open the sent mailbox", "channelId", l.account.ID, "error", err)
+		return nil
+	}
+	return err
 }
 
 func (l *listener) addMailbox(ctx context.Context, name string) error {
@@ -100,7 +106,7 @@ func (l *listener) waitForChange(ctx context.Context) error {
 	defer cancel()
 	group, ctx := errgroup.WithContext(ctx)
 	for _, source := range l.mailboxes {
-		group.Go(func() error { return source.idle(ctx) })
+		group.Go(func() error { return source.runIdle(ctx) })
 	}
 	select {
 	case <-l.changes:

@@ -46,7 +46,8 @@ func (c *Connector) openMailbox(ctx context.Context, settings settings, name str
 	}
 	selected, err := client.Select(name, &imap.SelectOptions{ReadOnly: true}).Wait()
 	if err != nil {
-		return nil, imapProtocol.classifyConnectionError(fmt.Errorf("IMAP EXAMINE: %w", err))
+		_ = client.Close() // The listener's ctx can outlast a refused mailbox.
+		return nil, fmt.Errorf("%w: %w", imapProtocol.classifyConnectionError(errors.New("IMAP EXAMINE failed")), err)
 	}
 	return &mailbox{name: name, client: client, selected: selected}, nil
 }
@@ -95,8 +96,8 @@ func readLiteral(command *imapclient.FetchCommand) ([]byte, error) {
 	return nil, errMailNotFound
 }
 
-// idle lets the server announce mail until ctx ends. Without IDLE, it asks once ctx has ended.
-func (m *mailbox) idle(ctx context.Context) error {
+// runIdle lets the server announce mail until ctx ends. Without IDLE, it asks once ctx has ended.
+func (m *mailbox) runIdle(ctx context.Context) error {
 	if !m.client.Caps().Has(imap.CapIdle) {
 		<-ctx.Done()
 		return m.client.Noop().Wait()

@@ -15,7 +15,7 @@ const maxRescanCount = 1000
 type position struct {
 	UIDValidity uint32   `json:"uidValidity"`
 	LastUID     imap.UID `json:"lastUid"`
-	// ReadUntil takes the place of LastUID when UIDVALIDITY changes.
+	// ReadUntil replaces LastUID when UIDVALIDITY changes.
 	ReadUntil time.Time `json:"readUntil"`
 }
 

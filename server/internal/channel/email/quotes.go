@@ -27,7 +27,8 @@ var (
 func trimQuotes(text string) string {
 	lines := strings.Split(text, "\n")
 	normalized := api.ToArray(lines, normalizeLine)
-	end := findTrailingQuote(normalized[:findQuotedHeader(normalized)])
+	normalized = normalized[:findQuotedHeader(normalized)]
+	end := min(findTrailingQuote(normalized), findQuoteAboveSignature(normalized))
 	if end == len(lines) {
 		return text
 	}
@@ -61,13 +62,19 @@ func findQuotedHeader(lines []string) int {
 	return len(lines)
 }
 
-// findTrailingQuote returns the index at which a final block of "> " lines, with its attribution,
-// starts, or len(lines). Gmail and Thunderbird put the signature below that block.
+// findQuoteAboveSignature is findTrailingQuote for Gmail and Thunderbird, which can put the signature below the quote.
+func findQuoteAboveSignature(lines []string) int {
+	if signatureIndex := slices.Index(lines, "--"); signatureIndex >= 0 {
+		if start := findTrailingQuote(lines[:signatureIndex]); start < signatureIndex {
+			return start
+		}
+	}
+	return len(lines)
+}
+
+// findTrailingQuote returns the index at which a final block of "> " lines, with its attribution, starts, or len(lines).
 func findTrailingQuote(lines []string) int {
 	start, hasQuote := len(lines), false
-	if signatureIndex := slices.Index(lines, "--"); signatureIndex >= 0 {
-		start = signatureIndex
-	}
 	for start > 0 && (lines[start-1] == "" || strings.HasPrefix(lines[start-1], ">")) {
 		start--
 		hasQuote = hasQuote || lines[start] != ""

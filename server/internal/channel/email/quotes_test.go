@@ -24,6 +24,12 @@ func TestTrimQuotes_RemovesEarlierMail(t *testing.T) {
 	}
 }
 
+func TestTrimQuotes_RemovesQuoteBelowSignature(t *testing.T) {
+	const reply = "Two, please.\n\n-- \nDilan"
+
+	require.Equal(t, reply, trimQuotes(reply+"\n\nOn 4 Jan 2027, Zagros wrote:\n> earlier"))
+}
+
 func TestTrimQuotes_KeepsSendersOwnText(t *testing.T) {
 	for _, text := range []string{
 		"> Which colour?\nBlue\n> How many?\nTwo",

@@ -33,15 +33,15 @@ func (g Graph) Get(ctx context.Context, account channel.Account, path string, qu
 	if len(query) > 0 {
 		path += "?" + query.Encode()
 	}
-	return g.call(ctx, account, platformhttp.Request{Method: http.MethodGet, URL: g.BaseURL + path}, result)
+	return g.sendRequest(ctx, account, platformhttp.Request{Method: http.MethodGet, URL: g.BaseURL + path}, result)
 }
 
 // Post sends body to path and decodes the response into result, unless result is nil.
 func (g Graph) Post(ctx context.Context, account channel.Account, path string, body, result any) error {
-	return g.call(ctx, account, platformhttp.Request{Method: http.MethodPost, URL: g.BaseURL + path, Body: body}, result)
+	return g.sendRequest(ctx, account, platformhttp.Request{Method: http.MethodPost, URL: g.BaseURL + path, Body: body}, result)
 }
 
-func (g Graph) call(ctx context.Context, account channel.Account, request platformhttp.Request, result any) error {
+func (g Graph) sendRequest(ctx context.Context, account channel.Account, request platformhttp.Request, result any) error {
 	if request.BearerToken = GetToken(account); !tokenPattern.MatchString(request.BearerToken) {
 		return platformhttp.NewCredentialError(TokenField, "must have only ASCII letters, digits and punctuation")
 	}

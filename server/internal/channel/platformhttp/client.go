@@ -48,7 +48,7 @@ type Response struct {
 func NewClient() *http.Client {
 	transport := http.DefaultTransport.(*http.Transport).Clone()
 	transport.MaxIdleConns, transport.MaxIdleConnsPerHost = 0, maxIdleConnectionsPerHost
-	// Without pings, every request would keep using an HTTP/2 connection that died silently.
+	// Without pings, every request would keep using a half-open HTTP/2 connection.
 	transport.HTTP2 = &http.HTTP2Config{SendPingTimeout: 15 * time.Second}
 	return &http.Client{
 		Transport:     transport,
@@ -154,11 +154,16 @@ func sendRequest(ctx context.Context, client *http.Client, request Request) (*ht
 	return response, nil
 }
 
-func classifyTransportError(err error, wasConnected bool) *channel.Error {
-	// The URL, which url.Error prints, can hold a token.
+// StripURL returns the cause of a url.Error, whose text has a URL that can hold a token.
+func StripURL(err error) error {
 	if urlError, ok := errors.AsType[*url.Error](err); ok {
-		err = urlError.Err
+		return urlError.Err
 	}
+	return err
+}
+
+func classifyTransportError(err error, wasConnected bool) *channel.Error {
+	err = StripURL(err)
 	switch {
 	case netguard.IsProhibited(err):
 		return channel.NewError(channel.ClassPermanent, api.ErrorCodeHostNotAllowed, "the host resolves to a private address")

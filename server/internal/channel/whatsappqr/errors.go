@@ -4,7 +4,6 @@ import (
 	"context"
 	"errors"
 	"net/http"
-	"net/url"
 	"slices"
 	"strconv"
 	"strings"
@@ -15,6 +14,7 @@ import (
 
 	"karwan/api"
 	"karwan/internal/channel"
+	"karwan/internal/channel/platformhttp"
 )
 
 // restrictedServerCode means that the account may not write to new contacts for now.
@@ -89,9 +89,5 @@ func classifyDownloadError(err error) error {
 }
 
 func newUnavailableError(cause error) error {
-	// The URL of a failed upload holds a token.
-	if requestError, ok := errors.AsType[*url.Error](cause); ok {
-		cause = requestError.Err
-	}
-	return channel.NewError(channel.ClassRetryable, api.ErrorCodePlatformUnavailable, "%v", cause)
+	return channel.NewError(channel.ClassRetryable, api.ErrorCodePlatformUnavailable, "%v", platformhttp.StripURL(cause))
 }

@@ -55,7 +55,7 @@ func (c *Connector) Listen(ctx context.Context, account channel.Account, sink ch
 	if err := linked.connect(ctx); err != nil {
 		return err
 	}
-	return linked.serve(ctx)
+	return linked.runEventLoop(ctx)
 }
 
 func (c *Connector) pairAndListen(ctx context.Context, source model.Channel, sink channel.Sink) error {
@@ -66,7 +66,7 @@ func (c *Connector) pairAndListen(ctx context.Context, source model.Channel, sin
 		}
 		// A typed code that a stopped instance left belongs to that instance's connection.
 		pairing.PairingCode = ""
-		if err := c.newSession(ctx, source, sink, c.devices.NewDevice()).pairAndServe(ctx, pairing); err != nil {
+		if err := c.newSession(ctx, source, sink, c.devices.NewDevice()).pairAndRunEventLoop(ctx, pairing); err != nil {
 			return err
 		}
 	}
@@ -82,13 +82,13 @@ func (c *Connector) newSession(ctx context.Context, source model.Channel, sink c
 	return created
 }
 
-// pairAndServe returns nil when the attempt failed and its failure is recorded.
-func (s *session) pairAndServe(ctx context.Context, pairing *whatsappPairing) error {
+// pairAndRunEventLoop returns nil when the attempt failed and its failure is recorded.
+func (s *session) pairAndRunEventLoop(ctx context.Context, pairing *whatsappPairing) error {
 	defer s.close()
 	if err := s.pairDevice(ctx, pairing); err != nil {
 		return s.failPairing(ctx, pairing, err)
 	}
-	return s.serve(ctx)
+	return s.runEventLoop(ctx)
 }
 
 func (s *session) connect(ctx context.Context) error {
@@ -96,8 +96,8 @@ func (s *session) connect(ctx context.Context) error {
 	return s.client.ConnectContext(s.socketContext)
 }
 
-// serve returns the error that ended the session.
-func (s *session) serve(ctx context.Context) error {
+// runEventLoop returns the error that ended the session.
+func (s *session) runEventLoop(ctx context.Context) error {
 	s.clients.Store(s.source.ID, s.client)
 	defer s.clients.Delete(s.source.ID)
 	close(s.accepted)

@@ -75,6 +75,9 @@ func (s imapSession) List(writer *imapserver.ListWriter, reference string, patte
 }
 
 func (s imapSession) Select(mailbox string, options *imap.SelectOptions) (*imap.SelectData, error) {
+	if err := s.platform.getFaults().SentSelectError; err != nil && mailbox == Sent {
+		return nil, err
+	}
 	selected, err := s.Session.Select(mailbox, options)
 	if err == nil {
 		selected.UIDValidity = s.platform.store.uidValidity

@@ -28,7 +28,7 @@ const (
 	pollInterval = 50 * time.Millisecond
 )
 
-// Clients drop their connections without a goodbye, which both servers would log.
+// Clients drop their connections without LOGOUT or QUIT, which both servers would log.
 var discardLogger = log.New(io.Discard, "", 0)
 
 // Options describes the mailbox.
@@ -42,6 +42,8 @@ type Options struct {
 type Faults struct {
 	// LoginError answers IMAP LOGIN, and makes SMTP AUTH fail.
 	LoginError error
+	// SentSelectError answers SELECT and EXAMINE of the sent mailbox.
+	SentSelectError error
 	// BodyFetchError answers the FETCH of a whole mail.
 	BodyFetchError error
 	// RecipientError and DataError answer SMTP RCPT and the end of DATA.
@@ -146,7 +148,7 @@ func (p *Platform) getFaults() Faults {
 	return p.faults
 }
 
-// listen stores the port that it got in *port.
+// listen stores the bound port in *port.
 func (p *Platform) listen(port *int) (net.Listener, error) {
 	listener, err := net.Listen("tcp", net.JoinHostPort(host, strconv.Itoa(*port)))
 	if err != nil {
