@@ -13,6 +13,14 @@ module.exports = defineConfig([
   {
     rules: {
       'no-restricted-imports': ['error', { paths: BARREL_IMPORTS }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > JSXExpressionContainer > Literal',
+          message: 'A phone cannot render a string outside Text.',
+        },
+      ],
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
     },

@@ -1,4 +1,4 @@
-import { create } from 'axios';
+import { AxiosError, create } from 'axios';
 
 import { createTokenManager } from './tokenManager';
 
@@ -17,6 +17,20 @@ import { createTokenManager } from './tokenManager';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 const UPLOAD_TIMEOUT_MS = 600_000;
+export const EXPORT_TIMEOUT_MS = 180_000;
+
+/** Android reports a request that timed out as a network error, so the elapsed time decides. */
+async function sendWithTimeoutDetection(http, config) {
+  const startTime = Date.now();
+  try {
+    return await http.request(config);
+  } catch (error) {
+    if (error.code === AxiosError.ERR_NETWORK && Date.now() - startTime >= error.config.timeout) {
+      error.code = AxiosError.ETIMEDOUT;
+    }
+    throw error;
+  }
+}
 
 export function createApiClient({ services, onRefresh, onExpire }) {
   const http = create({
@@ -46,7 +60,10 @@ export function createApiClient({ services, onRefresh, onExpire }) {
 
   async function sendAuthorized(config) {
     const sendWithToken = (token) =>
-      http.request({ ...config, headers: { ...config.headers, Authorization: `Bearer ${token}` } });
+      sendWithTimeoutDetection(http, {
+        ...config,
+        headers: { ...config.headers, Authorization: `Bearer ${token}` },
+      });
     const accessToken = await tokenManager.getAccessToken();
     try {
       return await sendWithToken(accessToken);
@@ -62,7 +79,9 @@ export function createApiClient({ services, onRefresh, onExpire }) {
   async function sendRequest({ body, file, onProgress, isPublic, ...options }) {
     const bodyConfig = file ? await createUploadConfig(file, onProgress) : { data: body };
     const config = { ...bodyConfig, ...options };
-    const response = await (isPublic ? http.request(config) : sendAuthorized(config));
+    const response = await (isPublic
+      ? sendWithTimeoutDetection(http, config)
+      : sendAuthorized(config));
     return response.status === 204 ? null : response.data;
   }
 

@@ -12,6 +12,8 @@ import { createApiClient } from './client';
 
 const UNAUTHORIZED = createErrorResponse(401, 'unauthorized');
 
+afterEach(() => jest.restoreAllMocks());
+
 /** A client whose stored access token the server rejects, and whose refreshed one it accepts. */
 function createTestClient({ accessToken = createAccessToken(), session = createSession() } = {}) {
   const server = createFakeServer({
@@ -117,4 +119,17 @@ test('an error page of a proxy becomes an error code', () => {
   const error = { isAxiosError: true, message: '502', response: { status: 502, data: '<html>' } };
 
   expect(toApiError(error)).toMatchObject({ status: 502, code: 'unavailable' });
+});
+
+test('a network error that comes only after the timeout is a timeout', async () => {
+  const { server, getUser } = createTestClient();
+  const getNow = jest.spyOn(Date, 'now');
+  server.setRoutes({
+    'GET /me': () => {
+      getNow.mockReturnValue(Date.now() + 30_000);
+      return NETWORK_FAILURE;
+    },
+  });
+
+  expect(await getUser()).toMatchObject({ code: 'timeout' });
 });

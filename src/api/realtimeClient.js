@@ -1,5 +1,6 @@
 export const PING_INTERVAL_MS = 25_000;
 export const RESPONSE_TIMEOUT_MS = 15_000;
+const TOKEN_REJECTED_CLOSE_CODE = 4001;
 const MIN_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 30_000;
 const MAX_JITTER_RATIO = 0.25;
@@ -11,10 +12,10 @@ function getBackoffMs(failureCount) {
 }
 
 /**
- * Keeps one WebSocket open until `stop` is called.
+ * Keeps one WebSocket open until `closeConnection` is called.
  *
  * @param {object} options
- * @param {() => Promise<string>} options.getUrl Called before each attempt.
+ * @param {(isTokenRejected: boolean) => Promise<string>} options.getUrl Called for each attempt.
  * @param {(event: import('./schema').components['schemas']['RealtimeEvent']) => void} options.onEvent
  * @param {() => void} options.onDisconnect Called when the socket or an attempt fails.
  */
@@ -29,7 +30,7 @@ export function startRealtimeClient({ createSocket, getUrl, onEvent, onDisconnec
     timer = setTimeout(callback, delayMs);
   }
 
-  function stop() {
+  function closeConnection() {
     const socket = attempt?.socket;
     attempt = null;
     clearTimeout(timer);
@@ -37,10 +38,19 @@ export function startRealtimeClient({ createSocket, getUrl, onEvent, onDisconnec
   }
 
   function handleFailure() {
-    stop();
-    setTimer(connect, getBackoffMs(failureCount));
+    closeConnection();
+    setTimer(startAttempt, getBackoffMs(failureCount));
     failureCount += 1;
     onDisconnect();
+  }
+
+  function handleClose({ code }) {
+    // Android runs no timers in the background, so an expired token is replaced without one.
+    if (code === TOKEN_REJECTED_CLOSE_CODE && attempt.isReady) {
+      startAttempt(true);
+    } else {
+      handleFailure();
+    }
   }
 
   function sendPing() {
@@ -59,19 +69,21 @@ export function startRealtimeClient({ createSocket, getUrl, onEvent, onDisconnec
     onEvent(event);
   }
 
-  async function connect() {
+  async function startAttempt(isTokenRejected = false) {
     const current = { socket: null, isReady: false };
-    const ifCurrent = (callback) => (value) => attempt === current && callback(value);
+    const bindToAttempt = (callback) => (value) => attempt === current && callback(value);
     attempt = current;
     clearTimeout(timer);
 
     function openSocket(url) {
       current.socket = createSocket(url);
-      current.socket.onmessage = ifCurrent(({ data }) => handleEvent(JSON.parse(data)));
-      current.socket.onclose = ifCurrent(handleFailure);
+      current.socket.onmessage = bindToAttempt(({ data }) => handleEvent(JSON.parse(data)));
+      current.socket.onclose = bindToAttempt(handleClose);
       setTimer(handleFailure, RESPONSE_TIMEOUT_MS);
     }
-    await getUrl().then(ifCurrent(openSocket)).catch(ifCurrent(handleFailure));
+    await getUrl(isTokenRejected)
+      .then(bindToAttempt(openSocket))
+      .catch(bindToAttempt(handleFailure));
   }
 
   /** Tests an open socket, or skips the backoff, after the network or the app state changed. */
@@ -80,10 +92,10 @@ export function startRealtimeClient({ createSocket, getUrl, onEvent, onDisconnec
       sendPing();
     } else if (!attempt) {
       failureCount = 0;
-      connect();
+      startAttempt();
     }
   }
 
-  connect();
-  return { checkConnection, stop };
+  startAttempt();
+  return { checkConnection, closeConnection };
 }

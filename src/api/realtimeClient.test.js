@@ -95,10 +95,10 @@ test('checkConnection skips the backoff', async () => {
   expect(socket.connections).toHaveLength(2);
 });
 
-test('does not reconnect after stop', async () => {
+test('does not reconnect after closeConnection', async () => {
   const { client, socket } = await startOpenClient();
 
-  client.stop();
+  client.closeConnection();
   socket.close();
   await jest.advanceTimersByTimeAsync(60_000);
 

@@ -58,7 +58,7 @@ function SheetPanel({ title, scrollable = true, contentStyle, onClose, children 
           role="button"
           accessibilityLabel={t('actions.close')}
           style={styles.scrim}
-          onPress={() => onClose()}
+          onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
         />
       </Animated.View>
       <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.container}>

@@ -1,12 +1,14 @@
 import { useLocale } from '@react-navigation/native';
 import { Children } from 'react';
-import { I18nManager, Text as NativeText } from 'react-native';
+import { I18nManager, Platform, Text as NativeText } from 'react-native';
 
 import { detectDirection, detectScript } from '../format';
 import { colors, textVariants } from '../theme';
 import { getFontStyle } from '../theme/fonts';
 
 export const MAX_FONT_SCALE = 1.6;
+
+const DIRECTION_MARKS = { ltr: '\u200E', rtl: '\u200F' };
 
 function getTextContent(children) {
   return Children.toArray(children)
@@ -22,6 +24,14 @@ function getTextAlign(align, layoutDirection, writingDirection) {
   const isOnRight = (direction === 'rtl') !== (align === 'end');
   // React Native swaps `left` and `right` while I18nManager is right to left.
   return isOnRight === I18nManager.getConstants().isRTL ? 'left' : 'right';
+}
+
+/** Android ignores `writingDirection`: it follows the first letter, or else the layout. */
+function getDirectionMark(content, writingDirection) {
+  const layoutDirection = I18nManager.getConstants().isRTL ? 'rtl' : 'ltr';
+  const isNeeded =
+    Platform.OS === 'android' && detectDirection(content, layoutDirection) !== writingDirection;
+  return isNeeded ? DIRECTION_MARKS[writingDirection] : null;
 }
 
 /**
@@ -56,9 +66,11 @@ export function Text({
     textAlign: getTextAlign(align, layoutDirection, writingDirection),
     writingDirection,
   };
+  // The invisible mark would be copied along with selectable text.
+  const mark = !textProps.selectable && getDirectionMark(content, writingDirection);
   return (
     <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} style={[textStyle, style]} {...textProps}>
-      {children}
+      {mark ? [mark, ...Children.toArray(children)] : children}
     </NativeText>
   );
 }

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { I18nManager } from 'react-native';
+import { I18nManager, Platform } from 'react-native';
 
 import { renderScreen } from '../../test/render';
 import { Text } from './Text';
@@ -28,4 +28,13 @@ test.each([
   await renderScreen(() => <Text align="content">{text}</Text>, { locale });
 
   expect(screen.getByText(text)).toHaveStyle(expectedStyle);
+});
+
+test('a phone number keeps the order of its digit groups in a right-to-left layout', async () => {
+  jest.spyOn(I18nManager, 'getConstants').mockReturnValue({ isRTL: true });
+
+  await renderScreen(() => <Text>+964 750 123 4567</Text>, { locale: 'ar' });
+
+  const mark = Platform.select({ android: '\u200E', ios: '' });
+  expect(screen.getByText(`${mark}+964 750 123 4567`)).toHaveStyle({ writingDirection: 'ltr' });
 });

@@ -13,9 +13,12 @@ export function detectScript(text) {
   return GEORGIAN_PATTERN.test(text) ? 'georgian' : 'latin';
 }
 
-/** The direction of the first letter. Text without letters, such as a phone number, is `ltr`. */
-export function detectDirection(text) {
-  const [firstLetter] = LETTER_PATTERN.exec(text) ?? [''];
+/** The direction of the first letter, or `fallback` for a text such as a phone number. */
+export function detectDirection(text, fallback = 'ltr') {
+  const firstLetter = LETTER_PATTERN.exec(text)?.[0];
+  if (!firstLetter) {
+    return fallback;
+  }
   return RIGHT_TO_LEFT_PATTERN.test(firstLetter) ? 'rtl' : 'ltr';
 }
 

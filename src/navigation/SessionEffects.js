@@ -13,7 +13,7 @@ import {
   useListStagesQuery,
   useListUsersQuery,
 } from '../redux/endpoints/shared';
-import { registerForPush } from '../redux/notifications';
+import { renewPushRegistration } from '../redux/notifications';
 import { connectRealtime } from '../redux/realtime';
 import { useServices } from '../services/ServicesContext';
 
@@ -46,13 +46,12 @@ function useAccountLocale(user, isOnline) {
 function usePushRegistration(user, isOnline) {
   const dispatch = useDispatch();
   const { permission } = usePushPermission();
-  const shouldRegister =
-    user.pushEnabled && isOnline && permission !== null && permission !== 'denied';
+  const shouldRegister = user.pushEnabled && isOnline && permission !== null;
   useEffect(() => {
     if (shouldRegister) {
-      dispatch(registerForPush());
+      dispatch(renewPushRegistration());
     }
-  }, [dispatch, shouldRegister]);
+  }, [dispatch, permission, shouldRegister]);
 }
 
 function useAppIconBadge() {

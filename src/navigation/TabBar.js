@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CountBadge, Icon, Text, Touchable } from '../components';
+import { detectScript } from '../format';
 import { useConversationCounts } from '../hooks/useConversationCounts';
 import { colors, radius, spacing } from '../theme';
 import { getTab } from './tabs';
@@ -10,6 +11,9 @@ function TabButton({ route, isFocused, badgeCount, navigation }) {
   const { t } = useTranslation();
   const { icon, labelKey } = getTab(route.name);
   const color = isFocused ? 'accent' : 'textMuted';
+
+  // At the usual size five Georgian labels run together on a narrow phone.
+  const labelSize = detectScript(t(labelKey)) === 'georgian' ? 10 : undefined;
 
   function handlePress() {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -30,7 +34,7 @@ function TabButton({ route, isFocused, badgeCount, navigation }) {
         <Icon icon={icon} size={23} color={color} />
         {badgeCount > 0 && <CountBadge count={badgeCount} style={styles.badge} />}
       </View>
-      <Text variant="micro" color={color} numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="micro" size={labelSize} color={color} numberOfLines={1} adjustsFontSizeToFit>
         {t(labelKey)}
       </Text>
     </Touchable>

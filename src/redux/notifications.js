@@ -10,6 +10,7 @@ import {
   selectOpenConversationId,
   selectPresentedIds,
 } from './notificationsSlice';
+import { pushPrompted, selectWasPushPrompted } from './preferencesSlice';
 import { selectCurrentUser } from './sessionSlice';
 import { showToast } from './toastSlice';
 
@@ -29,6 +30,17 @@ export function registerForPush() {
     });
     if (token) {
       await dispatch(registerDevice.initiate(token, UNTRACKED));
+    }
+  };
+}
+
+/** Registers without the user asking. Only the first such call on a phone may show a prompt. */
+export function renewPushRegistration() {
+  return async (dispatch, getState, { services }) => {
+    const isPermitted = (await services.push.getPermission()) === 'granted';
+    if (isPermitted || !selectWasPushPrompted(getState())) {
+      dispatch(pushPrompted());
+      await dispatch(registerForPush());
     }
   };
 }

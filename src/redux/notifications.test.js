@@ -10,7 +10,7 @@ import {
 import { createTestStore } from '../../test/testStore';
 import { foregroundChanged } from './connectionSlice';
 import { realtimeConnected, realtimeEventReceived } from './listeners';
-import { registerForPush } from './notifications';
+import { registerForPush, renewPushRegistration } from './notifications';
 import { openConversationChanged } from './notificationsSlice';
 import { selectToast } from './toastSlice';
 
@@ -128,4 +128,15 @@ test.each([
   await store.dispatch(registerForPush());
 
   expect(server.getRequests('POST /devices').map(({ body }) => body)).toEqual(expected);
+});
+
+test('a dismissed permission prompt is not shown again automatically', async () => {
+  const { store, push } = await createNotifiedStore();
+  push.permission = 'undetermined';
+  push.register = jest.fn(async () => null);
+
+  await store.dispatch(renewPushRegistration());
+  await store.dispatch(renewPushRegistration());
+
+  expect(push.register).toHaveBeenCalledTimes(1);
 });

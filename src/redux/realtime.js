@@ -32,9 +32,11 @@ export function connectRealtime() {
   return (dispatch, _getState, { services, apiClient }) => {
     const checkpoint = createCheckpoint();
     let latestProbe = null;
+    let token;
 
-    async function getUrl() {
-      const token = await apiClient.tokenManager.getAccessToken();
+    async function getUrl(isTokenRejected) {
+      const { getAccessToken, refreshAccessToken } = apiClient.tokenManager;
+      token = await (isTokenRejected ? refreshAccessToken(token) : getAccessToken());
       return `${services.apiUrl.replace(/^http/, 'ws')}/ws?token=${token}`;
     }
 
@@ -70,7 +72,7 @@ export function connectRealtime() {
       onDisconnect: probeServer,
     });
     const unsubscribeNetwork = services.network.subscribe((hasNetwork) =>
-      hasNetwork ? client.checkConnection() : client.stop(),
+      hasNetwork ? client.checkConnection() : client.closeConnection(),
     );
     const unsubscribeAppState = services.appState.subscribe((isForeground) => {
       dispatch(foregroundChanged(isForeground));
@@ -83,7 +85,7 @@ export function connectRealtime() {
       latestProbe = null;
       unsubscribeNetwork();
       unsubscribeAppState();
-      client.stop();
+      client.closeConnection();
     };
   };
 }

@@ -80,7 +80,7 @@ test('recovers an event that was lost while the socket stayed open', async () =>
   expect(getListed()).toEqual([reassigned]);
 });
 
-test('reconnects with a new token when the server closes the socket of an expired one', async () => {
+test('reconnects at once, with a new token, when the old one expires', async () => {
   const { server, socket, services, user } = await createConnectedStore();
   const { accessToken } = await services.tokenStorage.load();
   server.setRoutes({
@@ -88,7 +88,7 @@ test('reconnects with a new token when the server closes the socket of an expire
   });
 
   socket.close(4001);
-  await jest.advanceTimersByTimeAsync(2000);
+  await jest.advanceTimersByTimeAsync(0);
 
   expect(socket.connections.map(({ url }) => url.endsWith(accessToken))).toEqual([true, false]);
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { renderScreen } from '../../test/render';
 import { DateTimeField } from '../components';
@@ -27,4 +27,14 @@ test('a chosen date is reported once: after Done on iOS, at once on Android', as
 
   expect(onChange.mock.calls).toEqual([[date]]);
   expect(screen.UNSAFE_queryByType('DateTimePicker')).toBeNull();
+});
+
+test('a render with new callbacks leaves the native picker’s props unchanged', () => {
+  const createPicker = () => <dateTimePicker.Picker onChange={() => {}} onDismiss={() => {}} />;
+  render(createPicker());
+  const { props } = screen.UNSAFE_getByType('DateTimePicker');
+
+  screen.rerender(createPicker());
+
+  expect(screen.UNSAFE_getByType('DateTimePicker').props).toEqual(props);
 });

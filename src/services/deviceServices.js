@@ -5,7 +5,7 @@ import { dateTimePicker } from './dateTimePicker';
 import { files } from './files';
 import { haptics } from './haptics';
 import { layoutDirection } from './layoutDirection';
-import { linking } from './linking';
+import { createLinking } from './linking';
 import { network } from './network';
 import { createPortableServices } from './portableServices';
 import { createPush } from './push';
@@ -21,7 +21,7 @@ export function createDeviceServices() {
     files,
     haptics,
     layoutDirection,
-    linking,
+    linking: createLinking(),
     network,
     push: createPush(),
     tokenStorage,

@@ -5,7 +5,7 @@ import { AppState, BackHandler } from 'react-native';
 
 import { backButton } from './backButton';
 import { haptics } from './haptics';
-import { linking } from './linking';
+import { createLinking } from './linking';
 import { network } from './network';
 import { createPortableServices } from './portableServices';
 import { tokenStorage } from './tokenStorage';
@@ -58,11 +58,23 @@ test('a local network without internet counts as connected', async () => {
 
 test('linking reports the link that started the app, then later ones', async () => {
   Linking.getInitialURL.mockResolvedValue('karwan://first');
-  const reports = await recordReports(linking);
+  const reports = await recordReports(createLinking());
 
   Linking.addEventListener.mock.lastCall[1]({ url: 'karwan://second' });
 
   expect(reports).toEqual(['karwan://first', 'karwan://second']);
+});
+
+test('a link that arrives before sign-in goes to the first subscriber only', async () => {
+  Linking.getInitialURL.mockResolvedValue(null);
+  const linking = createLinking();
+
+  Linking.addEventListener.mock.lastCall[1]({ url: 'karwan://inbox' });
+
+  expect([await recordReports(linking), await recordReports(linking)]).toEqual([
+    ['karwan://inbox'],
+    [],
+  ]);
 });
 
 test('the back button is kept from the navigator while a listener is subscribed', async () => {

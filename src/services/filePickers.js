@@ -3,6 +3,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
+  VideoExportPreset,
 } from 'expo-image-picker';
 
 /**
@@ -26,6 +27,8 @@ export async function pickMedia({ limit = 10, includeVideos = true } = {}) {
     orderedSelection: true,
     // iOS would otherwise hand over HEIC and HEVC files, which the channels refuse.
     preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+    // Without a preset a camera video stays a QuickTime file.
+    videoExportPreset: VideoExportPreset.H264_1280x720,
   });
   return (assets ?? []).map((asset) => ({
     uri: asset.uri,

@@ -1,13 +1,30 @@
 import * as Linking from 'expo-linking';
 
-export const linking = {
-  openUrl: (url) => Linking.openURL(url),
-  openSettings: () => Linking.openSettings(),
+export function createLinking() {
+  let listener = null;
+  let pendingUrl = null;
 
-  /** Calls `listener(url)` for the link that started the app and for each later one. */
-  subscribe(listener) {
-    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
-    Linking.getInitialURL().then((url) => url && listener(url));
-    return () => subscription.remove();
-  },
-};
+  function deliverUrl(url) {
+    pendingUrl = listener ? null : url;
+    listener?.(url);
+  }
+
+  Linking.addEventListener('url', ({ url }) => deliverUrl(url));
+  Linking.getInitialURL().then((url) => url && deliverUrl(url));
+
+  return {
+    openUrl: (url) => Linking.openURL(url),
+    openSettings: () => Linking.openSettings(),
+
+    /** Reports each link once. One that arrives before sign-in waits for the subscriber. */
+    subscribe(nextListener) {
+      listener = nextListener;
+      if (pendingUrl) {
+        deliverUrl(pendingUrl);
+      }
+      return () => {
+        listener = null;
+      };
+    },
+  };
+}

@@ -80,6 +80,13 @@ async function dismissConversation(conversationId) {
   );
 }
 
+async function setBadgeCount(count) {
+  // On Android a count of zero would dismiss every notification, reminders included.
+  if (count > 0 || Platform.OS !== 'android') {
+    await Notifications.setBadgeCountAsync(count);
+  }
+}
+
 /** The PushService. It has no vendor: notifications arrive on the socket and display locally. */
 export function createPush() {
   Notifications.setNotificationHandler({
@@ -98,6 +105,6 @@ export function createPush() {
     dismissConversation,
     dismissAll: () => Notifications.dismissAllNotificationsAsync(),
     getPermission,
-    setBadgeCount: (count) => Notifications.setBadgeCountAsync(count),
+    setBadgeCount,
   };
 }

@@ -15,6 +15,7 @@ jest.mock('expo-notifications', () => ({
   getPresentedNotificationsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
+  setBadgeCountAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }));
@@ -104,4 +105,13 @@ test('dismissConversation leaves the notifications of other conversations', asyn
   await push.dismissConversation('chat');
 
   expect(Notifications.dismissNotificationAsync.mock.calls).toEqual([['first']]);
+});
+
+test('a badge count of zero is not sent to Android', async () => {
+  await push.setBadgeCount(3);
+  await push.setBadgeCount(0);
+
+  expect(Notifications.setBadgeCountAsync.mock.calls.flat()).toEqual(
+    Platform.select({ android: [3], ios: [3, 0] }),
+  );
 });

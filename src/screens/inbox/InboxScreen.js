@@ -33,7 +33,6 @@ export function InboxScreen() {
     <Screen header={<InboxHeader />}>
       {hasControls && (
         <>
-          {' '}
           <SearchField
             value={searchInput}
             placeholder={t('searchPlaceholder')}

@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { createChannel, createConversation, createList, createUser } from '../../../test/factories';
 import { createErrorResponse } from '../../../test/fakeServer';
 import { renderScreen } from '../../../test/render';
 import { stopApp } from '../../../test/testStore';
+import { queueMessage } from '../../redux/outbox';
 import { InboxScreen } from './InboxScreen';
 
 const LATER = '2027-01-09T10:00:00Z';
@@ -49,6 +50,20 @@ describe('rows', () => {
     await renderInbox([createConversation({ lastSnippet: '', lastContentType: 'voice' })]);
 
     expect(await screen.findByText('Voice message')).toBeOnTheScreen();
+  });
+
+  test('a row says so when a queued reply could not be sent', async () => {
+    const conversation = createConversation();
+    const routes = {
+      'POST /conversations/:id/messages': createErrorResponse(409, 'window_closed'),
+    };
+    const { store } = await renderInbox([conversation], { routes });
+
+    await act(async () =>
+      store.dispatch(queueMessage({ conversationId: conversation.id, text: 'Yes' })),
+    );
+
+    expect(await within(await findRow()).findByText('Not sent')).toBeOnTheScreen();
   });
 
   test('a tap opens the conversation', async () => {

@@ -32,6 +32,7 @@ export function ConversationList({ filter, channelId, searchText, onShowAll }) {
   const [conversationToDelete, setConversationToDelete] = useState(null);
   const actions = useRowActions(setConversationToDelete);
   const setOpenRow = useSingleOpenRow();
+  const [isScrollEnabled, setIsScrollEnabled] = useState(true);
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
@@ -44,6 +45,7 @@ export function ConversationList({ filter, channelId, searchText, onShowAll }) {
         showsWait={filter === 'needs_reply'}
         actions={actions}
         onSwipeStart={setOpenRow}
+        setScrollEnabled={setIsScrollEnabled}
       />
     ),
     [actions, filter, setOpenRow],
@@ -61,6 +63,7 @@ export function ConversationList({ filter, channelId, searchText, onShowAll }) {
         header={isUnfiltered ? <SetupChecklist /> : null}
         empty={<InboxEmptyState listArgs={listArgs} onShowAll={onShowAll} />}
         renderItem={renderItem}
+        scrollEnabled={isScrollEnabled}
         onScrollBeginDrag={() => setOpenRow(null)}
       />
       <DeleteConversationSheet

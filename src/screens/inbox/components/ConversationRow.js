@@ -1,15 +1,18 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Clock from 'lucide-react-native/icons/clock';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { Avatar, Badge, CountBadge, Icon, Text } from '../../../components';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useFormat } from '../../../hooks/useFormat';
 import { useNow } from '../../../hooks/useNow';
 import { useUser } from '../../../hooks/useSharedData';
+import { selectHasFailedMessage } from '../../../redux/outbox';
 import { colors, spacing } from '../../../theme';
 
 function RowTime({ conversation, showsWait }) {
@@ -83,6 +86,9 @@ function Assignee({ assigneeId }) {
 
 function StatusBadge({ conversation }) {
   const { t } = useTranslation('inbox');
+  if (useSelector((state) => selectHasFailedMessage(state, conversation.id))) {
+    return <Badge tone="danger" icon={CircleAlert} label={t('conversation:statuses.failed')} />;
+  }
   if (conversation.pendingDraftId) {
     return <Badge tone="warning" icon={Clock} label={t('filters.awaiting_approval')} />;
   }

@@ -1,7 +1,7 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
-import { memo, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SwipeRow } from 'react-native-swipe-list-view';
@@ -85,6 +85,7 @@ export const SwipeableRow = memo(function SwipeableRow({
   showsWait,
   actions,
   onSwipeStart,
+  setScrollEnabled,
 }) {
   const { haptics } = useServices();
   const swipeProps = useIsRightToLeft() ? RIGHT_TO_LEFT_PROPS : LEFT_TO_RIGHT_PROPS;
@@ -94,6 +95,12 @@ export const SwipeableRow = memo(function SwipeableRow({
   const isSwipingRef = useRef(false);
   // The buttons mount only while they can be seen, which halves the cost of a row.
   const [isRevealed, setIsRevealed] = useState(false);
+
+  // SwipeRow does not give scrolling back when a live update removes it during a swipe.
+  useEffect(
+    () => (isRevealed ? () => setScrollEnabled(true) : undefined),
+    [isRevealed, setScrollEnabled],
+  );
 
   function handleSwipeStart() {
     isSwipingRef.current = true;
@@ -114,6 +121,7 @@ export const SwipeableRow = memo(function SwipeableRow({
     <SwipeRow
       ref={rowRef}
       {...swipeProps}
+      setScrollEnabled={setScrollEnabled}
       swipeGestureBegan={handleSwipeStart}
       onRowOpen={() => haptics.playSelection()}
       swipeGestureEnded={handleSwipeEnd}
