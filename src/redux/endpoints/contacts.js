@@ -1,5 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
+import { EXPORT_TIMEOUT_MS } from '../../api/client';
 import { api } from '../api';
 import { selectCachedQueries } from '../cacheUpdates';
 import { createEntityCache } from '../entityCache';
@@ -81,7 +82,9 @@ export const contactsApi = api.injectEndpoints({
       query: (file) => ({ url: '/contacts/import', method: 'POST', file }),
       invalidatesTags: [LIST_TAG],
     }),
-    exportContacts: build.mutation({ query: () => ({ url: '/contacts/export', method: 'POST' }) }),
+    exportContacts: build.mutation({
+      query: () => ({ url: '/contacts/export', method: 'POST', timeout: EXPORT_TIMEOUT_MS }),
+    }),
     extractCard: build.mutation({
       query: ({ file, onProgress }) => ({
         url: '/cards/extract',

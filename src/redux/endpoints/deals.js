@@ -1,3 +1,4 @@
+import { EXPORT_TIMEOUT_MS } from '../../api/client';
 import { api } from '../api';
 import { compareTimestamps } from '../cacheUpdates';
 import { createEntityCache } from '../entityCache';
@@ -90,7 +91,9 @@ export const dealsApi = api.injectEndpoints({
         }
       },
     }),
-    exportDeals: build.mutation({ query: () => ({ url: '/deals/export', method: 'POST' }) }),
+    exportDeals: build.mutation({
+      query: () => ({ url: '/deals/export', method: 'POST', timeout: EXPORT_TIMEOUT_MS }),
+    }),
   }),
 });
 
