@@ -31,8 +31,8 @@ test('the form and a scheduled campaign', async ({ openApp, saveScreenshot }) =>
   await app.page.waitForResponse((response) => response.request().postData()?.includes('{name}'));
   await saveScreenshot(app, 'form-message');
 
-  await app.getButton(t('stages.new')).tap();
-  await app.getButton(t('stages.qualified')).tap();
+  await tapRow(app, t('campaigns:audience.filters.activity'));
+  await app.getButton(t('campaigns:audience.activeWithin', { count: 30 })).tap();
   await app.getButton(t('campaigns:schedule.later')).tap();
   await app.getText(t('campaigns:reach.missing.chat')).scrollIntoViewIfNeeded();
   await saveScreenshot(app, 'form-audience');

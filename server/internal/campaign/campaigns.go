@@ -6,15 +6,12 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"karwan/api"
 	"karwan/internal/apperror"
 	"karwan/internal/database"
 	"karwan/internal/model"
 )
-
-var updateLock = clause.Locking{Strength: "NO KEY UPDATE"}
 
 var newestFirst = database.TimeOrder[Campaign]{
 	TimeColumn: "created_at",
@@ -64,7 +61,7 @@ func (s *Service) GetCampaign(ctx context.Context, organizationID, campaignID uu
 // CancelCampaign skips every recipient whose message is not queued yet. Cancelling again changes nothing.
 func (s *Service) CancelCampaign(ctx context.Context, actor model.Actor, campaignID uuid.UUID) (api.Campaign, error) {
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		campaign, err := database.GetByID[Campaign](tx.Clauses(updateLock), "campaign", actor.OrganizationID, campaignID)
+		campaign, err := database.GetByID[Campaign](tx.Clauses(database.UpdateLock), "campaign", actor.OrganizationID, campaignID)
 		if err != nil {
 			return err
 		}

@@ -83,18 +83,18 @@ func (s *Service) queueBatches(ctx context.Context, campaign Campaign) error {
 // queueBatch fills the channel's queue up to maxQueuedMessages, and stops with a rate_limited error at the channel's rate.
 func (s *Service) queueBatch(ctx context.Context, campaign Campaign) error {
 	db := s.DB.WithContext(ctx)
-	source, err := database.GetByID[model.Channel](db, "channel", campaign.OrganizationID, campaign.ChannelID)
-	if err != nil || source.Status != api.ChannelStatusConnected {
-		return err
-	}
 	var recipients []Recipient
-	err = db.Raw(`
+	err := db.Raw(`
 		SELECT * FROM campaign_recipients WHERE campaign_id = ? AND status = 'pending' ORDER BY id LIMIT GREATEST(0, ? - (
 			SELECT count(*) FROM campaign_recipients
 			WHERE status = 'queued' AND message_id IS NOT NULL
 				AND campaign_id IN (SELECT id FROM campaigns WHERE organization_id = ? AND channel_id = ?)
 		))`, campaign.ID, maxQueuedMessages, campaign.OrganizationID, campaign.ChannelID).Scan(&recipients).Error
-	if err != nil {
+	if len(recipients) == 0 || err != nil {
+		return err
+	}
+	source, err := database.GetByID[model.Channel](db, "channel", campaign.OrganizationID, campaign.ChannelID)
+	if err != nil || source.Status != api.ChannelStatusConnected {
 		return err
 	}
 	limit := ratelimit.Limit{Name: "campaign", Rate: messagesPerMinute[source.Type], Burst: maxQueuedMessages, Period: time.Minute}

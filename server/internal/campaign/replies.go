@@ -26,7 +26,7 @@ type delivery struct {
 
 // IsOptOut is the inbox.ResponseExemption that keeps the AI from answering a stop word.
 func IsOptOut(change *inbox.Change, message model.Message) (bool, error) {
-	command := parseCommand(message.Text, change.Conversation.ChannelType)
+	command := parseCommand(message, change.Conversation.ChannelType)
 	if !slices.Contains(stopWords, command) && !slices.Contains(cancelWords, command) {
 		return false, nil
 	}
@@ -82,7 +82,7 @@ func findPrecedingDelivery(deliveries []delivery, received inbox.CustomerMessage
 }
 
 func (d delivery) isOptOut(received inbox.CustomerMessage) bool {
-	command := parseCommand(received.Message.Text, received.Conversation.ChannelType)
+	command := parseCommand(received.Message, received.Conversation.ChannelType)
 	return slices.Contains(stopWords, command) || (slices.Contains(cancelWords, command) && d.isFirstReply(received.Message))
 }
 

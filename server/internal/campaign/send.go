@@ -53,7 +53,7 @@ func (s *Service) queueMessage(ctx context.Context, campaign Campaign, source mo
 		outbound.Details.UnsubscribeURL = s.buildUnsubscribeURL(recipient.ID)
 	}
 	_, err = s.inbox.ChangeContactConversation(ctx, source, contact.ID, content.Subject, func(change *inbox.Change) error {
-		locked, err := database.FindOne[Recipient](recipient.selectUnchanged(change.Tx).Clauses(updateLock))
+		locked, err := database.FindOne[Recipient](recipient.selectUnchanged(change.Tx).Clauses(database.UpdateLock))
 		if locked == nil || err != nil {
 			return cmp.Or(err, errRecipientChanged)
 		}

@@ -1,12 +1,14 @@
 package campaign
 
 import (
+	"cmp"
 	"slices"
 	"strings"
 	"unicode"
 
 	"karwan/api"
 	"karwan/internal/language"
+	"karwan/internal/model"
 )
 
 // maxCommandBytes spares ordinary messages the cost of normalization.
@@ -23,14 +25,15 @@ var (
 	// cancelWords can also be about an order, so they opt out only as the first reply to a campaign.
 	cancelWords = api.ToArray([]string{"cancel", "إلغاء", "هەڵوەشاندنەوە", "iptal", "ret", "გაუქმება"}, normalizeCommand)
 
-	courtesyWords = api.ToArray([]string{"please", "رجاء", "رجاءً", "تکایە", "lütfen", "გთხოვთ"}, language.NormalizeText)
+	courtesyWords = api.ToArray([]string{"please", "رجاء", "لطفًا", "تکایە", "lütfen", "გთხოვთ"}, language.NormalizeText)
 )
 
 // parseCommand returns a short message in the form of stopWords, and an empty string for a long one.
-// Of an e-mail it reads the first paragraph, because a signature can follow.
-func parseCommand(text string, channelType api.ChannelType) string {
+// Of an e-mail it reads the first paragraph, because a signature can follow, or else the subject.
+func parseCommand(message model.Message, channelType api.ChannelType) string {
+	text := message.Text
 	if channelType == api.ChannelTypeEmail {
-		text, _, _ = strings.Cut(strings.TrimSpace(text), "\n\n")
+		text, _, _ = strings.Cut(cmp.Or(strings.TrimSpace(text), message.Details.Subject), "\n\n")
 	}
 	if len(text) > maxCommandBytes {
 		return ""

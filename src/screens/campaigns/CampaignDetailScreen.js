@@ -1,13 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  Card,
-  QueryContent,
-  Screen,
-  ScrollContent,
-  SectionTitle,
-  StackHeader,
-} from '../../components';
+import { QueryContent, Screen, ScrollContent, SectionTitle, StackHeader } from '../../components';
 import { useGetCampaignQuery } from '../../redux/endpoints/campaigns';
 import { AudienceSummary } from './components/AudienceSummary';
 import { CancelButton } from './components/CancelButton';
@@ -27,9 +20,7 @@ export function CampaignDetailScreen({ route }) {
             <ProgressCard campaign={campaign} />
             {campaign.sentCount > 0 && <ResultsCard campaign={campaign} />}
             <SectionTitle title={t('message.title')} />
-            <Card>
-              <MessageSample subject={campaign.subject} text={campaign.text} />
-            </Card>
+            <MessageSample subject={campaign.subject} text={campaign.text} />
             <SectionTitle title={t('audience.title')} />
             <AudienceSummary campaign={campaign} />
             {isUnfinished(campaign) && <CancelButton campaignId={campaign.id} />}
