@@ -13,7 +13,9 @@ CREATE INDEX knowledge_entries_title ON knowledge_entries (organization_id, titl
 -- An instance retrains its cached reply model when the organization's version differs from the model's.
 CREATE TABLE knowledge_versions (
     organization_id uuid PRIMARY KEY REFERENCES organizations,
-    version bigint NOT NULL
+    version bigint NOT NULL,
+    -- The last change other than feedback. A model older than this must not be used.
+    min_version bigint NOT NULL
 );
 
 CREATE TABLE learned_examples (

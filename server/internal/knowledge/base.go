@@ -3,6 +3,7 @@ package knowledge
 import (
 	"context"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -10,6 +11,8 @@ import (
 	"karwan/api"
 	"karwan/internal/knowledge/matcher"
 )
+
+const loadTimeout = 30 * time.Second
 
 // Base is an immutable copy of an organization's entries with the matcher trained on them. The
 // matcher's entry indexes are those of Entries.
@@ -48,15 +51,42 @@ func (b *Base) estimateSizeBytes() int {
 	return size
 }
 
-// GetBase returns the organization's current knowledge. It costs one query while nothing has changed.
-// Do not call it inside a transaction, which would hold its connection during training.
+// baseVersions is an organization's row of knowledge_versions, or zero when it has none.
+type baseVersions struct {
+	Version    int64
+	MinVersion int64
+}
+
+// GetBase returns the organization's current entries. Its matcher lacks the latest feedback while a
+// new one trains. It costs one query while nothing has changed. Do not call it inside a transaction,
+// which would hold its connection during training.
 func (s *Service) GetBase(ctx context.Context, organizationID uuid.UUID) (*Base, error) {
-	db := s.DB.WithContext(ctx)
-	var version int64
-	if err := db.Raw("SELECT version FROM knowledge_versions WHERE organization_id = ?", organizationID).Scan(&version).Error; err != nil {
+	versions, err := loadVersions(s.DB.WithContext(ctx), organizationID)
+	if err != nil {
 		return nil, err
 	}
-	return s.cache.getOrBuild(organizationID, version, func() (*Base, error) { return loadBase(db, organizationID) })
+	return s.cache.getOrRefresh(organizationID, versions, func() (*Base, error) {
+		// A refresh outlives the request that starts it.
+		loadCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), loadTimeout)
+		defer cancel()
+		return loadBase(s.DB.WithContext(loadCtx), organizationID)
+	})
+}
+
+// getLatestBase is GetBase, except that it waits for a matcher with the latest feedback.
+func (s *Service) getLatestBase(ctx context.Context, organizationID uuid.UUID) (*Base, error) {
+	db := s.DB.WithContext(ctx)
+	versions, err := loadVersions(db, organizationID)
+	if err != nil {
+		return nil, err
+	}
+	return s.cache.getOrBuild(organizationID, versions.Version, func() (*Base, error) { return loadBase(db, organizationID) })
+}
+
+func loadVersions(db *gorm.DB, organizationID uuid.UUID) (baseVersions, error) {
+	var versions baseVersions
+	err := db.Raw("SELECT version, min_version FROM knowledge_versions WHERE organization_id = ?", organizationID).Scan(&versions).Error
+	return versions, err
 }
 
 func loadBase(db *gorm.DB, organizationID uuid.UUID) (*Base, error) {

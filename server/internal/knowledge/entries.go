@@ -95,12 +95,13 @@ func LoadEntry(db *gorm.DB, organizationID, entryID uuid.UUID) (*Entry, error) {
 	return database.GetByID[Entry](selectEntries(db), "knowledge entry", organizationID, entryID)
 }
 
-// MarkChanged makes every instance retrain the organization's matcher once tx commits. Until then
-// it blocks other changes to the organization's knowledge.
+// MarkChanged makes every instance retrain the organization's matcher before its next match, once tx
+// commits. Until then it blocks other changes to the organization's knowledge.
 func MarkChanged(tx *gorm.DB, organizationID uuid.UUID) error {
 	return tx.Exec(`
-		INSERT INTO knowledge_versions (organization_id, version) VALUES (?, 1)
-		ON CONFLICT (organization_id) DO UPDATE SET version = knowledge_versions.version + 1`, organizationID).Error
+		INSERT INTO knowledge_versions (organization_id, version, min_version) VALUES (?, 1, 1)
+		ON CONFLICT (organization_id) DO UPDATE
+		SET version = knowledge_versions.version + 1, min_version = knowledge_versions.version + 1`, organizationID).Error
 }
 
 func (s *Service) changeKnowledge(ctx context.Context, organizationID uuid.UUID, apply func(tx *gorm.DB) error) error {

@@ -85,11 +85,14 @@ func (s *Service) learnFromFeedback(ctx context.Context, organizationID uuid.UUI
 	if err != nil || len(pending) == 0 {
 		return err
 	}
-	base, err := s.GetBase(ctx, organizationID)
+	base, err := s.getLatestBase(ctx, organizationID)
 	if err != nil {
 		return err
 	}
-	err = s.changeKnowledge(ctx, organizationID, func(tx *gorm.DB) error {
+	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := markFeedbackLearned(tx, organizationID); err != nil {
+			return err
+		}
 		for _, example := range pending {
 			if err := tx.Model(&example).Update("base_confidence", base.GetBaseConfidence(example.EntryID, example.Text)).Error; err != nil {
 				return err
@@ -103,8 +106,15 @@ func (s *Service) learnFromFeedback(ctx context.Context, organizationID uuid.UUI
 	if err != nil {
 		return err
 	}
-	_, err = s.GetBase(ctx, organizationID)
+	_, err = s.getLatestBase(ctx, organizationID)
 	return err
+}
+
+// markFeedbackLearned is MarkChanged, except that the previous matcher stays in use during retraining.
+func markFeedbackLearned(tx *gorm.DB, organizationID uuid.UUID) error {
+	return tx.Exec(`
+		INSERT INTO knowledge_versions (organization_id, version, min_version) VALUES (?, 1, 0)
+		ON CONFLICT (organization_id) DO UPDATE SET version = knowledge_versions.version + 1`, organizationID).Error
 }
 
 // GetBaseConfidence returns the matcher.Feedback.BaseConfidence of a decision on the entry for text.

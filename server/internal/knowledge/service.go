@@ -20,7 +20,7 @@ type Service struct {
 
 // NewService returns the service and registers its jobs.
 func NewService(resources infra.Resources) *Service {
-	service := &Service{Resources: resources, cache: newBaseCache(maxCacheBytes)}
+	service := &Service{Resources: resources, cache: newBaseCache(maxCacheBytes, resources.Logger)}
 	resources.Jobs.Handle(learnJob, service.learnFromFeedback)
 	resources.Jobs.HandlePeriodic("knowledge:recover", 30*time.Second, service.enqueuePendingFeedback)
 	return service

@@ -51,3 +51,7 @@ func TestIsPersonRequest_IgnoresOtherMentionsOfPeople(t *testing.T) {
 		assert.False(t, language.IsPersonRequest(language.SplitWords(text)), text)
 	}
 }
+
+func TestTrimText_RemovesInvisibleCharactersAtBothEnds(t *testing.T) {
+	assert.Equal(t, "a\u200bb", language.TrimText("\ufeff\u200f a\u200bb\u2060\u200b\n"))
+}

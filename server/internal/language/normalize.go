@@ -20,7 +20,10 @@ var letterVariants = map[rune]rune{
 	'ۆ': 'و', 'ڕ': 'ر', 'ڵ': 'ل', 'ڤ': 'ف',
 }
 
-const tatweel = 'ـ'
+const (
+	tatweel         = 'ـ'
+	zeroWidthSpaces = "\u200b\u2060\ufeff"
+)
 
 // NormalizeText folds case, marks, letter variants, digits and white space, so that equivalent
 // spellings compare equal. Stored search_text columns hold its result: changing it needs a migration.
@@ -59,11 +62,11 @@ func SanitizeText(text string) string {
 	return strings.ReplaceAll(strings.ToValidUTF8(text, "\uFFFD"), "\x00", "")
 }
 
-// TrimText removes surrounding white space, and the invisible direction marks that come with text
-// pasted from a right-to-left app.
+// TrimText removes surrounding white space, zero-width spaces, and the invisible direction marks that
+// come with text pasted from a right-to-left app.
 func TrimText(text string) string {
 	return strings.TrimFunc(text, func(character rune) bool {
-		return unicode.IsSpace(character) || unicode.Is(unicode.Bidi_Control, character)
+		return unicode.IsSpace(character) || unicode.Is(unicode.Bidi_Control, character) || strings.ContainsRune(zeroWidthSpaces, character)
 	})
 }
 

@@ -32,6 +32,11 @@ func (s shop) waitForLearnedExample(entry api.KnowledgeEntry) api.LearnedExample
 	return examples[0]
 }
 
+// waitForRetraining waits until the confidence for text differs from previousConfidence.
+func (s shop) waitForRetraining(text string, previousConfidence float64) {
+	s.WaitUntil("the matcher is retrained", func() bool { return s.matchText(text).Confidence != previousConfidence })
+}
+
 // countFeedback also counts what the learning job has not taken yet, which the API does not list.
 func (s shop) countFeedback() (count int64) {
 	require.NoError(s.t, s.DB.Table("learned_examples").Count(&count).Error)
@@ -44,6 +49,7 @@ func TestLearning_ApprovedQuestionIsAnsweredNextTime(t *testing.T) {
 	shop.postDraftAction(draft, "approve", nil).RequireSuccess()
 
 	require.Equal(t, unsureQuestion, shop.waitForLearnedExample(entry).Text)
+	shop.waitForRetraining(unsureQuestion, draft.Confidence)
 	require.Equal(t, deliveryAnswer, shop.getLastMessage(shop.askQuestion("Nino", "can you deliver a piano")).Text)
 }
 
@@ -62,6 +68,7 @@ func TestLearning_DiscardLowersConfidence(t *testing.T) {
 	shop.postDraftAction(draft, "discard", nil).RequireSuccess()
 
 	require.False(t, shop.waitForLearnedExample(entry).Positive)
+	shop.waitForRetraining(unsureQuestion, draft.Confidence)
 	require.Less(t, shop.matchText(unsureQuestion).Confidence, draft.Confidence)
 }
 
@@ -70,23 +77,20 @@ func TestLearning_ChosenEntryAnswersNextTime(t *testing.T) {
 	chosen := shop.createEntry("Heavy goods", "We have a crane.", "Can you lift heavy goods?")
 
 	shop.postDraftAction(draft, "choose-answer", api.AnswerChoice{EntryID: chosen.ID}).RequireSuccess()
-	shop.waitForLearnedExample(chosen)
+	shop.WaitUntil("the question is answered", func() bool { return shop.matchText(unsureQuestion).HoldReason == nil })
 
-	match := shop.matchText(unsureQuestion)
-	require.Equal(t, "We have a crane.", match.Text)
-	require.Nil(t, match.HoldReason)
+	require.Equal(t, "We have a crane.", shop.matchText(unsureQuestion).Text)
 }
 
 func TestLearning_ReplyMarkedWrongIsNotSentAgain(t *testing.T) {
 	shop := startShop(t, api.ChannelTypeTelegram)
-	entry := shop.createEntry("Delivery", deliveryAnswer, deliveryQuestion)
+	shop.createEntry("Delivery", deliveryAnswer, deliveryQuestion)
 	reply := shop.getLastMessage(shop.askQuestion("Dara", "What does shipping cost?"))
 
 	marked := testserver.Decode[api.Message](shop.Agent.Post("/messages/"+reply.ID.String()+"/mark-wrong", nil))
-	shop.waitForLearnedExample(entry)
 
 	require.True(t, marked.MarkedWrong)
-	require.NotNil(t, shop.matchText("What does shipping cost?").HoldReason)
+	shop.WaitUntil("the answer is held", func() bool { return shop.matchText("What does shipping cost?").HoldReason != nil })
 }
 
 func TestMarkReplyWrong_RejectsCustomerMessage(t *testing.T) {
@@ -118,7 +122,7 @@ func TestLearning_QuestionWithoutSubjectNeverBecomesExample(t *testing.T) {
 }
 
 func TestLearning_ReachesCacheOfAnotherInstance(t *testing.T) {
-	shop, entry, draft := startWithUnsureDraft(t)
+	shop, _, draft := startWithUnsureDraft(t)
 	otherInstance := shop.startOtherInstance()
 	getConfidence := func() float64 {
 		base, err := otherInstance.GetBase(t.Context(), shop.Organization.ID)
@@ -128,9 +132,8 @@ func TestLearning_ReachesCacheOfAnotherInstance(t *testing.T) {
 	require.Less(t, getConfidence(), 0.8)
 
 	shop.postDraftAction(draft, "approve", nil).RequireSuccess()
-	shop.waitForLearnedExample(entry)
 
-	require.Greater(t, getConfidence(), 0.8)
+	shop.WaitUntil("the other instance is retrained", func() bool { return getConfidence() > 0.8 })
 }
 
 // startOtherInstance wires a second instance on the same database, and runs none of its jobs.
