@@ -43,3 +43,14 @@ func TestFillForContact_GivesTemplateOneLineValuesThatAreNotEmpty(t *testing.T) 
 
 	require.Equal(t, []string{genericName.Ar, "-", "two lines"}, content.fillForContact(model.Contact{}).Template.Values)
 }
+
+func FuzzFillForContact(f *testing.F) {
+	f.Add("{name}", "")
+	f.Add("{name}, {title} {company", "Dara\r\nAziz")
+	f.Fuzz(func(t *testing.T, text, name string) {
+		actual := Content{Subject: "{name}" + text, Text: text}.fillForContact(model.Contact{Name: name})
+
+		require.NotEmpty(t, actual.Text)
+		require.Regexp(t, `^[^\r\n]+$`, actual.Subject)
+	})
+}
