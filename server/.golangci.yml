@@ -3,10 +3,11 @@ run:
   allow-parallel-runners: true
 linters:
   default: standard
-  enable: [bodyclose, errorlint, exhaustruct, forbidigo, revive, unconvert, usestdlibvars]
+  enable: [bodyclose, errorlint, exhaustruct_v5, forbidigo, revive, unconvert, usestdlibvars]
   settings:
-    exhaustruct:
-      include: ['karwan/internal/language\.Translation']
+    exhaustruct_v5:
+      explicit-mode: true
+      enforce-patterns: ['karwan/internal/language\.Translation']
     forbidigo:
       analyze-types: true
       forbid:

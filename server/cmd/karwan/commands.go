@@ -74,7 +74,9 @@ func runServe(ctx context.Context, arguments []string) error {
 	group.Go(func() error { return server.Run(ctx) })
 	group.Go(func() error { return app.ListenAndServe(ctx, "HTTP_ADDR", settings.HTTPAddr, server.Router) })
 	if settings.MetricsAddr != "" {
-		group.Go(func() error { return app.ListenAndServe(ctx, "METRICS_ADDR", settings.MetricsAddr, server.NewMetricsHandler()) })
+		group.Go(func() error {
+			return app.ListenAndServe(ctx, "METRICS_ADDR", settings.MetricsAddr, server.NewMetricsHandler())
+		})
 	}
 	return errors.Join(group.Wait(), server.Close())
 }

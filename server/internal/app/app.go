@@ -71,7 +71,7 @@ func New(ctx context.Context, config config.Config, options Options) (*App, erro
 	if err := app.connectResources(ctx); err != nil {
 		return nil, errors.Join(err, app.Close())
 	}
-	if err := app.wireServices(ctx); err != nil {
+	if err := app.wireServices(); err != nil {
 		return nil, errors.Join(err, app.Close())
 	}
 	return app, nil
@@ -86,7 +86,7 @@ func (a *App) Run(ctx context.Context) error {
 	return group.Wait()
 }
 
-func (a *App) wireServices(ctx context.Context) (err error) {
+func (a *App) wireServices() (err error) {
 	if a.Media, err = media.NewStore(a.Resources, a.config.StorageDir); err != nil {
 		return err
 	}

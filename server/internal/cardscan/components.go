@@ -112,7 +112,8 @@ func scoreProjection(components []component, angle float64) float64 {
 	}
 	score := 0.0
 	for row := rowDistance; row < len(profile); row++ {
-		score += math.Pow(profile[row]-profile[row-rowDistance], 2)
+		difference := profile[row] - profile[row-rowDistance]
+		score += difference * difference
 	}
 	return score
 }

@@ -66,11 +66,11 @@ func deleteRedisKeys(t testing.TB, pattern string) {
 	defer client.Close()
 
 	ctx := context.Background()
-	for keys := client.Scan(ctx, 0, pattern, 1000).Iterator(); keys.Next(ctx); {
-		require.NoError(t, client.Del(ctx, keys.Val()).Err())
+	for key := range client.Scan(ctx, 0, pattern, 1000).Iterator().Vals(ctx) {
+		require.NoError(t, client.Del(ctx, key).Err())
 	}
-	for queues := client.SScan(ctx, "asynq:queues", 0, pattern, 1000).Iterator(); queues.Next(ctx); {
-		require.NoError(t, client.SRem(ctx, "asynq:queues", queues.Val()).Err())
+	for queue := range client.SScan(ctx, "asynq:queues", 0, pattern, 1000).Iterator().Vals(ctx) {
+		require.NoError(t, client.SRem(ctx, "asynq:queues", queue).Err())
 	}
 }
 
