@@ -19,7 +19,7 @@ import (
 const (
 	historyDayCount = 90
 	// historyEndAge keeps the history older than every step of chats.json.
-	historyEndAge   = 31 * time.Hour
+	historyEndAge   = 25 * time.Hour
 	insertBatchSize = 500
 )
 
@@ -92,7 +92,7 @@ func (s *seeder) loadHistoryInputs(db *gorm.DB) (*history, error) {
 	year, month, day := time.Now().In(s.location).Date()
 	h := &history{
 		random: rand.New(rand.NewPCG(1, 0)), knowledge: s.knowledge,
-		today: time.Date(year, month, day, 0, 0, 0, 0, s.location), end: time.Now().Add(-historyEndAge),
+		today: time.Date(year, month, day, 0, 0, 0, 0, s.location), end: time.Now().Add(-max(historyEndAge, s.getNightAge())),
 	}
 	var scripts []script
 	err := errors.Join(

@@ -12,7 +12,7 @@ const (
 	// maxSalePause is the longest time between two steps of a sale.
 	maxSalePause = 20 * time.Hour
 	// staleDealAge is how long after its last message the seller marks a deal Lost.
-	staleDealAge = 14 * 24 * time.Hour
+	staleDealAge = 28 * 24 * time.Hour
 )
 
 type price struct {

@@ -8,6 +8,8 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"karwan/api"
+	"karwan/internal/campaign"
+	"karwan/internal/model"
 	"karwan/test/testserver"
 )
 
@@ -100,6 +102,21 @@ func TestReport_CoversExactlyADayOnWhichClocksChange(t *testing.T) {
 			require.Equal(t, 2, actual.PreviousMessageCount)
 		})
 	}
+}
+
+func TestReport_ListsTheCampaignsThatStartedInTheRange(t *testing.T) {
+	f := startFixture(t)
+	for name, offset := range map[string]time.Duration{"day before": -time.Hour, "same day": 0, "day after": 24 * time.Hour} {
+		require.NoError(t, f.DB.Create(&campaign.Campaign{
+			ID: model.NewID(), OrganizationID: f.Organization.ID, UserID: f.Manager.User.ID, Name: name,
+			ChannelID: f.channel.ID, ChannelType: f.channel.Type, State: api.CampaignStateCompleted, ScheduledAt: startTime.Add(offset),
+		}).Error)
+	}
+
+	actual := f.getDayReport().Campaigns
+
+	require.Len(t, actual, 1)
+	require.Equal(t, "same day", actual[0].Name)
 }
 
 func TestReport_AcceptsTwoYears(t *testing.T) {

@@ -2,7 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { subDays } from 'date-fns/subDays';
 
-export const PRESET_DAY_COUNTS = { today: 1, week: 7, month: 30, quarter: 90 };
+export const PRESET_DAY_COUNTS = { today: 1, week: 7, month: 30 };
 const MAX_DAY_COUNT = 731;
 
 /** The calendar day in `timeZone` at `instant`, as a Date at the phone's own midnight. */

@@ -29,7 +29,7 @@ export function AiEventRow({ event: { kind, confidence, text, userId, crmChange,
   const describeCrmChange = useCrmChangeText();
   const user = useUser(userId);
   const { icon, color, backgroundColor } = APPEARANCES[kind];
-  const description = crmChange ? describeCrmChange(crmChange) : text;
+
   return (
     <View accessible style={styles.row}>
       <View style={styles.track}>
@@ -40,7 +40,9 @@ export function AiEventRow({ event: { kind, confidence, text, userId, crmChange,
       </View>
       <View style={styles.content}>
         <View style={styles.heading}>
-          <Text weight="semibold">{t(`activity.kinds.${kind}`)}</Text>
+          <Text weight="semibold">
+            {crmChange ? describeCrmChange(crmChange) : t(`activity.kinds.${kind}`)}
+          </Text>
           {confidence !== null && (
             <Badge
               tone="ai"
@@ -52,10 +54,10 @@ export function AiEventRow({ event: { kind, confidence, text, userId, crmChange,
         <Text variant="caption" color="textMuted">
           {joinParts([formatDateTime(at), user?.displayName])}
         </Text>
-        {Boolean(description) && (
-          <Card style={styles.description}>
+        {Boolean(text) && (
+          <Card style={styles.reply}>
             <Text size={14} color="textSecondary" align="content">
-              {description}
+              {text}
             </Text>
           </Card>
         )}
@@ -83,5 +85,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  description: { marginTop: spacing.sm, padding: spacing.md, borderRadius: radius.button },
+  reply: { marginTop: spacing.sm, padding: spacing.md, borderRadius: radius.button },
 });

@@ -2,8 +2,10 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button, DateTimeField, Sheet } from '../../../components';
+import { spacing } from '../../../theme';
 import { createRange, getRangeErrorKey } from '../ranges';
 
 export function RangeSheet({ range, today, onSelect, onClose }) {
@@ -19,7 +21,7 @@ export function RangeSheet({ range, today, onSelect, onClose }) {
   }
 
   return (
-    <Sheet visible title={t('range.title')} onClose={onClose}>
+    <Sheet visible title={t('range.title')} contentStyle={styles.content} onClose={onClose}>
       <DateTimeField
         label={t('range.from')}
         value={firstDay}
@@ -37,3 +39,7 @@ export function RangeSheet({ range, today, onSelect, onClose }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+});

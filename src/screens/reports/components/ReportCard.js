@@ -15,20 +15,18 @@ export function ReportCard({ title, headline, change, action, children, ...cardP
   return (
     <Card {...cardProps}>
       <View style={styles.header}>
-        <View style={styles.titles}>
-          <Text role="heading" variant="label" color="textMuted">
-            {title}
-          </Text>
-          {Boolean(headline) && (
-            <View style={styles.headline}>
-              <Text variant="title">{headline}</Text>
-              {change && <ChangeBadge {...change} />}
-            </View>
-          )}
-        </View>
-        {action}
+        <Text role="heading" variant="label" color="textMuted" style={styles.title}>
+          {title}
+        </Text>
+        {action && <View style={styles.action}>{action}</View>}
         {cardProps.onPress && <Icon icon={ChevronRight} size={18} color="textMuted" mirrored />}
       </View>
+      {Boolean(headline) && (
+        <View style={styles.headline}>
+          <Text variant="title">{headline}</Text>
+          <ChangeBadge {...change} />
+        </View>
+      )}
       {children}
     </Card>
   );
@@ -46,8 +44,15 @@ export function EmptyChart({ message }) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  titles: { flex: 1 },
-  headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+  action: { marginVertical: -spacing.xs },
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    marginTop: -spacing.sm,
+  },
   empty: { padding: spacing.lg, borderRadius: radius.button, backgroundColor: colors.input },
 });

@@ -18,7 +18,7 @@ export function AiRepliesCard({ report: { from, to, aiCounts, previousAiCounts }
   return (
     <ReportCard
       title={t('ai.title')}
-      headline={formatNumber(current)}
+      headline={current + previous > 0 && formatNumber(current)}
       change={{ current, previous }}
       onPress={() => navigation.navigate('AiConversations', { from, to })}
     >

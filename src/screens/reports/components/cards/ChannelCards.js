@@ -100,7 +100,7 @@ export function MessagesCard({ report: { messagesByChannel, previousMessageCount
   return (
     <ReportCard
       title={t('messages.title')}
-      headline={formatNumber(messageCount)}
+      headline={messageCount + previousMessageCount > 0 && formatNumber(messageCount)}
       change={{ current: messageCount, previous: previousMessageCount }}
     >
       <BarChart rows={rows} emptyMessage={t('messages.empty')} />

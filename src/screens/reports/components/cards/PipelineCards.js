@@ -71,7 +71,7 @@ export function StageMovementsCard({ report: { stageMovements, previousStageMove
   return (
     <ReportCard
       title={t('movements.title')}
-      headline={formatNumber(moveCount)}
+      headline={moveCount + previousStageMoveCount > 0 && formatNumber(moveCount)}
       change={{ current: moveCount, previous: previousStageMoveCount }}
     >
       <BarChart rows={moveCount > 0 ? rows : []} emptyMessage={t('movements.empty')} />

@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useIsRightToLeft } from '../../../../hooks/useIsRightToLeft';
-import { spacing } from '../../../../theme';
-import { findNearestPoint, layOutPoints } from './geometry';
+import { colors, spacing } from '../../../../theme';
+import { findNearestPoint, getMiddleValue, layOutPoints } from './geometry';
 import { TrendPlot } from './TrendPlot';
 
-const PLOT_SIZE = { height: 84, inset: 6 };
+const PLOT_SIZE = { height: 96, inset: 6 };
 const STEPS_BY_ACTION = { increment: 1, decrement: -1 };
 const ACCESSIBILITY_ACTIONS = Object.keys(STEPS_BY_ACTION).map((name) => ({ name }));
 
@@ -83,6 +83,9 @@ export function TrendChart({ days, formatValue }) {
         onResponderRelease={selectTouchedDay}
       >
         <TrendPlot points={points} markedPoint={selectedPoint} frame={frame} />
+        <Text aria-hidden variant="caption" color="textMuted" style={styles.middleLabel}>
+          {formatValue(getMiddleValue(frame.maxValue))}
+        </Text>
       </View>
       <DateAxis days={days} />
     </View>
@@ -94,4 +97,5 @@ const styles = StyleSheet.create({
   plot: { height: PLOT_SIZE.height, pointerEvents: 'box-only' },
   labels: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
   label: { flexShrink: 1 },
+  middleLabel: { position: 'absolute', start: 0, bottom: '50%', paddingEnd: spacing.xs, backgroundColor: colors.surface },
 });

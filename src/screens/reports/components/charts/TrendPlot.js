@@ -16,7 +16,16 @@ export function TrendPlot({ points, markedPoint: { x, y }, frame: { width, heigh
           <Stop offset="1" stopColor={colors.accent} stopOpacity={0} />
         </LinearGradient>
       </Defs>
-      <Line x2={width} y1={inset} y2={inset} stroke={colors.border} strokeDasharray="3 4" />
+      {[inset, height / 2].map((gridY) => (
+        <Line
+          key={gridY}
+          x2={width}
+          y1={gridY}
+          y2={gridY}
+          stroke={colors.border}
+          strokeDasharray="3 4"
+        />
+      ))}
       <Line x2={width} y1={baseline} y2={baseline} stroke={colors.border} />
       <Path d={`${linePath}V${baseline}H${points[0].x}Z`} fill="url(#trendFill)" />
       <Path

@@ -17,13 +17,22 @@ export function layOutSegments(segments, maxValue) {
   });
 }
 
-/** Adds `x` and `y` to each point whose `value` is not null. The vertical axis starts at zero. */
+/**
+ * Adds `x` and `y` to each point whose `value` is not null. The vertical axis starts at zero and is
+ * logarithmic, since on a linear one a single day of hours flattens all the days of seconds.
+ */
 export function layOutPoints(points, { width, height, inset, maxValue, isRightToLeft }) {
   return points.flatMap((point, index) => {
     const offset = inset + getRatio(index, points.length - 1) * (width - 2 * inset);
-    const y = height - inset - getRatio(point.value, maxValue) * (height - 2 * inset);
+    const heightRatio = getRatio(Math.log1p(point.value), Math.log1p(maxValue));
+    const y = height - inset - heightRatio * (height - 2 * inset);
     return point.value === null ? [] : { ...point, x: isRightToLeft ? width - offset : offset, y };
   });
+}
+
+/** The value halfway up the vertical axis of layOutPoints. */
+export function getMiddleValue(maxValue) {
+  return Math.expm1(Math.log1p(maxValue) / 2);
 }
 
 export function findNearestPoint(points, x) {
