@@ -1,3 +1,4 @@
+import { EXPORT_TIMEOUT_MS } from '../../api/client';
 import { api } from '../api';
 import { keepOffline } from '../offlineCache';
 import { cursorPaging } from '../paging';
@@ -10,7 +11,12 @@ const reportsApi = api.injectEndpoints({
       providesTags: ['Report'],
     }),
     exportReport: build.mutation({
-      query: (range) => ({ url: '/reports/export', method: 'POST', params: range }),
+      query: (range) => ({
+        url: '/reports/export',
+        method: 'POST',
+        params: range,
+        timeout: EXPORT_TIMEOUT_MS,
+      }),
     }),
     listAiConversations: build.infiniteQuery({
       infiniteQueryOptions: cursorPaging,

@@ -97,5 +97,11 @@ const styles = StyleSheet.create({
   plot: { height: PLOT_SIZE.height, pointerEvents: 'box-only' },
   labels: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
   label: { flexShrink: 1 },
-  middleLabel: { position: 'absolute', start: 0, bottom: '50%', paddingEnd: spacing.xs, backgroundColor: colors.surface },
+  middleLabel: {
+    position: 'absolute',
+    start: 0,
+    bottom: '50%',
+    paddingEnd: spacing.xs,
+    backgroundColor: colors.surface,
+  },
 });
