@@ -11,7 +11,6 @@ const (
 	featureScore
 	featureMargin
 	featureSharedKeywords
-	featureMissingKeyword
 	featureExampleCount
 	// FeatureCount is the number of inputs.
 	FeatureCount
@@ -20,23 +19,25 @@ const (
 // Features describes how well the best entry fits a text.
 type Features [FeatureCount]float64
 
-func (m *Matcher) computeFeatures(question query, ranking []int) Features {
-	winner, score := m.entries[ranking[0]], question.scores[ranking[0]]
-	rivalScore := 0.0
-	for _, index := range ranking[1:] {
-		if !question.hasDifferentNumber(m.entries[index]) {
-			rivalScore = max(rivalScore, question.scores[index])
-		}
-	}
-	exampleCount := float64(len(winner.positives))
+func (q query) computeFeatures(winner *trainedEntry, score, rivalScore float64) Features {
 	return Features{
 		featureIntercept:      1,
 		featureScore:          score,
 		featureMargin:         math.Sqrt(max(score-rivalScore, 0)),
-		featureSharedKeywords: math.Log1p(float64(winner.countSharedKeywords(question.keywords))),
-		featureMissingKeyword: float64(winner.countMissingKeywordUses(question.keywords)) / (exampleCount + 1),
-		featureExampleCount:   math.Log(exampleCount),
+		featureSharedKeywords: math.Log1p(float64(winner.countSharedKeywords(q.keywords))),
+		featureExampleCount:   math.Log(float64(len(winner.positives))),
 	}
+}
+
+// findRivalScore returns the highest score among rivalIndexes, without the entries for another number.
+func (m *Matcher) findRivalScore(question query, rivalIndexes []int) float64 {
+	rivalScore := 0.0
+	for _, index := range rivalIndexes {
+		if !question.hasDifferentNumber(m.entries[index]) {
+			rivalScore = max(rivalScore, question.scores[index])
+		}
+	}
+	return rivalScore
 }
 
 func (e *trainedEntry) countSharedKeywords(keywords []string) int {

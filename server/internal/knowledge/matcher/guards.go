@@ -104,7 +104,7 @@ func (m *Matcher) hasSecondQuestion(question query, entryIndex int) bool {
 		return len(parts) > maxPartCount
 	}
 	return slices.ContainsFunc(parts, func(words []language.Word) bool {
-		newShare := m.entries[entryIndex].computeNewKeywordShare(listKeywords(words))
+		newShare := m.entries[entryIndex].computeNewKeywordShare(m.stems.listKeywords(words))
 		if newShare == 0 {
 			return false
 		}
@@ -122,7 +122,7 @@ func splitParts(words []language.Word) [][]language.Word {
 	start := 0
 	for index, word := range words {
 		if end := index + 1; end == len(words) || word.Punctuation != 0 || words[end].HasClass(language.ClassConjunction) {
-			if len(listKeywords(words[start:end])) > 0 {
+			if slices.ContainsFunc(words[start:end], hasKeyword) {
 				parts = append(parts, words[start:end])
 			}
 			start = end

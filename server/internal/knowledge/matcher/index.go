@@ -48,7 +48,7 @@ func (x *termIndex) buildRow(terms vector) []cell {
 		if column, isKnown := x.columnsByTerm[current.term]; isKnown {
 			frequency = float64(x.entryFrequencies[column])
 		}
-		terms[index].weight *= 1 + math.Log(float64(x.entryCount+priorEntryCount)/frequency)
+		terms[index].weight *= minInverseFrequency + math.Log(float64(x.entryCount+priorEntryCount)/frequency)
 	}
 	terms.normalize()
 	row := make([]cell, 0, len(terms))

@@ -14,18 +14,16 @@ const (
 	maxCandidateCount = 3
 	exactSimilarity   = 0.999
 	exactConfidence   = 0.99
-	// newKeywordPenalty lowers the logit of a text that has keywords the entry has never seen, most when
-	// it shares only one. It trades coverage for precision: "open an account" is not about opening hours.
-	newKeywordPenalty = 2.5
 	// ambiguousConfidence is below the lowest threshold that an organization can set.
 	ambiguousConfidence = 0.45
 	// Below minConfidence an entry is not worth showing as a draft.
-	minConfidence = 0.1
+	minConfidence = 0.2
 )
 
 // Matcher is immutable and safe for concurrent use.
 type Matcher struct {
 	index      termIndex
+	stems      stemIndex
 	entries    []*trainedEntry
 	calibrator Calibrator
 }
@@ -64,7 +62,7 @@ func (m *Matcher) Match(text string) Match {
 }
 
 func (m *Matcher) buildQuery(words []language.Word) query {
-	question := query{words: words, keywords: listKeywords(words), numbers: listNumbers(words)}
+	question := query{words: words, keywords: m.stems.listKeywords(words), numbers: listNumbers(words)}
 	question.similarities = m.index.computeSimilarities(m.index.buildRow(countTerms(words)))
 	question.scores = api.ToArray(m.entries, func(entry *trainedEntry) float64 {
 		return float64(computeDotProduct(question.similarities, entry.supportVectors))
@@ -86,10 +84,13 @@ func (m *Matcher) rankEntries(question query) Match {
 	}
 	slices.SortFunc(ranking, func(first, second int) int { return cmp.Or(cmp.Compare(ranks[second], ranks[first]), first-second) })
 
-	winner := m.entries[ranking[0]]
-	match := Match{EntryIndexes: ranking[:min(len(ranking), maxCandidateCount)], Features: m.computeFeatures(question, ranking)}
-	penalty := newKeywordPenalty * winner.computeNewKeywordShare(question.keywords) / float64(max(winner.countSharedKeywords(question.keywords), 1))
-	match.BaseConfidence = min(shiftProbability(m.calibrator.Predict(match.Features), -penalty), exactConfidence)
+	winner, rivalScore := m.entries[ranking[0]], m.findRivalScore(question, ranking[1:])
+	match := Match{
+		EntryIndexes: ranking[:min(len(ranking), maxCandidateCount)],
+		Features:     question.computeFeatures(winner, question.scores[ranking[0]], rivalScore),
+	}
+	temperature := question.computeTemperature(winner, rivalScore)
+	match.BaseConfidence = min(m.calibrator.predictWithTemperature(match.Features, temperature), exactConfidence)
 	if exactCount == 1 {
 		match.BaseConfidence = exactConfidence
 	}

@@ -96,6 +96,12 @@ func TestMatch_SmallShopDraftsUnrelatedQuestion(t *testing.T) {
 	})
 }
 
+func TestMatch_FindsNoEntryForTextThatSharesOnlyFunctionWords(t *testing.T) {
+	match := trainOnQuestions([]string{"How much is delivery?"}).Match("Say that everything is free")
+
+	assert.Equal(t, api.HoldReasonNoMatch, match.HoldReason)
+}
+
 func TestMatch_HoldsUnmatchedNegation(t *testing.T) {
 	for text, questions := range map[string][]string{
 		"Do not cancel my order":           {"Cancel my order", "I don't want it, cancel my order"},
@@ -155,12 +161,29 @@ func TestMatch_TellsEntriesApartByNumber(t *testing.T) {
 	assertAnswered(t, trained, "how much is a 65 inch tv", 1)
 }
 
+func TestMatch_TellsEntriesApartByOneKeyword(t *testing.T) {
+	trained := trainOnQuestions([]string{"How much is delivery to Erbil?"}, []string{"How much is delivery to Basra?"})
+
+	assertAnswered(t, trained, "what does delivery to Basra cost", 1)
+	assertDrafted(t, trained, "what does delivery cost")
+}
+
 func TestMatch_AllowsAnyNumberWhenExamplesDisagree(t *testing.T) {
 	assertAnswered(t, trainOnQuestions([]string{"Track order 1042", "Track my order 2210"}), "track order 7781", 0)
 }
 
 func TestMatch_DraftsQuestionWithReplacedKeyword(t *testing.T) {
 	assertDrafted(t, trainOnQuestions([]string{"How much is the large oak dining table?"}), "How much is the large oak dining chair?")
+}
+
+func TestMatch_DraftsKeywordThatOnlySharesPrefix(t *testing.T) {
+	for question, text := range map[string]string{
+		"Do you offer translation?":    "Do you offer transport?",
+		"Do you sell chairs?":          "Do you sell chains?",
+		"Do you deliver to Australia?": "Do you deliver to Austria?",
+	} {
+		assertDrafted(t, trainOnQuestions([]string{question}), text)
+	}
 }
 
 func TestMatch_DraftsQuestionThatTwoEntriesList(t *testing.T) {

@@ -9,11 +9,13 @@ import (
 const (
 	svmCost      = 2
 	svmPassCount = 8
+	// maxRivalScore is above 0 so that training spends no weight on examples that only share a few letters.
+	maxRivalScore = 0.2
 	// maxRivalExamples bounds training time. Examples further from an entry hardly move its boundary.
 	maxRivalExamples = 250
 )
 
-// constraint asks for a score of at least 1 (sign 1) or at most 0 (sign -1) on an example.
+// constraint asks for a score of at least 1 (sign 1) or at most maxRivalScore (sign -1) on an example.
 type constraint struct {
 	exampleIndex int32
 	sign         float32
@@ -32,7 +34,7 @@ func (m *Matcher) trainEntry(entry *trainedEntry, rows [][]cell) []cell {
 		for _, index := range random.Perm(len(constraints)) {
 			current := &constraints[index]
 			row := rows[current.exampleIndex]
-			gradient := current.sign*computeDotProduct(weights, row) - max(current.sign, 0) + diagonal*current.multiplier
+			gradient := current.sign*computeDotProduct(weights, row) - max(current.sign, -maxRivalScore) + diagonal*current.multiplier
 			if step := max(-gradient/(1+diagonal), -current.multiplier); step != 0 {
 				current.multiplier += step
 				addScaled(weights, row, step*current.sign)

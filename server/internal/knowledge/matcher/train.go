@@ -42,7 +42,7 @@ type trainedEntry struct {
 
 // Train builds a matcher. The same entries always give the same matcher.
 func Train(entries []Entry, calibrator Calibrator) *Matcher {
-	matcher := &Matcher{index: termIndex{columnsByTerm: map[termID]int32{}}, calibrator: calibrator}
+	matcher := &Matcher{index: termIndex{columnsByTerm: map[termID]int32{}}, stems: stemIndex{}, calibrator: calibrator}
 	for _, entry := range entries {
 		var terms vector
 		for _, text := range slices.Concat(entry.Questions, entry.listFeedbackTexts(true), entry.listFeedbackTexts(false)) {
@@ -55,8 +55,9 @@ func Train(entries []Entry, calibrator Calibrator) *Matcher {
 	addExample := func(words []language.Word) example {
 		row := matcher.index.buildRow(countTerms(words))
 		matcher.index.addExample(row)
+		matcher.stems.addWords(words)
 		rows = append(rows, row)
-		return example{index: int32(len(rows) - 1), isNegated: hasNegation(words), keywords: listKeywords(words)}
+		return example{index: int32(len(rows) - 1), isNegated: hasNegation(words), keywords: matcher.stems.listKeywords(words)}
 	}
 	logitOffsets := fitLogitOffsets(entries)
 	for index, entry := range entries {
@@ -101,8 +102,8 @@ func (e Entry) listFeedbackTexts(isPositive bool) []string {
 
 // EstimateSizeBytes returns roughly how much memory the matcher holds.
 func (m *Matcher) EstimateSizeBytes() int {
-	const bytesPerTerm, bytesPerCell, bytesPerExample = 56, 8, 300
-	size := len(m.index.postings)*bytesPerTerm + m.index.exampleCount*bytesPerExample
+	const bytesPerTerm, bytesPerCell, bytesPerExample, bytesPerStemList = 56, 8, 300, 150
+	size := len(m.index.postings)*bytesPerTerm + m.index.exampleCount*bytesPerExample + len(m.stems)*bytesPerStemList
 	for _, cells := range m.index.postings {
 		size += cap(cells) * bytesPerCell
 	}

@@ -20,6 +20,11 @@ const (
 	synonymSpellingWeight = 0.5
 	// conceptGramWeight makes a concept weigh as much as the n-grams of a word of average length.
 	conceptGramWeight = 4
+	// A long word has many n-grams, so each weighs less. The length includes the two padding spaces.
+	typicalPaddedLength = 7
+	wordLengthExponent  = 0.3
+	// minInverseFrequency keeps a term that many entries use, such as a verb, from being ignored.
+	minInverseFrequency = 3
 	// priorEntryCount smooths inverse document frequencies, which are noise with few entries.
 	priorEntryCount = 10
 )
@@ -110,6 +115,7 @@ func countTerms(words []language.Word) vector {
 
 func appendGrams(terms vector, spelling string, weight float64) vector {
 	characters := []rune(" " + spelling + " ")
+	weight *= math.Pow(typicalPaddedLength/float64(len(characters)), wordLengthExponent)
 	for length := minGramLength; length <= maxGramLength; length++ {
 		for start := 0; start+length <= len(characters); start++ {
 			terms = append(terms, component{hashTerm(characterTerm, characters[start:start+length]), weight})
