@@ -1,6 +1,5 @@
 import { createCustomer, expect, test } from './support';
 import { chooseChannel, openCampaigns } from './support/campaigns';
-import { tapRow } from './support/knowledge';
 
 async function createCustomerWithLostDeal({ api }, name) {
   const customer = createCustomer({ name });
@@ -28,10 +27,10 @@ test('a manager sends a campaign, one customer replies and another opts out', as
   await chooseChannel(app, 'telegram');
   await app.getField('Message').fill('Sofas are 20% off, ');
   await app.getButton('Name').tap();
-  await tapRow(app, 'Deal outcome');
+  await app.tapRow('Deal outcome');
   await app.getButton('Lost').tap();
-  await tapRow(app, 'Source channel');
-  await tapRow(app, 'E-mail');
+  await app.tapRow('Source channel');
+  await app.tapRow('E-mail');
   await expect(app.getText('2 recipients')).toBeVisible();
   await app.getButton('Review and send').tap();
   await app.getButton('Send now').tap();

@@ -1,5 +1,5 @@
 import { createCustomer, expect, test, waitForValue } from './support';
-import { openKnowledge, tapRow, tryQuestion } from './support/knowledge';
+import { openKnowledge, tryQuestion } from './support/knowledge';
 
 const QUESTION = 'Do you rent wedding tents?';
 const ANSWER = 'Yes, wedding tents are $40 a day.';
@@ -13,7 +13,7 @@ test('a manager answers an unanswered question, and the next customer gets that 
   await waitForValue(async () => (await firstCustomer.waitForConversation()).pendingDraftId);
 
   await openKnowledge(app);
-  await tapRow(app, 'Unanswered questions');
+  await app.tapRow('Unanswered questions');
   const group = app.page.getByTestId('question-group').filter({ hasText: QUESTION });
   await group.getByRole('button', { name: 'Write an answer' }).tap();
   await app.getField('Answer').fill(ANSWER);

@@ -4,30 +4,10 @@ import { View } from 'react-native';
 import { ConversationScreen } from '../src/screens/conversation/ConversationScreen';
 import { CONVERSATION_ID, createMessage, createMessageServer } from './conversationFactories';
 import { createChannel, createConversation, createList } from './factories';
+import { createFakeAudio } from './fakeAudio';
 import { renderScreen } from './render';
 
 export const SEND_ROUTE = 'POST /conversations/:id/messages';
-
-function createFakeAudio() {
-  const player = {
-    play: jest.fn(),
-    pause: jest.fn(),
-    seekTo: jest.fn(),
-    setRate: jest.fn(),
-    release: jest.fn(),
-  };
-  const recorder = {
-    durationMs: 3000,
-    startRecording: jest.fn(async () => {}),
-    stopRecording: async () => ({ uri: 'file:///voice.m4a', name: 'voice.m4a', mime: 'audio/mp4' }),
-  };
-  return {
-    player,
-    createPlayer: jest.fn(() => player),
-    requestMicrophonePermission: jest.fn(async () => true),
-    useRecorder: () => recorder,
-  };
-}
 
 export function createWhatsAppChannel() {
   const { capabilities } = createChannel();

@@ -80,7 +80,11 @@ export function createFakeServices({ server, socket, direction = 'ltr' }) {
       playError: jest.fn(),
     },
     httpAdapter: server.adapter,
-    layoutDirection: { getDirection: () => direction, applyDirection: jest.fn(async () => {}) },
+    layoutDirection: {
+      getDirection: () => direction,
+      isSliderInverted: () => false,
+      applyDirection: jest.fn(async () => {}),
+    },
     linking: {
       ...createEmitter(),
       openUrl: jest.fn(async () => {}),

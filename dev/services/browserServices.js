@@ -18,6 +18,8 @@ function createLayoutDirection() {
   const currentDirection = localStorage.getItem(STORAGE_KEYS.direction) ?? 'ltr';
   return {
     getDirection: () => currentDirection,
+    // The browser's slider is drawn mirrored, but measures a touch from its left edge.
+    isSliderInverted: () => currentDirection === 'rtl',
     async applyDirection(direction) {
       if (direction !== currentDirection) {
         localStorage.setItem(STORAGE_KEYS.direction, direction);

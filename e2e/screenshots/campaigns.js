@@ -1,6 +1,5 @@
 import { createOrganization, test } from '../support';
 import { chooseChannel, openCampaigns } from '../support/campaigns';
-import { tapRow } from '../support/knowledge';
 
 const SAMPLES = {
   en: { name: 'Newroz sale', text: 'Hello {name}, every sofa is 20% off until Friday.' },
@@ -31,7 +30,7 @@ test('the form and a scheduled campaign', async ({ openApp, saveScreenshot }) =>
   await app.page.waitForResponse((response) => response.request().postData()?.includes('{name}'));
   await saveScreenshot(app, 'form-message');
 
-  await tapRow(app, t('campaigns:audience.filters.activity'));
+  await app.tapRow(t('campaigns:audience.filters.activity'));
   await app.getButton(t('campaigns:audience.activeWithin', { count: 30 })).tap();
   await app.getButton(t('campaigns:schedule.later')).tap();
   await app.getText(t('campaigns:reach.missing.chat')).scrollIntoViewIfNeeded();
@@ -59,7 +58,7 @@ test('the list and a running campaign', async ({ openApp, saveScreenshot }) => {
   await app.getText(name).first().waitFor();
   await saveScreenshot(app, 'list');
 
-  await tapRow(app, name);
+  await app.tapRow(name);
   await app.getText(app.t('campaigns:results.hint')).waitFor();
   await saveScreenshot(app, 'detail');
   // A channel sends one campaign at a time, so this one must not hold back the next language's.

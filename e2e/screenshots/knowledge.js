@@ -1,5 +1,5 @@
 import { createCustomer, createOrganization, test, waitForValue } from '../support';
-import { openKnowledge, tapRow, tryQuestion } from '../support/knowledge';
+import { openKnowledge, tryQuestion } from '../support/knowledge';
 
 const goBack = (app) => app.getButton(app.t('actions.back')).tap();
 
@@ -23,29 +23,29 @@ test('entries and tools', async ({ openApp, saveScreenshot }) => {
   await openKnowledge(app);
   await saveScreenshot(app, 'list');
 
-  await tapRow(app, entry.title);
+  await app.tapRow(entry.title);
   await app.getField(t('knowledge:entry.title')).waitFor();
   await saveScreenshot(app, 'entry');
-  await tapRow(app, t('knowledge:learned.title'));
+  await app.tapRow(t('knowledge:learned.title'));
   await app.getText(t('knowledge:learned.hint')).waitFor();
   await saveScreenshot(app, 'learned');
   await goBack(app);
   await goBack(app);
 
-  await tapRow(app, t('knowledge:try.title'));
+  await app.tapRow(t('knowledge:try.title'));
   await tryQuestion(app, t('knowledge:questionPlaceholder'));
   await app.getText(t('knowledge:try.writeNew')).waitFor();
   await saveScreenshot(app, 'try');
   await goBack(app);
 
   for (const tool of ['unanswered', 'starters', 'ads']) {
-    await tapRow(app, t(`knowledge:${tool}.title`));
+    await app.tapRow(t(`knowledge:${tool}.title`));
     await app.page.getByLabel(t('loading')).waitFor({ state: 'hidden' });
     await saveScreenshot(app, tool);
     await goBack(app);
   }
 
-  await tapRow(app, t('knowledge:import.title'));
+  await app.tapRow(t('knowledge:import.title'));
   await saveScreenshot(app, 'import');
 });
 

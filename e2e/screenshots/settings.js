@@ -127,14 +127,11 @@ test('connecting a channel', async ({ openApp, saveScreenshot }) => {
   );
   await app.tapText('channels:title');
   await app.captureScreen('channels-empty');
-  await app.tapButton('channels:add');
-  await app.captureScreen('channel-types');
 
   for (const type of CHANNEL_TYPES) {
     await app.tapText(`channelTypes.${type}`);
     await app.captureScreen(`connect-${type}`);
     await app.goBack();
-    await app.tapButton('channels:add');
   }
 
   await app.tapText('channelTypes.whatsapp_qr');

@@ -1,6 +1,6 @@
+import { STORAGE_KEYS } from '../../dev/services/storageKeys';
 import { i18n } from '../../src/i18n';
 import { getLanguage } from '../../src/i18n/languages';
-import { STORAGE_KEYS } from '../../dev/services/storageKeys';
 import { getUrls } from './environment';
 import { dragBy } from './gestures';
 import { createSession } from './simulator';
@@ -43,6 +43,8 @@ function createDriver(page, locale) {
     getField: (name) => page.getByRole('textbox', { name, exact: true }),
     getToast: () => page.getByTestId('toast'),
     getRow,
+    /** Taps the button whose name contains `text`: rows and tiles also hold counts and previews. */
+    tapRow: (text) => page.getByRole('button', { name: text }).first().tap(),
     swipeRow: (text) => dragBy(getRow(text), { dx: swipeOffset }),
     /** @param {'inbox' | 'contacts' | 'pipeline' | 'reports' | 'settings'} tab */
     openTab: (tab) => page.getByRole('tab', { name: t(`tabs.${tab}`), exact: true }).tap(),

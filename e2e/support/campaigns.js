@@ -1,12 +1,10 @@
-import { tapRow } from './knowledge';
-
 export async function openCampaigns(app) {
   await app.openTab('settings');
-  await tapRow(app, app.t('settings:campaigns'));
+  await app.tapRow(app.t('settings:campaigns'));
   await app.getButton(app.t('campaigns:form.title')).waitFor();
 }
 
 export async function chooseChannel(app, channelType) {
   await app.getButton(app.t('campaigns:channel.title')).tap();
-  await tapRow(app, app.t(`channelTypes.${channelType}`));
+  await app.tapRow(app.t(`channelTypes.${channelType}`));
 }

@@ -1,11 +1,6 @@
-/** Taps the button whose name contains `text`: rows and tiles also hold counts and previews. */
-export function tapRow({ page }, text) {
-  return page.getByRole('button', { name: text }).first().tap();
-}
-
 export async function openKnowledge(app) {
   await app.openTab('settings');
-  await tapRow(app, app.t('settings:ai.knowledge'));
+  await app.tapRow(app.t('settings:ai.knowledge'));
   await app.getButton(app.t('knowledge:try.title')).waitFor();
 }
 

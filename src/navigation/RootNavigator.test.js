@@ -1,9 +1,18 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { createFakePush } from '../../dev/services/fakePush';
-import { createId, createNotification, createSession, createUser } from '../../test/factories';
+import {
+  createConversation,
+  createId,
+  createNotification,
+  createSession,
+  createUser,
+} from '../../test/factories';
+import { createFakeAudio } from '../../test/fakeAudio';
 import { renderApp } from '../../test/renderApp';
 import { stopApp } from '../../test/testStore';
+import { pressButton } from '../../test/userActions';
+import { selectComposition } from '../redux/composerSlice';
 import { signOut } from '../redux/endpoints/auth';
 import { selectOpenConversationId } from '../redux/notificationsSlice';
 import { localeSelected } from '../redux/preferencesSlice';
@@ -53,6 +62,22 @@ describe('opening from outside', () => {
     await act(async () => services.push.emitOpen(notification));
 
     expect(getRouteNames(navigation)).toEqual(['Tabs', 'Conversation']);
+  });
+
+  test('a notification of another conversation keeps a running recording', async () => {
+    const conversation = createConversation();
+    const { services, store } = await renderApp({
+      routes: { [`GET /conversations/${conversation.id}`]: conversation },
+      services: { audio: createFakeAudio() },
+    });
+    await act(async () => services.linking.emit(`karwan://conversations/${conversation.id}`));
+    await pressButton('Record a voice message');
+
+    await act(async () => services.push.emitOpen(createNotification()));
+
+    expect(selectComposition(store.getState(), conversation.id).attachments).toMatchObject([
+      { kind: 'voice' },
+    ]);
   });
 
   test('a deep link opens its conversation', async () => {

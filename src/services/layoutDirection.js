@@ -1,7 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { reloadAppAsync } from 'expo';
+import { getLocales } from 'expo-localization';
 import * as Updates from 'expo-updates';
-import { I18nManager } from 'react-native';
+import { I18nManager, Platform } from 'react-native';
+
+import { getLanguage, matchLocale } from '../i18n/languages';
 
 const RELOAD_TARGET_KEY = 'layout-direction-reload-target';
 
@@ -26,4 +29,13 @@ async function applyDirection(direction) {
   await Updates.reloadAsync().catch(() => reloadAppAsync());
 }
 
-export const layoutDirection = { getDirection, applyDirection };
+/**
+ * Whether the native slider runs against the layout. Android's follows I18nManager, but UISlider
+ * follows the localization that iOS chose for the app from the phone's languages.
+ */
+function isSliderInverted() {
+  const systemLocale = matchLocale(getLocales().map(({ languageTag }) => languageTag));
+  return Platform.OS === 'ios' && getLanguage(systemLocale).direction !== getDirection();
+}
+
+export const layoutDirection = { getDirection, applyDirection, isSliderInverted };

@@ -1,11 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { reloadAppAsync } from 'expo';
+import { getLocales } from 'expo-localization';
 import { reloadAsync } from 'expo-updates';
-import { I18nManager } from 'react-native';
+import { I18nManager, Platform } from 'react-native';
 
 import { layoutDirection } from './layoutDirection';
 
 jest.mock('expo', () => ({ reloadAppAsync: jest.fn() }));
+jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 jest.mock('expo-updates', () => ({ reloadAsync: jest.fn(async () => {}) }));
 
 const forceRtl = jest.spyOn(I18nManager, 'forceRTL').mockImplementation(() => {});
@@ -53,4 +55,16 @@ test('reloads in a build where expo-updates is disabled', async () => {
   await applyDirection({ from: 'ltr', to: 'rtl' });
 
   expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['rtl', 'en-US', true],
+  ['ltr', 'ar-IQ', true],
+  ['rtl', 'ar-IQ', false],
+  ['ltr', 'en-US', false],
+])('the slider follows a %s layout on a phone in %s', (direction, languageTag, isInvertedOnIos) => {
+  jest.spyOn(I18nManager, 'getConstants').mockReturnValue({ isRTL: direction === 'rtl' });
+  getLocales.mockReturnValue([{ languageTag }]);
+
+  expect(layoutDirection.isSliderInverted()).toBe(isInvertedOnIos && Platform.OS === 'ios');
 });

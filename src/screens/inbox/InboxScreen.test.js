@@ -269,8 +269,8 @@ describe('an empty organization', () => {
   test.each([
     ['Connect a channel', 'Channels'],
     ['Add your first channel', 'Channels'],
-    ['Teach the AI your answers', 'Knowledge'],
-    ['Invite your team', 'Users'],
+    ['Teach the AI your answers', 'StarterTopics'],
+    ['Invite your team', 'InviteUser'],
   ])('"%s" takes an admin to %s', async (label, name) => {
     const { navigations } = await renderInbox([], { role: 'admin', routes });
 

@@ -2,12 +2,14 @@ import Clock from 'lucide-react-native/icons/clock';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Hand from 'lucide-react-native/icons/hand';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Truck from 'lucide-react-native/icons/truck';
 import { useTranslation } from 'react-i18next';
 
 import {
   Badge,
+  Button,
   ListCard,
   ListRow,
   QueryContent,
@@ -64,6 +66,12 @@ export function StarterTopicsScreen({ navigation }) {
               {t('starters.hint')}
             </Text>
             <ListCard>{topics.map(renderTopic)}</ListCard>
+            <Button
+              variant="tonal"
+              icon={Plus}
+              label={t('writeAnswer')}
+              onPress={() => navigation.navigate('KnowledgeEntry')}
+            />
           </ScrollContent>
         )}
       </QueryContent>

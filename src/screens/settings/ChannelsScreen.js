@@ -1,19 +1,37 @@
-import Plug from 'lucide-react-native/icons/plug';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   ChannelIcon,
-  EmptyState,
+  ListCard,
+  ListRow,
   OptionSheet,
   QueryContent,
   Screen,
   ScrollContent,
+  Text,
 } from '../../components';
 import { useListChannelsQuery } from '../../redux/endpoints/shared';
 import { CHANNEL_TYPES } from './channelCredentials';
 import { AddHeader } from './components/AddHeader';
 import { ChannelCard } from './components/ChannelCard';
+
+function FirstChannelChoice({ options, onSelect }) {
+  const { t } = useTranslation('channels');
+  return (
+    <>
+      <Text role="heading" variant="heading">
+        {t('add')}
+      </Text>
+      <Text color="textMuted">{t('emptyMessage')}</Text>
+      <ListCard>
+        {options.map(({ value, label, ...rowProps }) => (
+          <ListRow key={value} {...rowProps} title={label} onPress={() => onSelect(value)} />
+        ))}
+      </ListCard>
+    </>
+  );
+}
 
 export function ChannelsScreen({ navigation }) {
   const { t } = useTranslation('channels');
@@ -21,6 +39,7 @@ export function ChannelsScreen({ navigation }) {
   const query = useListChannelsQuery(undefined, { refetchOnMountOrArgChange: true });
   const [isChoosingType, setIsChoosingType] = useState(false);
   const chooseType = () => setIsChoosingType(true);
+  const openForm = (type) => navigation.navigate('ChannelForm', { type });
   const typeOptions = CHANNEL_TYPES.map((type) => ({
     value: type,
     label: t(`common:channelTypes.${type}`),
@@ -37,13 +56,7 @@ export function ChannelsScreen({ navigation }) {
               <ChannelCard key={channel.id} channel={channel} />
             ))}
             {channels.length === 0 && (
-              <EmptyState
-                icon={Plug}
-                title={t('emptyTitle')}
-                message={t('emptyMessage')}
-                actionLabel={t('add')}
-                onAction={chooseType}
-              />
+              <FirstChannelChoice options={typeOptions} onSelect={openForm} />
             )}
           </ScrollContent>
         )}
@@ -52,7 +65,7 @@ export function ChannelsScreen({ navigation }) {
         visible={isChoosingType}
         title={t('add')}
         options={typeOptions}
-        onSelect={(type) => navigation.navigate('ChannelForm', { type })}
+        onSelect={openForm}
         onClose={() => setIsChoosingType(false)}
       />
     </Screen>

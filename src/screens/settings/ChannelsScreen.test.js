@@ -25,7 +25,6 @@ function renderChannels(channels, routes) {
 
 async function renderForm(typeName, response) {
   const context = await renderChannels([], { 'POST /channels': response });
-  await pressText('Connect a channel');
   await pressText(typeName);
   await screen.findByText('Connect');
   return context;

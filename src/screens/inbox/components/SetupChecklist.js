@@ -29,10 +29,22 @@ function useSetupSteps() {
   if (!channels || !users || !summary) {
     return [];
   }
+  const hasAnswers = summary.entryCount > 0;
+  const hasTeam = users.length > 1;
   return [
     { name: 'channel', icon: Plug, routeName: 'Channels', isDone: channels.length > 0 },
-    { name: 'answers', icon: BookOpen, routeName: 'Knowledge', isDone: summary.entryCount > 0 },
-    { name: 'team', icon: UsersRound, routeName: 'Users', isDone: users.length > 1 },
+    {
+      name: 'answers',
+      icon: BookOpen,
+      routeName: hasAnswers ? 'Knowledge' : 'StarterTopics',
+      isDone: hasAnswers,
+    },
+    {
+      name: 'team',
+      icon: UsersRound,
+      routeName: hasTeam ? 'Users' : 'InviteUser',
+      isDone: hasTeam,
+    },
   ];
 }
 

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { useUpdateOrganizationMutation } from '../../../redux/endpoints/organization';
+import { useServices } from '../../../services/ServicesContext';
 import { colors, spacing, TOUCH_TARGET } from '../../../theme';
 import { useRequestFeedback } from '../hooks/useRequestFeedback';
 
@@ -19,6 +20,7 @@ const MAX_THRESHOLD = 99;
 export function ThresholdSlider({ savedThreshold, summary }) {
   const { t } = useTranslation('settings');
   const { formatPercent } = useFormat();
+  const { layoutDirection } = useServices();
   const awaitRequest = useRequestFeedback();
   const [updateOrganization] = useUpdateOrganizationMutation();
   const [draggedThreshold, setDraggedThreshold] = useState(null);
@@ -46,6 +48,7 @@ export function ThresholdSlider({ savedThreshold, summary }) {
         minimumValue={MIN_THRESHOLD}
         maximumValue={MAX_THRESHOLD}
         step={1}
+        inverted={layoutDirection.isSliderInverted()}
         minimumTrackTintColor={colors.accent}
         maximumTrackTintColor={colors.inboundBubble}
         thumbTintColor={colors.white}

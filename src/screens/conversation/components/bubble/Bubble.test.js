@@ -111,3 +111,12 @@ it('releases the player when the conversation is closed', async () => {
 
   expect(services.audio.player.release).toHaveBeenCalledTimes(1);
 });
+
+it('removes a photo’s placeholder once the photo has loaded', async () => {
+  await renderConversation({ messages: [createMessage({ attachments: [createAttachment()] })] });
+  const placeholder = screen.getByTestId('photo-placeholder');
+
+  fireEvent(screen.getByTestId('photo'), 'load', { nativeEvent: {} });
+
+  expect(placeholder).not.toBeOnTheScreen();
+});

@@ -1,5 +1,6 @@
 import ImageIcon from 'lucide-react-native/icons/image';
 import Play from 'lucide-react-native/icons/play';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -29,6 +30,25 @@ function VideoPoster({ durationMs }) {
   );
 }
 
+function Photo({ attachment }) {
+  const [isLoaded, setIsLoaded] = useState(false);
+  return (
+    <>
+      {!isLoaded && (
+        <View testID="photo-placeholder">
+          <Icon icon={ImageIcon} size={28} color="textMuted" />
+        </View>
+      )}
+      <AttachmentImage
+        testID="photo"
+        attachment={attachment}
+        style={StyleSheet.absoluteFill}
+        onLoad={() => setIsLoaded(true)}
+      />
+    </>
+  );
+}
+
 /** Photos and videos in two columns. With an odd count, the first takes the whole width. */
 export function MediaGrid({ attachments }) {
   const { t } = useTranslation();
@@ -43,14 +63,7 @@ export function MediaGrid({ attachments }) {
       {attachment.kind === 'video' ? (
         <VideoPoster durationMs={attachment.durationMs} />
       ) : (
-        <>
-          <Icon icon={ImageIcon} size={28} color="textMuted" />
-          <AttachmentImage
-            attachment={attachment}
-
-            style={StyleSheet.absoluteFill}
-          />
-        </>
+        <Photo attachment={attachment} />
       )}
     </BubbleTouchable>
   );
