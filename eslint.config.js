@@ -1,3 +1,5 @@
+const fs = require('node:fs');
+const path = require('node:path');
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
@@ -6,6 +8,8 @@ const BARREL_IMPORTS = [
   { name: 'lucide-react-native', message: 'Import lucide-react-native/icons/<name>.' },
   { name: 'date-fns', message: 'Import date-fns/<function>.' },
 ];
+
+const SCREEN_AREAS = fs.readdirSync(path.join(__dirname, 'src', 'screens'));
 
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '.cache', 'android', 'ios', 'server', '**/*.d.ts']),
@@ -39,6 +43,24 @@ module.exports = defineConfig([
               message: 'Use the primitive from src/components.',
             },
           ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/screens/**'],
+    ignores: ['**/*.test.js'],
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          basePath: path.join(__dirname, 'src', 'screens'),
+          zones: SCREEN_AREAS.map((area) => ({
+            target: area,
+            from: '.',
+            except: [...new Set([area, 'shared'])],
+            message: 'Move what two areas use to src/screens/shared.',
+          })),
         },
       ],
     },

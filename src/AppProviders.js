@@ -6,8 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
-import { PortalHost } from './components/Portal';
-import { ToastHost } from './components/ToastHost';
+import { PortalHost, ToastHost } from './components';
 import { i18n } from './i18n';
 import { networkChanged } from './redux/connectionSlice';
 import { ServicesContext } from './services/ServicesContext';

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { View } from 'react-native';
 
 import { ConversationScreen } from '../src/screens/conversation/ConversationScreen';
@@ -6,6 +6,7 @@ import { CONVERSATION_ID, createMessage, createMessageServer } from './conversat
 import { createChannel, createConversation, createList } from './factories';
 import { createFakeAudio } from './fakeAudio';
 import { renderScreen } from './render';
+import { pressButton } from './userActions';
 
 export const SEND_ROUTE = 'POST /conversations/:id/messages';
 
@@ -54,11 +55,6 @@ export async function renderConversation({
   await screen.findByTestId('timeline');
   const getBodies = (route) => context.server.getRequests(route).map(({ body }) => body);
   return { ...context, conversation, messageServer, getBodies };
-}
-
-export async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 export function getInput() {

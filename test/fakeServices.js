@@ -48,8 +48,8 @@ function createFakeFiles() {
   return {
     pickMedia: jest.fn(async () => []),
     pickDocument: jest.fn(async () => null),
-    shrinkImage: jest.fn(async (file) => file),
-    keepFile: jest.fn(async (file) => file),
+    compressImage: jest.fn(async (file) => file),
+    persistFile: jest.fn(async (file) => file),
     removeFile: jest.fn(async () => {}),
     appendToFormData: jest.fn(async (formData, fieldName, file) =>
       formData.append(fieldName, file.uri),

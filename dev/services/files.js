@@ -13,12 +13,12 @@ export const files = {
   pickMedia,
   pickDocument,
 
-  async shrinkImage(file, options) {
+  async compressImage(file, options) {
     const image = await resizeImage(file, options);
     return { ...image, size: (await fetchBlob(image.uri)).size };
   },
 
-  async keepFile(file) {
+  async persistFile(file) {
     const cacheKey = `/kept/${crypto.randomUUID()}`;
     const cache = await caches.open(CACHE_NAME);
     await cache.put(cacheKey, new Response(await readBlob(file)));
@@ -34,8 +34,8 @@ export const files = {
     formData.append(fieldName, new File([await readBlob(file)], file.name, { type: file.mime }));
   },
 
-  async shareUrl({ url, name, headers }) {
-    const response = await fetch(url, { headers });
+  async shareUrl({ url, name }) {
+    const response = await fetch(url);
     if (!response.ok) {
       throw new Error(`download of ${name} failed with status ${response.status}`);
     }

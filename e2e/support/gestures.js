@@ -1,7 +1,7 @@
 const MOVE_COUNT = 12;
 const LONG_PRESS_MS = 800;
 // Lifting a moving finger starts a fling, and Chromium takes the next tap as the end of that fling.
-const REST_MS = 200;
+const RELEASE_DELAY_MS = 200;
 
 /** Touches the centre of `locator`, waits `holdMs`, moves by `dx` and `dy` points, and lifts. */
 export async function dragBy(locator, { dx = 0, dy = 0, holdMs = 0, endEvent = 'touchEnd' }) {
@@ -23,7 +23,7 @@ export async function dragBy(locator, { dx = 0, dy = 0, holdMs = 0, endEvent = '
     for (let moveIndex = 1; moveIndex <= MOVE_COUNT; moveIndex += 1) {
       await dispatchTouch('touchMove', [getPoint(moveIndex / MOVE_COUNT)]);
     }
-    await page.waitForTimeout(REST_MS);
+    await page.waitForTimeout(RELEASE_DELAY_MS);
   }
   await dispatchTouch(endEvent, []);
   await session.detach();

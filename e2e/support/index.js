@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { test as baseTest, expect } from '@playwright/test';
+import { expect, test as baseTest } from '@playwright/test';
 
 import { findChromium } from '../../dev/findChromium';
 import { openApp } from './app';
@@ -9,7 +9,7 @@ export { expect };
 export * from './gestures';
 export * from './simulator';
 
-const SETTLE_MS = 500;
+const ANIMATION_DELAY_MS = 500;
 
 export const test = baseTest.extend({
   appLocale: ['en', { option: true }],
@@ -39,7 +39,7 @@ export const test = baseTest.extend({
   saveScreenshot: async ({ viewport }, provide, testInfo) => {
     const directory = path.join(ROOT_DIRECTORY, 'screenshots', path.parse(testInfo.file).name);
     await provide(async ({ page, locale }, name) => {
-      await page.waitForTimeout(SETTLE_MS);
+      await page.waitForTimeout(ANIMATION_DELAY_MS);
       await page.screenshot({
         path: path.join(directory, `${name}.${locale}-${viewport.width}.png`),
       });

@@ -27,7 +27,11 @@ function RemoveButton({ name, onPress }) {
   );
 }
 
-/** A photo's thumbnail, or a file's name. `onRemove` adds a remove button. */
+/**
+ * A photo's thumbnail, or a file's name. `onRemove` adds a remove button.
+ *
+ * @param {{attachment: import('../api/schema').components['schemas']['Attachment']}} props
+ */
 export function AttachmentTile({ attachment: { fileId, kind, name, url }, onRemove }) {
   return (
     <View style={styles.tile}>

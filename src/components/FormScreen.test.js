@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 
 import { renderScreen } from '../../test/render';
+import { pressButton } from '../../test/userActions';
 import { FormScreen, FormTextField } from '.';
 
 async function renderFilledForm(onSubmit) {
@@ -23,13 +24,11 @@ async function renderFilledForm(onSubmit) {
   return { services, getRouteName: () => navigation.getCurrentRoute().name };
 }
 
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
-
 test('goes back without a question after a successful save', async () => {
   const onSubmit = jest.fn(async () => {});
   const { getRouteName } = await renderFilledForm(onSubmit);
 
-  pressButton('Save');
+  await pressButton('Save');
 
   await waitFor(() => expect(getRouteName()).toBe('Previous'));
   expect(onSubmit).toHaveBeenCalledWith({ phone: '0750' });
@@ -38,10 +37,10 @@ test('goes back without a question after a successful save', async () => {
 test('a failed save shows its reason, keeps the text and can be repeated', async () => {
   const onSubmit = jest.fn().mockRejectedValueOnce({ status: 0, code: 'network' });
   await renderFilledForm(onSubmit);
-  pressButton('Save');
+  await pressButton('Save');
   await screen.findByText(/Can’t reach the server/);
 
-  pressButton('Save');
+  await pressButton('Save');
 
   await waitFor(() => expect(onSubmit).toHaveBeenNthCalledWith(2, { phone: '0750' }));
 });
@@ -51,7 +50,7 @@ test('an error that names a field takes the place of that field’s hint', async
     Promise.reject({ status: 400, code: 'invalid_phone', field: 'phone' }),
   );
 
-  pressButton('Save');
+  await pressButton('Save');
 
   expect(await screen.findByText('This phone number isn’t valid.')).toBeOnTheScreen();
   expect(screen.queryByText('With the area code')).not.toBeOnTheScreen();
@@ -59,17 +58,17 @@ test('an error that names a field takes the place of that field’s hint', async
 
 test('leaves with unsaved text only after Discard', async () => {
   const { getRouteName } = await renderFilledForm();
-  pressButton('Back');
+  await pressButton('Back');
   expect(getRouteName()).toBe('Tested');
 
-  pressButton('Discard');
+  await pressButton('Discard');
 
   expect(getRouteName()).toBe('Previous');
 });
 
 test('Android’s back button closes the question and keeps the text', async () => {
   const { services } = await renderFilledForm();
-  pressButton('Back');
+  await pressButton('Back');
 
   act(() => services.backButton.emit());
 

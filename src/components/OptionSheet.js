@@ -1,20 +1,18 @@
 import Check from 'lucide-react-native/icons/check';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList } from 'react-native';
 
 import { matchesSearch } from '../format';
 import { Divider } from './Card';
 import { NoResultsState } from './EmptyState';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
-import { SearchField } from './SearchField';
+import { SearchSheet } from './SearchSheet';
 import { Sheet } from './Sheet';
 
-function OptionList({ options, value, searchable, onSelect }) {
-  const { t } = useTranslation();
-  const [query, setQuery] = useState('');
-  const matches = options.filter(({ label, subtitle }) => matchesSearch(query, [label, subtitle]));
+function OptionList({ options, value, searchText, onSelect }) {
+  const matches = options.filter(({ label, subtitle }) =>
+    matchesSearch(searchText, [label, subtitle]),
+  );
 
   function renderOption({ item: { value: optionValue, label, ...rowProps } }) {
     const isSelected = optionValue === value;
@@ -31,21 +29,15 @@ function OptionList({ options, value, searchable, onSelect }) {
   }
 
   return (
-    <>
-      {searchable && (
-        <SearchField value={query} placeholder={t('search.placeholder')} onChangeText={setQuery} />
-      )}
-      <FlatList
-        data={matches}
-        keyExtractor={(option) => String(option.value)}
-        renderItem={renderOption}
-        ItemSeparatorComponent={Divider}
-        ListEmptyComponent={NoResultsState}
-        keyboardShouldPersistTaps="handled"
-        initialNumToRender={14}
-        style={searchable && styles.searchResults}
-      />
-    </>
+    <FlatList
+      data={matches}
+      keyExtractor={(option) => String(option.value)}
+      renderItem={renderOption}
+      ItemSeparatorComponent={Divider}
+      ListEmptyComponent={NoResultsState}
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={14}
+    />
   );
 }
 
@@ -62,14 +54,15 @@ export function OptionSheet({ options, value, searchable, onSelect, ...sheetProp
     onSelect(optionValue);
   }
 
-  return (
+  const renderList = (searchText) => (
+    <OptionList options={options} value={value} searchText={searchText} onSelect={selectOption} />
+  );
+
+  return searchable ? (
+    <SearchSheet {...sheetProps}>{renderList}</SearchSheet>
+  ) : (
     <Sheet {...sheetProps} scrollable={false}>
-      <OptionList options={options} value={value} searchable={searchable} onSelect={selectOption} />
+      {renderList('')}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  // A fixed height keeps the search field still while the results change.
-  searchResults: { height: 420 },
-});

@@ -9,7 +9,7 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 /** Back, a centred `title` or else `children`, and `actions` at the end. */
-export function StackHeader({ title, actions, onBack, children }) {
+export function StackHeader({ title, actions, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [actionsWidth, setActionsWidth] = useState(TOUCH_TARGET);
@@ -20,7 +20,7 @@ export function StackHeader({ title, actions, onBack, children }) {
         size={26}
         mirrored
         label={t('actions.back')}
-        onPress={onBack ?? (() => navigation.goBack())}
+        onPress={() => navigation.goBack()}
       />
       {children ? (
         <View style={styles.content}>{children}</View>

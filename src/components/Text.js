@@ -2,13 +2,11 @@ import { useLocale } from '@react-navigation/native';
 import { Children } from 'react';
 import { I18nManager, Platform, Text as NativeText } from 'react-native';
 
-import { detectDirection, detectScript } from '../format';
+import { detectDirection, detectScript, DIRECTION_MARKS } from '../format';
 import { colors, textVariants } from '../theme';
 import { getFontStyle } from '../theme/fonts';
 
 export const MAX_FONT_SCALE = 1.6;
-
-const DIRECTION_MARKS = { ltr: '\u200E', rtl: '\u200F' };
 
 function getTextContent(children) {
   return Children.toArray(children)

@@ -5,6 +5,9 @@ const GEORGIAN_PATTERN = /[\u10A0-\u10FF\u1C90-\u1CBF]/;
 const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 const LETTER_PATTERN = /\p{L}/u;
 
+// Android takes a line's direction from its first strong character, which these marks are.
+export const DIRECTION_MARKS = { ltr: '\u200E', rtl: '\u200F' };
+
 /** The script whose font must draw `text`. The Arabic and Georgian fonts also hold Latin letters. */
 export function detectScript(text) {
   if (ARABIC_PATTERN.test(text)) {
@@ -37,4 +40,10 @@ export function joinParts(parts, locale) {
 /** Keeps a phone number or an address left to right inside a right-to-left sentence. */
 export function isolateLeftToRight(text) {
   return `\u2066${text}\u2069`;
+}
+
+export const hasText = (text) => Boolean(text?.trim());
+
+export function getFirstName(displayName) {
+  return displayName?.split(' ')[0];
 }

@@ -30,17 +30,17 @@ export function useAttachmentPicker() {
     }
   }
 
-  async function pickAndShrinkMedia(limit) {
-    const shrunkFiles = [];
+  async function pickAndCompressMedia(limit) {
+    const compressedFiles = [];
     // One at a time, since each decoded photo takes tens of megabytes.
     for (const file of await files.pickMedia({ limit })) {
-      shrunkFiles.push(isStillImage(file) ? await files.shrinkImage(file) : file);
+      compressedFiles.push(isStillImage(file) ? await files.compressImage(file) : file);
     }
-    return shrunkFiles;
+    return compressedFiles;
   }
 
   return {
-    pickMedia: (limit = MAX_FILE_COUNT) => pickFiles(() => pickAndShrinkMedia(limit)),
+    pickMedia: (limit = MAX_FILE_COUNT) => pickFiles(() => pickAndCompressMedia(limit)),
     pickDocument: () => pickFiles(async () => [await files.pickDocument()].filter(Boolean)),
   };
 }

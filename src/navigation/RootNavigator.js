@@ -26,14 +26,8 @@ export function RootNavigator() {
   return (
     <>
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderErrorBoundary}>
-        {getStackRoutes(user).map(({ name, component, options, getId }) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={component}
-            options={options}
-            getId={getId}
-          />
+        {getStackRoutes(user).map(({ name, component, options }) => (
+          <Stack.Screen key={name} name={name} component={component} options={options} />
         ))}
       </Stack.Navigator>
       {user && <SessionEffects key={user.id} user={user} />}

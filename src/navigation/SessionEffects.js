@@ -2,9 +2,9 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
+import { useConversationCounts } from '../hooks/useConversationCounts';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { usePushPermission } from '../hooks/usePushPermission';
-import { useConversationCounts } from '../hooks/useConversationCounts';
 import { useGetCurrentUserQuery, useUpdateCurrentUserMutation } from '../redux/endpoints/me';
 import {
   useGetOrganizationQuery,
@@ -64,7 +64,11 @@ function useAppIconBadge() {
   }, [push, unreadCount]);
 }
 
-/** Runs for as long as `user` is signed in. */
+/**
+ * Runs for as long as `user` is signed in.
+ *
+ * @param {{user: import('../api/schema').components['schemas']['User']}} props
+ */
 export function SessionEffects({ user }) {
   const dispatch = useDispatch();
   const isOnline = useIsOnline();

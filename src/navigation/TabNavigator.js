@@ -26,9 +26,7 @@ export function TabNavigator({ navigation }) {
   const user = useCurrentUser();
   useOpenConversationTracking();
   useExternalNavigation(navigation);
-  const tabs = TABS.filter(
-    ({ name, minimumRole = 'agent' }) => getRootScreen(name) && hasRole(user, minimumRole),
-  );
+  const tabs = TABS.filter(({ minimumRole = 'agent' }) => hasRole(user, minimumRole));
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {tabs.map(({ name }) => (

@@ -13,7 +13,6 @@ import { routes as settingsRoutes } from '../screens/settings/routes';
  * @property {Function} component
  * @property {'manager' | 'admin'} [minimumRole]
  * @property {object} [options] Native stack options.
- * @property {Function} [getId] React Navigation's `getId`.
  */
 
 /** @type {Route[]} The screens of a signed-in user. */

@@ -2,7 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 
 import { createConversation, createList } from '../../test/factories';
 import { createTestStore } from '../../test/testStore';
-import { cacheConversation } from './conversationCache';
+import { conversationCache } from './conversationCache';
 import { conversationsApi } from './endpoints/conversations';
 import { getPageItems } from './paging';
 
@@ -28,7 +28,7 @@ test('a new message moves its conversation to the top', async () => {
   const { dispatch, getListed } = await createStoreWithList({}, createList([newer, older]));
   const updated = createConversationAt(30, { id: older.id });
 
-  dispatch(cacheConversation(updated));
+  dispatch(conversationCache.storeItem(updated));
 
   expect(getListed()).toEqual([updated, newer]);
 });
@@ -37,7 +37,9 @@ test('an older copy does not replace a newer one', async () => {
   const current = createConversation({ updatedAt: '2027-01-09T09:00:00.5Z' });
   const { dispatch, getListed } = await createStoreWithList({}, createList([current]));
 
-  dispatch(cacheConversation({ ...current, unreadCount: 9, updatedAt: '2027-01-09T09:00:00Z' }));
+  dispatch(
+    conversationCache.storeItem({ ...current, unreadCount: 9, updatedAt: '2027-01-09T09:00:00Z' }),
+  );
 
   expect(getListed()).toEqual([current]);
 });
@@ -55,7 +57,7 @@ test.each([
   });
   const { dispatch, getListed } = await createStoreWithList(listArgs, createList([listed]));
 
-  dispatch(cacheConversation({ ...listed, ...changes, updatedAt: toTimestamp(11) }));
+  dispatch(conversationCache.storeItem({ ...listed, ...changes, updatedAt: toTimestamp(11) }));
 
   expect(getListed()).toEqual([]);
 });
@@ -68,7 +70,7 @@ test('Needs reply keeps the longest wait first', async () => {
     createList([waiting]),
   );
 
-  dispatch(cacheConversation(arrived));
+  dispatch(conversationCache.storeItem(arrived));
 
   expect(getListed()).toEqual([waiting, arrived]);
 });
@@ -77,7 +79,7 @@ test('a conversation that belongs to a page not yet loaded is left out', async (
   const listed = createConversationAt(20);
   const { dispatch, getListed } = await createStoreWithList({}, createList([listed], 'next'));
 
-  dispatch(cacheConversation(createConversationAt(10)));
+  dispatch(conversationCache.storeItem(createConversationAt(10)));
 
   expect(getListed()).toEqual([listed]);
 });
@@ -91,7 +93,7 @@ test('an event that arrives while a page loads survives the response', async () 
   const updated = { ...first, unreadCount: 1, updatedAt: toTimestamp(21) };
   server.setRoutes({
     'GET /conversations': () => {
-      dispatch(cacheConversation(updated));
+      dispatch(conversationCache.storeItem(updated));
       return createList([second]);
     },
   });

@@ -10,7 +10,11 @@ const FILTER_PREDICATES = {
   needs_reply: (conversation) => conversation.needsReplySince !== null,
 };
 
-/** Whether `conversation` belongs in a list, apart from the list's search text. */
+/**
+ * Whether `conversation` belongs in a list, apart from the list's search text.
+ *
+ * @param {import('../api/schema').components['schemas']['Conversation']} conversation
+ */
 export function matchesFilter(conversation, { filter = 'all', channelId, contactId }, userId) {
   return (
     !conversation.deleted &&
@@ -20,6 +24,7 @@ export function matchesFilter(conversation, { filter = 'all', channelId, contact
   );
 }
 
+/** @param {import('../api/schema').components['schemas']['Conversation']} conversation */
 export function matchesSearchText({ contactName, subject, lastSnippet }, searchText) {
   return matchesSearch(searchText, [contactName, subject, lastSnippet]);
 }

@@ -1,9 +1,31 @@
-import { api } from './api';
-import { compareTimestamps, selectCachedQueries, updateCachedQueries } from './cacheUpdates';
-import { findPageItem, removePageItem } from './paging';
+import { shallowEqual } from 'react-redux';
 
-const isCurrent = (item, cachedCopy) =>
-  !cachedCopy || compareTimestamps(item.updatedAt, cachedCopy.updatedAt) >= 0;
+import {
+  compareTimestamps,
+  replaceQueryData,
+  selectCachedQueries,
+  updateCachedQueries,
+} from './cacheUpdates';
+import { findPageItem, getListItems, removePageItem } from './paging';
+
+function isOutdated(item, otherCopy) {
+  return Boolean(otherCopy) && compareTimestamps(item.updatedAt, otherCopy.updatedAt) < 0;
+}
+
+// Storing an equal copy would re-render its row for nothing.
+function isUpdate(item, cachedCopy) {
+  return !isOutdated(item, cachedCopy) && !shallowEqual(item, cachedCopy);
+}
+
+function listNewestCopies(copies) {
+  const itemsById = new Map();
+  copies.forEach((copy) => {
+    if (!isOutdated(copy, itemsById.get(copy.id))) {
+      itemsById.set(copy.id, copy);
+    }
+  });
+  return [...itemsById.values()];
+}
 
 /**
  * Keeps the copies of a resource equal across its infinite list query and its single query.
@@ -11,32 +33,39 @@ const isCurrent = (item, cachedCopy) =>
  * @param {object} options
  * @param {string} options.listEndpoint
  * @param {string} options.itemEndpoint Its argument is the item's ID.
- * @param {(data: object, item: object, listArgs: object) => void} options.updateList An Immer recipe.
+ * @param {(data: object, item: object, listArgs: object, state: object) => void} options.updateList
+ *   An Immer recipe.
  */
 export function createEntityCache({ listEndpoint, itemEndpoint, updateList }) {
-  function selectItem(state, id) {
-    const copies = [
-      ...selectCachedQueries(state, itemEndpoint).map(({ data }) => data),
-      ...selectCachedQueries(state, listEndpoint).map(({ data }) => data && findPageItem(data, id)),
-    ].filter((copy) => copy?.id === id);
-    return copies.find((copy) => copies.every((other) => isCurrent(copy, other)));
-  }
+  const selectCopies = (state) => [
+    ...selectCachedQueries(state, listEndpoint).flatMap(
+      ({ data }) => data?.pages.flatMap(getListItems) ?? [],
+    ),
+    ...selectCachedQueries(state, itemEndpoint).flatMap(({ data }) => data ?? []),
+  ];
+
+  /** The newest copy of each item in any list or single result. */
+  const selectItems = (state) => listNewestCopies(selectCopies(state));
+
+  const selectItem = (state, id) =>
+    listNewestCopies(selectCopies(state).filter((copy) => copy.id === id))[0];
 
   /** Writes `item` into every cached result, unless a newer copy is there. */
   const storeItem = (item) => (dispatch, getState) => {
-    if (!isCurrent(item, selectItem(getState(), item.id))) {
+    const state = getState();
+    if (isOutdated(item, selectItem(state, item.id))) {
       return;
     }
     dispatch(
       updateCachedQueries(listEndpoint, (data, listArgs) => {
-        if (isCurrent(item, findPageItem(data, item.id))) {
-          updateList(data, item, listArgs);
+        if (isUpdate(item, findPageItem(data, item.id))) {
+          updateList(data, item, listArgs, state);
         }
       }),
     );
     dispatch(
       updateCachedQueries(itemEndpoint, (copy) =>
-        copy.id === item.id && isCurrent(item, copy) ? item : undefined,
+        copy.id === item.id && isUpdate(item, copy) ? item : undefined,
       ),
     );
   };
@@ -48,9 +77,9 @@ export function createEntityCache({ listEndpoint, itemEndpoint, updateList }) {
   function seedItemQuery(id, { dispatch, getState, getCacheEntry }) {
     const value = selectItem(getState(), id);
     if (value && !getCacheEntry().data) {
-      dispatch(api.util.patchQueryData(itemEndpoint, id, [{ op: 'replace', path: [], value }]));
+      dispatch(replaceQueryData(itemEndpoint, id, value));
     }
   }
 
-  return { selectItem, storeItem, removeListItem, seedItemQuery };
+  return { selectItem, selectItems, storeItem, removeListItem, seedItemQuery };
 }

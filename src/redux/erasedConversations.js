@@ -8,7 +8,11 @@ const { getConversation } = conversationsApi.endpoints;
 /** The payload is the ID of a conversation that was erased with its contact. */
 export const conversationErased = createAction('conversations/erased');
 
-/** Whether a copy of a conversation, or the `error` of its request, shows that it was erased. */
+/**
+ * Whether a copy of a conversation, or the `error` of its request, shows that it was erased.
+ *
+ * @param {import('../api/schema').components['schemas']['Conversation']} conversation
+ */
 export function isErased(conversation, error) {
   return error?.code === 'not_found' || Boolean(conversation?.deleted && !conversation.contactName);
 }

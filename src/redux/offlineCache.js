@@ -16,16 +16,16 @@ const policies = new Map();
  * @param {object} [policy]
  * @param {number} [policy.maxEntries] How many distinct arguments to keep, the most recent first.
  * @param {number} [policy.maxPages] How many pages of an infinite query to keep.
- * @param {(args: unknown) => boolean} [policy.shouldKeep] Leaves out searches and the like.
+ * @param {(args: unknown) => boolean} [policy.shouldPersist] Leaves out searches and the like.
  */
-export function keepOffline(endpointName, policy) {
-  policies.set(endpointName, { maxEntries: 1, maxPages: 2, shouldKeep: () => true, ...policy });
+export function registerOfflinePolicy(endpointName, policy) {
+  policies.set(endpointName, { maxEntries: 1, maxPages: 2, shouldPersist: () => true, ...policy });
 }
 
 const selectQueries = (state) => state[api.reducerPath].queries;
 
-function isKept({ endpointName, originalArgs }) {
-  return policies.get(endpointName)?.shouldKeep(originalArgs);
+function isPersisted({ endpointName, originalArgs }) {
+  return policies.get(endpointName)?.shouldPersist(originalArgs);
 }
 
 /** Copies the kept queries to storage as they change, and reads one back when it is first used. */
@@ -81,7 +81,7 @@ export function createOfflineCacheMiddleware(offlineStorage) {
       writeQueries();
     } else if (queries !== previousQueries && selectCurrentUser(store.getState())) {
       Object.entries(queries)
-        .filter(([key, query]) => query !== previousQueries[key] && isKept(query))
+        .filter(([key, query]) => query !== previousQueries[key] && isPersisted(query))
         .forEach(([key, query]) => handleQueryChange(key, query, previousQueries[key], store));
     }
     return result;

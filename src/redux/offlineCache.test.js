@@ -5,14 +5,14 @@ import { createTestStore, stopApp } from '../../test/testStore';
 import { api } from './api';
 import { networkChanged } from './connectionSlice';
 import { signOut } from './endpoints/auth';
-import { keepOffline } from './offlineCache';
+import { registerOfflinePolicy } from './offlineCache';
 import { queueMessage, selectOutboxItems } from './outbox';
 import { selectCurrentUser } from './sessionSlice';
 
 const { getDocument } = api.injectEndpoints({
   endpoints: (build) => ({ getDocument: build.query({ query: (id) => `/documents/${id}` }) }),
 }).endpoints;
-keepOffline('getDocument', { maxEntries: 5, shouldKeep: (id) => id !== 'search' });
+registerOfflinePolicy('getDocument', { maxEntries: 5, shouldPersist: (id) => id !== 'search' });
 
 /** Fetches `documents`, a response by ID, then closes the app. Resolves with its restart options. */
 async function fetchAndStop(documents) {

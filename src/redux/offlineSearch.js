@@ -1,5 +1,5 @@
 import { matchesSearch } from '../format';
-import { indexNewestCopies, selectConversationCopies } from './conversationCache';
+import { conversationCache } from './conversationCache';
 import { getConversationComparator, matchesFilter, matchesSearchText } from './conversationFilters';
 import { getPageItems } from './paging';
 import { selectCurrentUser } from './sessionSlice';
@@ -22,7 +22,7 @@ export function searchOffline(listArgs) {
     const matchingIds =
       searchText && (await findConversationIdsByMessage(offlineStorage, searchText));
     const userId = selectCurrentUser(getState())?.id;
-    const conversations = [...indexNewestCopies(selectConversationCopies(getState())).values()];
+    const conversations = conversationCache.selectItems(getState());
     if (conversations.length === 0) {
       return undefined;
     }

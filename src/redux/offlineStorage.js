@@ -48,7 +48,7 @@ export function createOfflineStorage(storage) {
   let queue = Promise.resolve();
 
   // Operations run in order. The cache is only a copy, so a failed operation counts as a miss.
-  function enqueue(operation) {
+  function enqueueOperation(operation) {
     queue = queue.then(operation).catch(() => undefined);
     return queue;
   }
@@ -91,10 +91,10 @@ export function createOfflineStorage(storage) {
   }
 
   return {
-    readEntry: (key) => enqueue(() => readEntry(key)),
-    readGroup: async (group) => (await enqueue(() => readGroup(group))) ?? [],
-    writeEntry: (entry) => enqueue(() => writeEntry(entry)),
-    removeEntry: (key) => enqueue(() => storage.removeItem(KEY_PREFIX + key)),
-    clearEntries: () => enqueue(clearEntries),
+    readEntry: (key) => enqueueOperation(() => readEntry(key)),
+    readGroup: async (group) => (await enqueueOperation(() => readGroup(group))) ?? [],
+    writeEntry: (entry) => enqueueOperation(() => writeEntry(entry)),
+    removeEntry: (key) => enqueueOperation(() => storage.removeItem(KEY_PREFIX + key)),
+    clearEntries: () => enqueueOperation(clearEntries),
   };
 }

@@ -18,15 +18,15 @@ import { toastSlice } from './toastSlice';
 function createReducers(storage) {
   // Each slice has a storage key of its own, so that one unreadable value cannot take the others.
   // Without `timeout: 0`, a slow read would be replaced by the initial state and overwritten.
-  const persist = (key, reducer) => persistReducer({ key, storage, timeout: 0 }, reducer);
+  const persistSlice = (key, reducer) => persistReducer({ key, storage, timeout: 0 }, reducer);
   return {
     [api.reducerPath]: api.reducer,
-    composer: persist('composer', composerReducer),
+    composer: persistSlice('composer', composerReducer),
     connection: connectionSlice.reducer,
     notifications: notificationsSlice.reducer,
-    outbox: persist('outbox', outboxReducer),
-    preferences: persist('preferences', preferencesSlice.reducer),
-    session: persist('session', sessionSlice.reducer),
+    outbox: persistSlice('outbox', outboxReducer),
+    preferences: persistSlice('preferences', preferencesSlice.reducer),
+    session: persistSlice('session', sessionSlice.reducer),
     toast: toastSlice.reducer,
   };
 }

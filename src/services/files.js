@@ -6,9 +6,9 @@ import { pickDocument, pickMedia, resizeImage } from './filePickers';
 
 /** @typedef {import('./filePickers').LocalFile} LocalFile */
 
-// iOS moves the document directory when the app is updated, so a kept file is found by its name.
+// iOS moves the document directory when the app is updated, so a persisted file is found by name.
 function openFile(file) {
-  return file.keptName ? new File(Paths.document, file.keptName) : new File(file.uri);
+  return file.persistedName ? new File(Paths.document, file.persistedName) : new File(file.uri);
 }
 
 function toSafeFileName(name) {
@@ -20,18 +20,18 @@ export const files = {
   pickDocument,
 
   /** @returns {Promise<LocalFile>} A JPEG, well under 5 MB with the default options. */
-  async shrinkImage(file, options) {
+  async compressImage(file, options) {
     const image = await resizeImage(file, options);
     return { ...image, size: openFile(image).size };
   },
 
   /** Copies `file` out of the cache directory, which the system may empty at any time. */
-  async keepFile(file) {
+  async persistFile(file) {
     const source = openFile(file);
-    const keptName = `${randomUUID()}${source.extension}`;
-    const copy = new File(Paths.document, keptName);
+    const persistedName = `${randomUUID()}${source.extension}`;
+    const copy = new File(Paths.document, persistedName);
     await source.copy(copy);
-    return { ...file, uri: copy.uri, keptName };
+    return { ...file, uri: copy.uri, persistedName };
   },
 
   async removeFile(file) {
@@ -46,11 +46,11 @@ export const files = {
   },
 
   /** Downloads `url` as a file called `name` and opens the system share sheet for it. */
-  async shareUrl({ url, name, mime, headers }) {
+  async shareUrl({ url, name, mime }) {
     const directory = new Directory(Paths.cache, randomUUID());
     directory.create();
     const destination = new File(directory, toSafeFileName(name));
-    await File.downloadFileAsync(url, destination, { headers });
+    await File.downloadFileAsync(url, destination);
     await shareAsync(destination.uri, { mimeType: mime });
   },
 };

@@ -36,19 +36,19 @@ beforeEach(() => {
   Paths.document = 'file:///documents';
 });
 
-test('keepFile copies a file into the document directory', async () => {
-  const keptFile = await files.keepFile(photo);
+test('persistFile copies a file into the document directory', async () => {
+  const persistedFile = await files.persistFile(photo);
 
-  expect(keptFile).toMatchObject({ uri: 'file:///documents/uuid.jpg', name: 'sofa.jpg' });
-  expect([...mockStoredUris]).toEqual([keptFile.uri]);
+  expect(persistedFile).toMatchObject({ uri: 'file:///documents/uuid.jpg', name: 'sofa.jpg' });
+  expect([...mockStoredUris]).toEqual([persistedFile.uri]);
 });
 
 test('a kept file is uploaded from where the document directory is now', async () => {
-  const keptFile = await files.keepFile(photo);
+  const persistedFile = await files.persistFile(photo);
   const formData = { append: jest.fn() };
   Paths.document = 'file:///moved';
 
-  await files.appendToFormData(formData, 'file', keptFile);
+  await files.appendToFormData(formData, 'file', persistedFile);
 
   expect(formData.append).toHaveBeenCalledWith('file', {
     uri: 'file:///moved/uuid.jpg',
@@ -58,10 +58,10 @@ test('a kept file is uploaded from where the document directory is now', async (
 });
 
 test('removeFile can be repeated', async () => {
-  const keptFile = await files.keepFile(photo);
+  const persistedFile = await files.persistFile(photo);
 
-  await files.removeFile(keptFile);
-  await files.removeFile(keptFile);
+  await files.removeFile(persistedFile);
+  await files.removeFile(persistedFile);
 
   expect(mockStoredUris.size).toBe(0);
 });

@@ -1,7 +1,7 @@
 import { api } from '../api';
 import { compareTimestamps, updateCachedQueries } from '../cacheUpdates';
 import { onRealtimeEvent } from '../listeners';
-import { keepOffline } from '../offlineCache';
+import { registerOfflinePolicy } from '../offlineCache';
 import { cursorPaging, upsertPageItem } from '../paging';
 
 const campaignsApi = api.injectEndpoints({
@@ -40,8 +40,8 @@ export const {
   useCancelCampaignMutation,
 } = campaignsApi;
 
-keepOffline('listCampaigns');
-keepOffline('getCampaign', { maxEntries: 10 });
+registerOfflinePolicy('listCampaigns');
+registerOfflinePolicy('getCampaign', { maxEntries: 10 });
 
 const compareNewestFirst = (first, second) => compareTimestamps(second.createdAt, first.createdAt);
 

@@ -5,7 +5,7 @@ import { api } from '../api';
 import { selectCachedQueries } from '../cacheUpdates';
 import { createEntityCache } from '../entityCache';
 import { onRealtimeEvent, registerListener } from '../listeners';
-import { keepOffline } from '../offlineCache';
+import { registerOfflinePolicy } from '../offlineCache';
 import { cursorPaging, findPageItem, getListItems, replacePageItem } from '../paging';
 import { createThrottledInvalidation } from '../throttledInvalidation';
 
@@ -21,7 +21,7 @@ const contactCache = createEntityCache({
   updateList: replacePageItem,
 });
 
-export const contactsApi = api.injectEndpoints({
+const contactsApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** Takes `{q}`, which is optional. */
     listContacts: build.infiniteQuery({
@@ -111,8 +111,8 @@ export const {
   useExtractCardMutation,
 } = contactsApi;
 
-keepOffline('listContacts', { maxPages: 10, shouldKeep: ({ q }) => !q });
-keepOffline('getContact', { maxEntries: 50 });
+registerOfflinePolicy('listContacts', { maxPages: 10, shouldPersist: ({ q }) => !q });
+registerOfflinePolicy('getContact', { maxEntries: 50 });
 
 registerListener({
   matcher: isAnyOf(

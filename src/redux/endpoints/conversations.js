@@ -1,9 +1,8 @@
 import { fetchPages } from '../../api/fetchPages';
 import { api } from '../api';
-import { replaceQueryData } from '../cacheUpdates';
-import { cacheConversation, selectCachedConversation } from '../conversationCache';
+import { conversationCache } from '../conversationCache';
 import { onRealtimeEvent, onReconnect, registerListener } from '../listeners';
-import { keepOffline } from '../offlineCache';
+import { registerOfflinePolicy } from '../offlineCache';
 import { cursorPaging } from '../paging';
 import { createThrottledInvalidation } from '../throttledInvalidation';
 
@@ -14,7 +13,7 @@ const countsOutdated = createThrottledInvalidation('conversations/countsOutdated
 /** Stores a Conversation that came from the server. */
 function receiveConversation(conversation) {
   return (dispatch) => {
-    dispatch(cacheConversation(conversation));
+    dispatch(conversationCache.storeItem(conversation));
     dispatch(countsOutdated());
   };
 }
@@ -31,15 +30,15 @@ function buildMutation(build, { method = 'POST', path = '', getChanges = (body) 
       body: Object.keys(body).length > 0 ? body : undefined,
     }),
     async onQueryStarted({ conversationId, ...body }, { dispatch, getState, queryFulfilled }) {
-      const previous = selectCachedConversation(getState(), conversationId);
+      const previous = conversationCache.selectItem(getState(), conversationId);
       if (previous) {
-        dispatch(cacheConversation({ ...previous, ...getChanges(body) }));
+        dispatch(conversationCache.storeItem({ ...previous, ...getChanges(body) }));
       }
       const result = await queryFulfilled.catch(() => null);
       if (result) {
         dispatch(receiveConversation(result.data));
       } else if (previous) {
-        dispatch(cacheConversation(previous));
+        dispatch(conversationCache.storeItem(previous));
       }
     },
   });
@@ -63,13 +62,7 @@ export const conversationsApi = api.injectEndpoints({
     getConversation: build.query({
       query: (conversationId) => `/conversations/${conversationId}`,
       providesTags: (_result, _error, id) => [{ type: 'Conversation', id }],
-      // The inbox row's copy lets the screen draw before the request returns.
-      onQueryStarted(conversationId, { dispatch, getState, getCacheEntry }) {
-        const value = selectCachedConversation(getState(), conversationId);
-        if (value && !getCacheEntry().data) {
-          dispatch(replaceQueryData('getConversation', conversationId, value));
-        }
-      },
+      onQueryStarted: conversationCache.seedItemQuery,
     }),
     /** Takes a ConversationInput. */
     startConversation: build.mutation({
@@ -111,13 +104,13 @@ export const {
   useDeleteConversationMutation,
 } = conversationsApi;
 
-keepOffline('listConversations', {
+registerOfflinePolicy('listConversations', {
   maxEntries: 12,
   maxPages: 5,
-  shouldKeep: ({ q, contactId }) => !q && !contactId,
+  shouldPersist: ({ q, contactId }) => !q && !contactId,
 });
-keepOffline('getConversation', { maxEntries: 50 });
-keepOffline('getConversationCounts');
+registerOfflinePolicy('getConversation', { maxEntries: 50 });
+registerOfflinePolicy('getConversationCounts');
 
 onRealtimeEvent('conversation.updated', ({ conversation }, { dispatch }) =>
   dispatch(receiveConversation(conversation)),

@@ -3,7 +3,7 @@ import { api } from '../api';
 import { compareTimestamps } from '../cacheUpdates';
 import { createEntityCache } from '../entityCache';
 import { onRealtimeEvent, registerListener } from '../listeners';
-import { keepOffline } from '../offlineCache';
+import { registerOfflinePolicy } from '../offlineCache';
 import {
   cursorPaging,
   findPageItem,
@@ -41,7 +41,7 @@ const dealCache = createEntityCache({
   updateList,
 });
 
-export const dealsApi = api.injectEndpoints({
+const dealsApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** Takes `{stageId, contactId, conversationId, outcome}`, each optional. */
     listDeals: build.infiniteQuery({
@@ -107,10 +107,10 @@ export const {
   useExportDealsMutation,
 } = dealsApi;
 
-keepOffline('listDeals', { maxEntries: 80 });
-keepOffline('getDeal', { maxEntries: 30 });
-keepOffline('listDealHistory', { maxEntries: 30, maxPages: 1 });
-keepOffline('getPipeline');
+registerOfflinePolicy('listDeals', { maxEntries: 80 });
+registerOfflinePolicy('getDeal', { maxEntries: 30 });
+registerOfflinePolicy('listDealHistory', { maxEntries: 30, maxPages: 1 });
+registerOfflinePolicy('getPipeline');
 
 registerListener({
   matcher: dealsApi.endpoints.createDeal.matchFulfilled,

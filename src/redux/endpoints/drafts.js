@@ -1,8 +1,8 @@
 import { api } from '../api';
 import { selectCachedQueries, updateCachedQueries } from '../cacheUpdates';
-import { cacheConversation, selectCachedConversation } from '../conversationCache';
+import { conversationCache } from '../conversationCache';
 import { onRealtimeEvent, registerListener } from '../listeners';
-import { keepOffline } from '../offlineCache';
+import { registerOfflinePolicy } from '../offlineCache';
 import { receiveMessage } from './messages';
 
 // A decided draft never becomes pending again, so a late copy must not revive its card.
@@ -84,7 +84,7 @@ export const {
   useSuggestReplyMutation,
 } = draftsApi;
 
-keepOffline('getDraft', { maxEntries: 50 });
+registerOfflinePolicy('getDraft', { maxEntries: 50 });
 
 onRealtimeEvent('draft.pending', ({ draft }, { dispatch }) => dispatch(receivePendingDraft(draft)));
 onRealtimeEvent('draft.superseded', ({ draft }, { dispatch }) => dispatch(cacheDraft(draft)));
@@ -93,9 +93,9 @@ registerListener({
   matcher: draftsApi.endpoints.suggestReply.matchFulfilled,
   effect: ({ payload: draft }, { dispatch, getState }) => {
     dispatch(receivePendingDraft(draft));
-    const conversation = selectCachedConversation(getState(), draft.conversationId);
+    const conversation = conversationCache.selectItem(getState(), draft.conversationId);
     if (conversation && !conversation.pendingDraftId) {
-      dispatch(cacheConversation({ ...conversation, pendingDraftId: draft.id }));
+      dispatch(conversationCache.storeItem({ ...conversation, pendingDraftId: draft.id }));
     }
   },
 });

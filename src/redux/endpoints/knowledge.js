@@ -1,5 +1,5 @@
 import { api } from '../api';
-import { keepOffline } from '../offlineCache';
+import { registerOfflinePolicy } from '../offlineCache';
 import { cursorPaging, getListItems } from '../paging';
 
 const UNANSWERED_TAG = { type: 'Knowledge', id: 'unanswered' };
@@ -88,7 +88,7 @@ const knowledgeApi = api.injectEndpoints({
   }),
 });
 
-keepOffline('listKnowledge', { maxEntries: 1, shouldKeep: ({ q }) => !q });
+registerOfflinePolicy('listKnowledge', { maxEntries: 1, shouldPersist: ({ q }) => !q });
 
 export const {
   useCreateKnowledgeEntryMutation,

@@ -4,7 +4,7 @@ import { fetchPages } from '../../api/fetchPages';
 import { api } from '../api';
 import { compareTimestamps, selectCachedQueries, updateCachedQueries } from '../cacheUpdates';
 import { onRealtimeEvent, onReconnect, registerListener } from '../listeners';
-import { keepOffline } from '../offlineCache';
+import { registerOfflinePolicy } from '../offlineCache';
 import { cursorPaging, findPageItem, removePageItem, upsertPageItem } from '../paging';
 import { selectCurrentUser } from '../sessionSlice';
 
@@ -20,7 +20,11 @@ export function compareMessages(first, second) {
   return compareTimestamps(second.createdAt, first.createdAt) || second.sequence - first.sequence;
 }
 
-/** The emoji that a teammate put on `message`. A platform keeps one reaction for the business. */
+/**
+ * The emoji that a teammate put on `message`. A platform keeps one reaction for the business.
+ *
+ * @param {Message} message
+ */
 export function getTeamReaction({ reactions }) {
   return Object.keys(reactions).find((emoji) =>
     reactions[emoji].some((reactorId) => reactorId !== CUSTOMER_REACTOR_ID),
@@ -31,8 +35,10 @@ function replaceTeamReaction({ reactions }, emoji, userId) {
   const customerEmoji = Object.keys(reactions).find((key) =>
     reactions[key].includes(CUSTOMER_REACTOR_ID),
   );
-  const kept = customerEmoji ? { [customerEmoji]: [CUSTOMER_REACTOR_ID] } : {};
-  return emoji ? { ...kept, [emoji]: [...(kept[emoji] ?? []), userId] } : kept;
+  const customerReactions = customerEmoji ? { [customerEmoji]: [CUSTOMER_REACTOR_ID] } : {};
+  return emoji
+    ? { ...customerReactions, [emoji]: [...(customerReactions[emoji] ?? []), userId] }
+    : customerReactions;
 }
 
 // Storing an equal copy would re-render its bubble for nothing.
@@ -129,7 +135,7 @@ export const {
   useSetReactionMutation,
 } = messagesApi;
 
-keepOffline('listMessages', { maxEntries: 50 });
+registerOfflinePolicy('listMessages', { maxEntries: 50 });
 
 ['message.new', 'message.updated'].forEach((type) =>
   onRealtimeEvent(type, ({ message }, { dispatch }) => dispatch(receiveMessage(message))),

@@ -1,6 +1,6 @@
 import { EXPORT_TIMEOUT_MS } from '../../api/client';
 import { api } from '../api';
-import { keepOffline } from '../offlineCache';
+import { registerOfflinePolicy } from '../offlineCache';
 import { cursorPaging } from '../paging';
 
 /** Every endpoint but listAiEvents takes a range: `{from, to}`, two inclusive ISO dates. */
@@ -49,4 +49,4 @@ export const {
   useListAiEventsInfiniteQuery,
 } = reportsApi;
 
-keepOffline('getReport', { maxEntries: 3 });
+registerOfflinePolicy('getReport', { maxEntries: 3 });

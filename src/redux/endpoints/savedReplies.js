@@ -1,6 +1,6 @@
 import { api } from '../api';
 import { onRealtimeEvent } from '../listeners';
-import { keepOffline } from '../offlineCache';
+import { registerOfflinePolicy } from '../offlineCache';
 import { getListItems } from '../paging';
 
 const savedRepliesApi = api.injectEndpoints({
@@ -29,7 +29,7 @@ const savedRepliesApi = api.injectEndpoints({
 export const { useListSavedRepliesQuery, useStoreSavedReplyMutation, useDeleteSavedReplyMutation } =
   savedRepliesApi;
 
-keepOffline('listSavedReplies');
+registerOfflinePolicy('listSavedReplies');
 
 onRealtimeEvent('saved_replies.updated', (_event, { dispatch }) =>
   dispatch(api.util.invalidateTags(['SavedReply'])),

@@ -1,7 +1,7 @@
 import { api } from '../api';
 import { updateCachedQueries, upsertItem } from '../cacheUpdates';
 import { onRealtimeEvent } from '../listeners';
-import { keepOffline } from '../offlineCache';
+import { registerOfflinePolicy } from '../offlineCache';
 import { getListItems } from '../paging';
 
 /** The reference data that every area reads. Each list is cached as a plain array. */
@@ -36,15 +36,17 @@ export const {
 } = sharedApi;
 
 ['getOrganization', 'listUsers', 'listChannels', 'listStages', 'listCurrencies'].forEach(
-  (endpointName) => keepOffline(endpointName),
+  (endpointName) => registerOfflinePolicy(endpointName),
 );
 
 export const cacheOrganization = (organization) =>
   updateCachedQueries('getOrganization', () => organization);
 
+/** @param {import('../../api/schema').components['schemas']['User']} user */
 export const cacheUser = (user) =>
   updateCachedQueries('listUsers', (users) => upsertItem(users, user));
 
+/** @param {import('../../api/schema').components['schemas']['Channel']} channel */
 export const cacheChannel = (channel) =>
   updateCachedQueries('listChannels', (channels) => upsertItem(channels, channel));
 

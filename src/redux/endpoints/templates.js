@@ -1,5 +1,5 @@
 import { api } from '../api';
-import { keepOffline } from '../offlineCache';
+import { registerOfflinePolicy } from '../offlineCache';
 import { getListItems } from '../paging';
 
 const templatesApi = api.injectEndpoints({
@@ -14,4 +14,4 @@ const templatesApi = api.injectEndpoints({
 
 export const { useListTemplatesQuery } = templatesApi;
 
-keepOffline('listTemplates', { maxEntries: 5 });
+registerOfflinePolicy('listTemplates', { maxEntries: 5 });

@@ -28,10 +28,10 @@ const PROGRESS_STEP_COUNT = 20;
 const activeFlushes = new WeakMap();
 
 const selectCanSend = (state) => selectIsOnline(state) && Boolean(selectCurrentUser(state));
-const isSendOpportunity = isAnyOf(itemQueued, itemRetried, realtimeConnected);
+const isFlushTrigger = isAnyOf(itemQueued, itemRetried, realtimeConnected);
 
 function shouldFlush(action, state, previousState) {
-  return selectCanSend(state) && (isSendOpportunity(action) || !selectCanSend(previousState));
+  return selectCanSend(state) && (isFlushTrigger(action) || !selectCanSend(previousState));
 }
 
 function selectHasItem(state, clientId) {

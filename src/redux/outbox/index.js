@@ -1,6 +1,6 @@
 import './delivery';
 
-export { keepAttachment } from './keptFiles';
+export { persistAttachment } from './persistedFiles';
 export {
   itemRemoved,
   itemRetried,

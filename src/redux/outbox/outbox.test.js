@@ -16,7 +16,7 @@ import { selectCurrentUser, signedIn, signedOut } from '../sessionSlice';
 import { selectToast } from '../toastSlice';
 import {
   itemRetried,
-  keepAttachment,
+  persistAttachment,
   queueMessage,
   selectHasFailedMessage,
   selectOutboxItems,
@@ -59,7 +59,7 @@ async function startApp({ messageServer = createMessageServer(), routes, ...opti
 
 it('sends what was queued offline in order after a restart', async () => {
   const offlineApp = await startApp({ isOnline: false });
-  const attachment = await offlineApp.store.dispatch(keepAttachment(PHOTO));
+  const attachment = await offlineApp.store.dispatch(persistAttachment(PHOTO));
   offlineApp.queueText('photo', { attachments: [attachment] });
   offlineApp.queueText('note', { kind: 'note' });
   offlineApp.queueText('text');
@@ -114,7 +114,7 @@ it('does not upload a file again when its message is retried', async () => {
   const uploaded = createAttachment();
   const app = await startApp({ routes: { 'POST /files': uploaded } });
   app.failNextSend(createErrorResponse(503, 'unavailable'));
-  app.queueText('', { attachments: [await app.store.dispatch(keepAttachment(PHOTO))] });
+  app.queueText('', { attachments: [await app.store.dispatch(persistAttachment(PHOTO))] });
   await waitFor(() => expect(app.getItems()).toMatchObject([{ failureCode: 'unavailable' }]));
 
   app.store.dispatch(itemRetried(app.getItems()[0]));
@@ -126,7 +126,7 @@ it('does not upload a file again when its message is retried', async () => {
 
 it('deletes the local copy of a file only after its message is stored', async () => {
   const app = await startApp({ isOnline: false });
-  app.queueText('', { attachments: [await app.store.dispatch(keepAttachment(PHOTO))] });
+  app.queueText('', { attachments: [await app.store.dispatch(persistAttachment(PHOTO))] });
   expect(app.services.files.removeFile).not.toHaveBeenCalled();
 
   app.connect();
@@ -137,7 +137,7 @@ it('deletes the local copy of a file only after its message is stored', async ()
 
 it('sends to other conversations while an upload is running', async () => {
   const app = await startApp({ routes: { 'POST /files': () => new Promise(() => {}) } });
-  app.queueText('photo', { attachments: [await app.store.dispatch(keepAttachment(PHOTO))] });
+  app.queueText('photo', { attachments: [await app.store.dispatch(persistAttachment(PHOTO))] });
   app.queueText('after the photo');
 
   app.queueText('elsewhere', { conversationId: createId() });

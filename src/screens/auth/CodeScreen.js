@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Field, StackHeader, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+import { useMutationFeedback } from '../../hooks/useMutationFeedback';
 import { useNow } from '../../hooks/useNow';
-import { useToast } from '../../hooks/useToast';
 import { getErrorMessage } from '../../i18n/errorMessage';
 import { useRequestCodeMutation, useVerifyCodeMutation } from '../../redux/endpoints/auth';
 import { spacing } from '../../theme';
@@ -17,19 +17,15 @@ const RESEND_DELAY_SECONDS = 30;
 function ResendButton({ email }) {
   const { t } = useTranslation('auth');
   const { locale, formatTimer } = useFormat();
-  const { showToast, showError } = useToast();
+  const reportResult = useMutationFeedback();
   const [requestCode, { isLoading }] = useRequestCodeMutation();
   const now = useNow(1000);
   const [sentAt, setSentAt] = useState(now);
   const remainingSeconds = RESEND_DELAY_SECONDS - Math.round((now - sentAt) / 1000);
 
   async function resendCode() {
-    const { error } = await requestCode({ email, locale });
-    if (error) {
-      showError(error);
-    } else {
+    if (await reportResult(requestCode({ email, locale }), t('code.resent'))) {
       setSentAt(now);
-      showToast(t('code.resent'));
     }
   }
 

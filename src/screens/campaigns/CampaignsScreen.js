@@ -1,15 +1,7 @@
 import Megaphone from 'lucide-react-native/icons/megaphone';
-import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import {
-  EmptyState,
-  IconButton,
-  PagedList,
-  Screen,
-  SkeletonCards,
-  StackHeader,
-} from '../../components';
+import { AddHeader, EmptyState, PagedList, Screen, SkeletonCards } from '../../components';
 import { useListCampaignsInfiniteQuery } from '../../redux/endpoints/campaigns';
 import { CampaignCard } from './components/CampaignCard';
 
@@ -18,11 +10,9 @@ export function CampaignsScreen({ navigation }) {
   // A won deal changes a campaign's results without an event.
   const query = useListCampaignsInfiniteQuery(undefined, { refetchOnMountOrArgChange: true });
   const openForm = () => navigation.navigate('CampaignForm');
-  const addButton = (
-    <IconButton icon={Plus} color="accent" label={t('form.title')} onPress={openForm} />
-  );
+
   return (
-    <Screen header={<StackHeader title={t('title')} actions={addButton} />}>
+    <Screen header={<AddHeader title={t('title')} addLabel={t('form.title')} onAdd={openForm} />}>
       <PagedList
         query={query}
         skeleton={<SkeletonCards height={128} />}

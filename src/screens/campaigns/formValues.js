@@ -1,7 +1,11 @@
 /** The contact's fields that a message can hold, each as a placeholder in braces. */
 export const CONTACT_FIELDS = ['name', 'company', 'title'];
 
-/** The values of an empty form. `scheduledAt` is a Date, or null to send now. */
+/**
+ * The values of an empty form. `scheduledAt` is a Date, or null to send now.
+ *
+ * @param {import('../../api/schema').components['schemas']['Channel'][]} channels
+ */
 export function createDefaultValues(channels) {
   return {
     name: '',
@@ -15,6 +19,7 @@ export function createDefaultValues(channels) {
   };
 }
 
+/** @param {import('../../api/schema').components['schemas']['Channel']} channel */
 export function isTemplateMode({ prefersTemplate }, channel) {
   return prefersTemplate && channel.capabilities.hasTemplates;
 }

@@ -9,6 +9,7 @@ import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  BusyBanner,
   EmptyState,
   IconButton,
   ImportResultSheet,
@@ -16,7 +17,6 @@ import {
   Screen,
   TabHeader,
 } from '../../components';
-import { BusyBanner } from '../../components/BusyBanner';
 import { useHasRole } from '../../hooks/useCurrentUser';
 import { useOrganization } from '../../hooks/useSharedData';
 import { useSpreadsheetExport } from '../../hooks/useSpreadsheetExport';
@@ -25,7 +25,7 @@ import {
   useExportContactsMutation,
   useImportContactsMutation,
 } from '../../redux/endpoints/contacts';
-import { ContactList } from './components/ContactList';
+import { ContactList } from '../shared/components/ContactList';
 
 export function ContactsScreen({ navigation }) {
   const { t } = useTranslation('contacts');

@@ -49,7 +49,7 @@ test('saves the corrected fields of a photographed card with source card', async
 test('uploads the shrunk photo, not the original', async () => {
   const { files } = (await renderScanner()).services;
   const shrunkPhoto = { ...CAMERA_PHOTO, uri: 'file:///small.jpg' };
-  files.shrinkImage.mockResolvedValue(shrunkPhoto);
+  files.compressImage.mockResolvedValue(shrunkPhoto);
 
   await photographCard();
 

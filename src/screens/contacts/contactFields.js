@@ -11,12 +11,22 @@ export function hasIdentifyingField({ name, company, phone, email }) {
   return [name, company, phone, email].some((value) => value.trim() !== '');
 }
 
-/** The phone number or e-mail address that `channel` would write to. */
+/**
+ * The phone number or e-mail address that `channel` would write to.
+ *
+ * @param {import('../../api/schema').components['schemas']['Contact']} contact
+ * @param {import('../../api/schema').components['schemas']['Channel']} channel
+ */
 export function getContactAddress(contact, channel) {
   return channel.type === 'email' ? contact.email : contact.phone;
 }
 
-/** The channels on which the business can write to `contact` first. */
+/**
+ * The channels on which the business can write to `contact` first.
+ *
+ * @param {import('../../api/schema').components['schemas']['Contact']} contact
+ * @param {import('../../api/schema').components['schemas']['Channel'][]} channels
+ */
 export function listReachableChannels(contact, channels) {
   return channels.filter(
     (channel) =>

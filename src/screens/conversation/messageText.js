@@ -1,16 +1,9 @@
 import { find } from 'linkifyjs';
 
-import { detectDirection, isolateLeftToRight } from '../../format';
+import { detectDirection, isolateLeftToRight, isOpenableUrl } from '../../format';
 
-const OPENABLE_URL_PATTERN = /^(https?:\/\/|mailto:)/i;
 const DIGIT_GROUPS_PATTERN = /\+?\p{Nd}+(?:[ -]\p{Nd}+)*/gu;
 const MIN_PHONE_LENGTH = 9;
-const PLACEHOLDER_PATTERN = /\{\{(.+?)\}\}/g;
-
-/** A customer's link may open a page or a mail, but not another app through its own scheme. */
-export function isOpenableUrl(url) {
-  return OPENABLE_URL_PATTERN.test(url);
-}
 
 // In right-to-left text the groups of `+964 750 123 4567` would be drawn in reverse order, and a
 // line break between them would mix them up as well.
@@ -34,12 +27,4 @@ export function splitMessageText(text) {
 
 export function fillContactName(text, contactName) {
   return text.split('{name}').join(contactName);
-}
-
-/** A Template's text with `values` filled in. A variable without a value keeps its placeholder. */
-export function renderTemplate({ text, variables }, values) {
-  return text.replace(
-    PLACEHOLDER_PATTERN,
-    (placeholder, variable) => values[variables.indexOf(variable)] || placeholder,
-  );
 }

@@ -1,4 +1,4 @@
-import { fillContactName, renderTemplate, splitMessageText } from './messageText';
+import { fillContactName, splitMessageText } from './messageText';
 
 it('finds a link without the punctuation after it', () => {
   expect(splitMessageText('size <M> https://shop.example/a_b.')).toEqual([
@@ -20,9 +20,4 @@ it('keeps the digit groups of a phone number in order in right-to-left text', ()
 
 it('inserts a contact name literally, wherever the placeholder is', () => {
   expect(fillContactName('{name}, hello {name}', 'A$&B')).toBe('A$&B, hello A$&B');
-});
-
-it('fills template variables by name and keeps the placeholder of an empty one', () => {
-  const template = { text: 'Hi {{1}}, order {{order}}', variables: ['1', 'order'] };
-  expect(renderTemplate(template, ['Dana', ''])).toBe('Hi Dana, order {{order}}');
 });

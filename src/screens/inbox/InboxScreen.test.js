@@ -4,6 +4,7 @@ import { createChannel, createConversation, createList, createUser } from '../..
 import { createErrorResponse } from '../../../test/fakeServer';
 import { renderScreen } from '../../../test/render';
 import { stopApp } from '../../../test/testStore';
+import { pressButton } from '../../../test/userActions';
 import { queueMessage } from '../../redux/outbox';
 import { InboxScreen } from './InboxScreen';
 
@@ -17,7 +18,6 @@ function renderInbox(conversations, { routes, ...options } = {}) {
 }
 
 const findRow = () => screen.findByTestId('conversation-row');
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const getLastListParams = (server) => server.getRequests('GET /conversations').at(-1).params;
 
 async function runRowAction(actionName) {

@@ -16,20 +16,19 @@ import {
   StackHeader,
   Text,
 } from '../../components';
+import { isOpenableUrl } from '../../format';
 import { useFormat } from '../../hooks/useFormat';
 import { useMutationFeedback } from '../../hooks/useMutationFeedback';
-import { useToast } from '../../hooks/useToast';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useListAdsInfiniteQuery, useUpdateAdMutation } from '../../redux/endpoints/knowledge';
-import { useServices } from '../../services/ServicesContext';
+import { EntryPickerSheet } from '../shared/components/EntryPickerSheet';
 import { CardList } from './components/CardList';
-import { EntryPickerSheet } from './components/EntryPickerSheet';
 
 function AdCard({ ad: { headline, url, entryId, entryTitle, createdAt }, onChoose, onUnlink }) {
   const { t } = useTranslation('knowledge');
-  const { linking } = useServices();
-  const { showError } = useToast();
+  const openUrl = useOpenUrl();
   const { formatDay } = useFormat();
-  const openAd = () => linking.openUrl(url).catch(showError);
+
   return (
     <ListCard>
       <ListRow
@@ -38,14 +37,14 @@ function AdCard({ ad: { headline, url, entryId, entryTitle, createdAt }, onChoos
         title={headline || t('ads.untitled')}
         subtitle={formatDay(createdAt)}
         trailing={
-          url !== '' && (
+          isOpenableUrl(url) && (
             <IconButton
               icon={ExternalLink}
               size={18}
               variant="ghost"
               mirrored
               label={t('ads.open')}
-              onPress={openAd}
+              onPress={() => openUrl(url)}
             />
           )
         }

@@ -1,22 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
-  ConfirmSheet,
+  DeleteButton,
   FormScreen,
   FormTextField,
-  IconButton,
   ListCard,
   ListRow,
-  QueryContent,
+  PendingScreen,
   Screen,
-  StackHeader,
+  TranslationsField,
 } from '../../components';
+import { hasText } from '../../format';
 import { useMutationFeedback } from '../../hooks/useMutationFeedback';
 import { useToast } from '../../hooks/useToast';
 import { useValidationRules } from '../../hooks/useValidationRules';
@@ -26,14 +25,12 @@ import {
   useGetKnowledgeEntryQuery,
   useUpdateKnowledgeEntryMutation,
 } from '../../redux/endpoints/knowledge';
-import { AnswerFields } from './components/AnswerFields';
+import { toEntryInput, toFormValues } from '../shared/entryValues';
 import { QuestionFields } from './components/QuestionFields';
-import { toEntryInput, toFormValues } from './entryValues';
 
 function DeleteEntryButton({ entryId, onDeleted }) {
   const { t } = useTranslation('knowledge');
   const reportResult = useMutationFeedback();
-  const [isConfirming, setIsConfirming] = useState(false);
   const [deleteKnowledgeEntry, { isLoading }] = useDeleteKnowledgeEntryMutation();
 
   async function deleteEntry() {
@@ -43,24 +40,13 @@ function DeleteEntryButton({ entryId, onDeleted }) {
   }
 
   return (
-    <>
-      <IconButton
-        icon={Trash}
-        color="danger"
-        label={t('entry.delete')}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmSheet
-        visible={isConfirming}
-        title={t('entry.deleteTitle')}
-        message={t('entry.deleteMessage')}
-        confirmLabel={t('common:actions.delete')}
-        destructive
-        loading={isLoading}
-        onConfirm={deleteEntry}
-        onClose={() => setIsConfirming(false)}
-      />
-    </>
+    <DeleteButton
+      label={t('entry.delete')}
+      title={t('entry.deleteTitle')}
+      message={t('entry.deleteMessage')}
+      loading={isLoading}
+      onConfirm={deleteEntry}
+    />
   );
 }
 
@@ -95,7 +81,16 @@ function EntryForm({ entryId, initialValues, onDeleted }) {
         maxLength={200}
       />
       <QuestionFields control={form.control} />
-      <AnswerFields control={form.control} />
+      <TranslationsField
+        control={form.control}
+        name="answers"
+        rules={{
+          validate: (answers) => Object.values(answers).some(hasText) || t('entry.answerRequired'),
+        }}
+        label={t('entry.answer')}
+        hint={t('entry.answerHint')}
+        getPlaceholder={(locale) => t('entry.answerPlaceholder', { lng: locale })}
+      />
       {entryId && (
         <ListCard>
           <ListRow
@@ -124,12 +119,11 @@ export function KnowledgeEntryScreen({ navigation, route }) {
     }
   }, [isDeleted, navigation]);
 
-  if (isDeleted || (entryId && !query.currentData)) {
-    return (
-      <Screen header={<StackHeader title={t('entry.edit')} />}>
-        {!isDeleted && <QueryContent query={query} />}
-      </Screen>
-    );
+  if (isDeleted) {
+    return <Screen />;
+  }
+  if (entryId && !query.currentData) {
+    return <PendingScreen title={t('entry.edit')} query={query} />;
   }
   return (
     <EntryForm

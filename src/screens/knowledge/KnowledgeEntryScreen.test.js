@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../test/fakeServer';
 import { createKnowledgeEntry } from '../../../test/knowledgeFactories';
 import { renderScreen } from '../../../test/render';
+import { pressButton } from '../../../test/userActions';
 import { KnowledgeEntryScreen } from './KnowledgeEntryScreen';
 
 const entry = createKnowledgeEntry({ questions: ['One?', 'Two?', 'Three?', 'Four?', 'Five?'] });
@@ -24,19 +25,18 @@ async function renderForm(params, routes) {
 }
 
 const typeText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-const pressButton = (label) => fireEvent.press(screen.getByLabelText(label));
 
 test('creates an entry with an answer in two languages', async () => {
   const { server } = await renderForm();
 
   typeText('Title', 'Hours');
   typeText('Question 1', 'When do you open?');
-  pressButton('Add a question');
+  await pressButton('Add a question');
   typeText('Question 2', 'Kaçta açılıyorsunuz?');
   typeText('Answer', 'At nine.');
-  pressButton('Türkçe');
+  await pressButton('Türkçe');
   typeText('Answer', 'Dokuzda.');
-  pressButton('Save');
+  await pressButton('Save');
 
   await screen.findByText('Saved');
   expect(server.getRequests('POST /knowledge')[0].body).toEqual({
@@ -48,7 +48,7 @@ test('creates an entry with an answer in two languages', async () => {
 
 test('asks for a question and an answer until they are written', async () => {
   await renderForm({ initialValues: { title: 'Hours' } });
-  pressButton('Save');
+  await pressButton('Save');
   await screen.findByText('Write at least one question');
   await screen.findByText('Write the answer in at least one language');
 
@@ -61,8 +61,8 @@ test('asks for a question and an answer until they are written', async () => {
 test('keeps the collapsed questions when one is removed', async () => {
   const { server } = await renderForm({ entryId: entry.id });
 
-  pressButton('Remove question 2');
-  pressButton('Save');
+  await pressButton('Remove question 2');
+  await pressButton('Save');
 
   await screen.findByText('Saved');
   expect(server.getRequests('PATCH /knowledge/:id')[0].body.questions).toEqual([
@@ -86,7 +86,7 @@ test('keeps the typed answer when saving fails', async () => {
   );
 
   typeText('Answer', 'Five dollars.');
-  pressButton('Save');
+  await pressButton('Save');
 
   await screen.findByRole('alert');
   expect(screen.getByLabelText('Answer')).toHaveDisplayValue('Five dollars.');
@@ -96,7 +96,7 @@ test('leaves after a deletion without asking about unsaved changes', async () =>
   const { server, navigation } = await renderForm({ entryId: entry.id });
   typeText('Title', 'Shipping');
 
-  pressButton('Delete answer');
+  await pressButton('Delete answer');
   fireEvent.press(await screen.findByLabelText('Delete'));
 
   await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Previous'));

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
+  BusyBanner,
   Button,
   EmptyState,
   IconButton,
@@ -15,7 +16,6 @@ import {
   SearchField,
   StackHeader,
 } from '../../components';
-import { BusyBanner } from '../../components/BusyBanner';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useSpreadsheetImport } from '../../hooks/useSpreadsheetImport';
 import {

@@ -14,10 +14,10 @@ import {
   StackHeader,
   TextField,
 } from '../../components';
+import { hasText } from '../../format';
 import { useGetKnowledgeMatchQuery } from '../../redux/endpoints/knowledge';
 import { spacing } from '../../theme';
 import { MatchResult } from './components/MatchResult';
-import { hasText } from './entryValues';
 
 export function TryQuestionScreen() {
   const { t } = useTranslation('knowledge');

@@ -27,15 +27,22 @@ test('shows the answer and confidence that a customer would get', async () => {
   expect(screen.getByText('93% confident')).toBeOnTheScreen();
 });
 
-test('says why a reply would wait, and starts an entry from the question', async () => {
-  const { navigations } = await askQuestion({
-    entryId: null,
-    entryTitle: null,
-    text: 'We will check.',
-    confidence: 0,
-    holdReason: 'no_match',
-  });
+const NO_MATCH = {
+  entryId: null,
+  entryTitle: null,
+  text: 'We will check.',
+  confidence: 0,
+  holdReason: 'no_match',
+};
+
+test('says why a reply would wait', async () => {
+  await askQuestion(NO_MATCH);
+
   expect(screen.getByText('No saved answer fits this question')).toBeOnTheScreen();
+});
+
+test('starts an entry from the question', async () => {
+  const { navigations } = await askQuestion(NO_MATCH);
 
   fireEvent.press(screen.getByText('Write a new answer for this question'));
 

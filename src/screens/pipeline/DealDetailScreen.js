@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
+  PagedCard,
   QueryContent,
   Screen,
   ScrollContent,
   SectionTitle,
   StackHeader,
 } from '../../components';
-import { PagedCard } from '../../components/PagedCard';
 import { useGetDealQuery, useListDealHistoryInfiniteQuery } from '../../redux/endpoints/deals';
 import { DealControls } from './components/DealControls';
 import { DealLinks } from './components/DealLinks';

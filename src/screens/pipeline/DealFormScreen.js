@@ -1,7 +1,7 @@
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen, FormTextField, QueryContent, Screen, StackHeader } from '../../components';
+import { FormScreen, FormTextField, PendingScreen } from '../../components';
 import { useOrganization, useStages } from '../../hooks/useSharedData';
 import { useToast } from '../../hooks/useToast';
 import { useValidationRules } from '../../hooks/useValidationRules';
@@ -13,7 +13,7 @@ import {
 } from '../../redux/endpoints/shared';
 import { ContactField } from './components/ContactField';
 import { MoneyFields } from './components/MoneyFields';
-import { SourceField } from './components/SourceField';
+import { NO_SOURCE, SourceField } from './components/SourceField';
 import { StageField } from './components/StagePicker';
 import { useDealAmount } from './hooks/useDealAmount';
 
@@ -52,6 +52,7 @@ function DealForm({ title, deal, contactId, conversationId, stageId }) {
           amount: '',
           currency: organization?.defaultCurrency,
           stageId: stageId ?? firstStage?.id,
+          sourceChannelType: NO_SOURCE,
         },
   });
 
@@ -108,9 +109,7 @@ export function DealFormScreen({ route }) {
   const queries = [useGetOrganizationQuery(), useListStagesQuery(), useListCurrenciesQuery()];
   const pendingQuery = queries.find((query) => !query.currentData);
   return pendingQuery ? (
-    <Screen header={<StackHeader title={title} />}>
-      <QueryContent query={pendingQuery} />
-    </Screen>
+    <PendingScreen title={title} query={pendingQuery} />
   ) : (
     <DealForm title={title} {...route.params} />
   );

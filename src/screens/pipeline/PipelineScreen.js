@@ -5,8 +5,14 @@ import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, OptionSheet, QueryContent, Screen, TabHeader } from '../../components';
-import { BusyBanner } from '../../components/BusyBanner';
+import {
+  BusyBanner,
+  IconButton,
+  OptionSheet,
+  QueryContent,
+  Screen,
+  TabHeader,
+} from '../../components';
 import { useHasRole } from '../../hooks/useCurrentUser';
 import { useSpreadsheetExport } from '../../hooks/useSpreadsheetExport';
 import { useExportDealsMutation, useGetPipelineQuery } from '../../redux/endpoints/deals';

@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  BusyBanner,
   Chip,
   ChipRow,
   IconButton,
@@ -13,7 +14,6 @@ import {
   SkeletonCards,
   TabHeader,
 } from '../../components';
-import { BusyBanner } from '../../components/BusyBanner';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSpreadsheetExport } from '../../hooks/useSpreadsheetExport';
 import { useExportReportMutation, useGetReportQuery } from '../../redux/endpoints/reports';

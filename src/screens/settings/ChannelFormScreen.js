@@ -2,7 +2,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ChannelIcon, Field, FormScreen, ListCard } from '../../components';
+import { ChannelIcon, Field, FormScreen, ListCard, SwitchRow } from '../../components';
 import { useToast } from '../../hooks/useToast';
 import {
   useCreateChannelMutation,
@@ -14,7 +14,6 @@ import { CredentialField } from './components/CredentialField';
 import { MailboxFields } from './components/MailboxFields';
 import { NameField } from './components/NameField';
 import { StepsCard } from './components/StepsCard';
-import { SwitchRow } from './components/SwitchRow';
 import { WarningNotice } from './components/WarningNotice';
 
 function NewChannelFields({ control }) {

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  AddHeader,
   ChannelIcon,
   ListCard,
   ListRow,
@@ -13,7 +14,6 @@ import {
 } from '../../components';
 import { useListChannelsQuery } from '../../redux/endpoints/shared';
 import { CHANNEL_TYPES } from './channelCredentials';
-import { AddHeader } from './components/AddHeader';
 import { ChannelCard } from './components/ChannelCard';
 
 function FirstChannelChoice({ options, onSelect }) {

@@ -2,11 +2,10 @@ import { secondsInHour, secondsInMinute } from 'date-fns/constants';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FormSelectField, PendingScreen } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { useUpdateOrganizationMutation } from '../../redux/endpoints/organization';
 import { useGetOrganizationQuery } from '../../redux/endpoints/shared';
-import { FormSelectField } from './components/FormSelectField';
-import { PendingScreen } from './components/PendingScreen';
 import { SettingsForm } from './components/SettingsForm';
 
 const ESCALATION_MINUTES = [5, 10, 15, 30, 60, 120, 240];

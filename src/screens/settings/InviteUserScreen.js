@@ -2,11 +2,10 @@ import Mail from 'lucide-react-native/icons/mail';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormTextField } from '../../components';
+import { FormSelectField, FormTextField } from '../../components';
 import { useValidationRules } from '../../hooks/useValidationRules';
 import { LANGUAGES } from '../../i18n/languages';
 import { useInviteUserMutation } from '../../redux/endpoints/users';
-import { FormSelectField } from './components/FormSelectField';
 import { NameField } from './components/NameField';
 import { SettingsForm } from './components/SettingsForm';
 import { useRoleOptions } from './hooks/useRoleOptions';

@@ -1,15 +1,14 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FormSelectField, PendingScreen } from '../../components';
 import { useCurrencies } from '../../hooks/useSharedData';
 import {
   useListCountriesQuery,
   useUpdateOrganizationMutation,
 } from '../../redux/endpoints/organization';
 import { useGetOrganizationQuery } from '../../redux/endpoints/shared';
-import { FormSelectField } from './components/FormSelectField';
 import { NameField } from './components/NameField';
-import { PendingScreen } from './components/PendingScreen';
 import { SettingsForm } from './components/SettingsForm';
 
 /** Every time zone, with those of `countryCode` first. */

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import {
+  AddHeader,
   Card,
   EmptyState,
   Icon,
@@ -13,13 +14,12 @@ import {
   Screen,
   SearchField,
   Text,
+  useRefreshControl,
 } from '../../components';
-import { useRefreshControl } from '../../components/useRefreshControl';
 import { matchesSearch } from '../../format';
 import { hasRole, useCurrentUser } from '../../hooks/useCurrentUser';
 import { useListSavedRepliesQuery } from '../../redux/endpoints/savedReplies';
 import { spacing } from '../../theme';
-import { AddHeader } from './components/AddHeader';
 import { AttachmentGrid } from './components/AttachmentGrid';
 
 function SavedReplyCard({ reply: { title, text, attachments }, onPress }) {

@@ -1,106 +1,44 @@
-import FileText from 'lucide-react-native/icons/file-text';
-import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import {
-  Button,
-  Chip,
-  ConfirmSheet,
-  Field,
-  FormTextField,
-  IconButton,
-  ProgressBar,
-} from '../../components';
+import { Chip, DeleteButton, FormTextField } from '../../components';
 import { isolateLeftToRight } from '../../format';
-import { MAX_FILE_COUNT } from '../../redux/endpoints/files';
+import { useMutationFeedback } from '../../hooks/useMutationFeedback';
 import {
   useDeleteSavedReplyMutation,
   useStoreSavedReplyMutation,
 } from '../../redux/endpoints/savedReplies';
-import { spacing } from '../../theme';
-import { AttachmentGrid } from './components/AttachmentGrid';
+import { AttachmentsField } from './components/AttachmentsField';
 import { NameField } from './components/NameField';
 import { SettingsForm } from './components/SettingsForm';
 import { useFormAttachments } from './hooks/useFormAttachments';
-import { useRequestFeedback } from './hooks/useRequestFeedback';
 
 const MAX_TEXT_LENGTH = 4000;
 const NAME_PLACEHOLDER = '{name}';
 const EMPTY_REPLY = { title: '', text: '', attachments: [] };
 
-function DeleteButton({ replyId, onDeleted }) {
+function DeleteReplyButton({ replyId, onDeleted }) {
   const { t } = useTranslation('settings');
-  const awaitRequest = useRequestFeedback();
+  const reportResult = useMutationFeedback();
   const [deleteSavedReply, { isLoading }] = useDeleteSavedReplyMutation();
-  const [isConfirming, setIsConfirming] = useState(false);
 
   async function deleteReply() {
-    if (await awaitRequest(deleteSavedReply(replyId), t('savedReplies.deleted'))) {
+    if (await reportResult(deleteSavedReply(replyId), t('savedReplies.deleted'))) {
       onDeleted();
     }
   }
 
   return (
-    <>
-      <IconButton
-        icon={Trash}
-        color="danger"
-        label={t('common:actions.delete')}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmSheet
-        visible={isConfirming}
-        title={t('savedReplies.deleteTitle')}
-        message={t('savedReplies.deleteMessage')}
-        confirmLabel={t('common:actions.delete')}
-        destructive
-        loading={isLoading}
-        onConfirm={deleteReply}
-        onClose={() => setIsConfirming(false)}
-      />
-    </>
-  );
-}
-
-/** `files` is the result of useFormAttachments. */
-function AttachmentsField({ files }) {
-  const { t } = useTranslation('settings');
-  const buttonProps = {
-    compact: true,
-    variant: 'tonal',
-    disabled: files.isUploading || files.attachments.length >= MAX_FILE_COUNT,
-    style: styles.button,
-  };
-
-  return (
-    <Field
-      label={t('savedReplies.files')}
-      hint={t('savedReplies.filesHint', { max: MAX_FILE_COUNT })}
-    >
-      <AttachmentGrid attachments={files.attachments} onRemove={files.removeAttachment} />
-      {files.isUploading && (
-        <ProgressBar value={files.uploadProgress} label={t('savedReplies.uploading')} />
-      )}
-      <View style={styles.buttons}>
-        <Button
-          {...buttonProps}
-          icon={ImagePlus}
-          label={t('savedReplies.addPhotos')}
-          onPress={files.addMedia}
-        />
-        <Button
-          {...buttonProps}
-          icon={FileText}
-          label={t('savedReplies.addDocument')}
-          onPress={files.addDocument}
-        />
-      </View>
-    </Field>
+    <DeleteButton
+      label={t('common:actions.delete')}
+      title={t('savedReplies.deleteTitle')}
+      message={t('savedReplies.deleteMessage')}
+      loading={isLoading}
+      onConfirm={deleteReply}
+    />
   );
 }
 
@@ -138,7 +76,7 @@ export function SavedReplyFormScreen({ navigation, route }) {
   return (
     <SettingsForm
       title={id ? t('savedReplies.edit') : t('savedReplies.add')}
-      actions={id && <DeleteButton replyId={id} onDeleted={closeDeletedReply} />}
+      actions={id && <DeleteReplyButton replyId={id} onDeleted={closeDeletedReply} />}
       form={form}
       submitDisabled={files.isUploading}
       onSubmit={saveReply}
@@ -166,6 +104,4 @@ export function SavedReplyFormScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   insertName: { alignSelf: 'flex-start' },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  AddHeader,
   Avatar,
   Badge,
   EmptyState,
@@ -16,7 +17,6 @@ import {
 } from '../../components';
 import { useUser } from '../../hooks/useSharedData';
 import { useListUsersQuery } from '../../redux/endpoints/shared';
-import { AddHeader } from './components/AddHeader';
 import { UserSheet } from './components/UserSheet';
 
 function UserList({ title, users, onSelect }) {

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   ChannelIcon,
   Chip,
+  ChipGroup,
   Field,
   ListCard,
   ListRow,
@@ -16,7 +17,6 @@ import { useStages } from '../../../hooks/useSharedData';
 import { useStageName } from '../../../hooks/useStageName';
 import { spacing } from '../../../theme';
 import { useAudienceLabels } from '../hooks/useAudienceLabels';
-import { ChipGroup } from './ChipGroup';
 
 /** The choices of each filter, as parts of an Audience. Either WhatsApp type matches both. */
 const FILTER_CHOICES = {

@@ -5,6 +5,7 @@ import { ListCard, ListRow } from '../../../components';
 import { useChannel } from '../../../hooks/useSharedData';
 import { useAudienceLabels } from '../hooks/useAudienceLabels';
 
+/** @param {{campaign: import('../../../api/schema').components['schemas']['Campaign']}} props */
 export function AudienceSummary({ campaign }) {
   const { t } = useTranslation('campaigns');
   const channel = useChannel(campaign.channelId);

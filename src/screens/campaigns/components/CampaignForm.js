@@ -21,6 +21,7 @@ import { SendSheet } from './SendSheet';
 const MAX_NAME_LENGTH = 100;
 const ERROR_FIELDS = { template_rejected: 'filledTemplate' };
 
+/** @param {{channels: import('../../../api/schema').components['schemas']['Channel'][]}} props */
 export function CampaignForm({ channels, onCreated }) {
   const { t } = useTranslation('campaigns');
   const { showToast } = useToast();

@@ -19,6 +19,7 @@ const STATE_BADGES = {
   cancelled: { tone: 'neutral', icon: Ban },
 };
 
+/** @param {{campaign: import('../../../api/schema').components['schemas']['Campaign']}} props */
 export function CampaignHeading({ campaign, nameLineCount }) {
   const { t } = useTranslation('campaigns');
   const { formatDateTime } = useFormat();

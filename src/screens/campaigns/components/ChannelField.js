@@ -13,7 +13,11 @@ const REACH_RULES = {
   email: 'address',
 };
 
-/** The form field `channelId`. It also lists the channels that cannot be chosen, each with the reason. */
+/**
+ * The form field `channelId`. It also lists the channels that cannot be chosen, each with the reason.
+ *
+ * @param {{channel: import('../../../api/schema').components['schemas']['Channel']}} props
+ */
 export function ChannelField({ control, channel }) {
   const { t } = useTranslation('campaigns');
   const channels = useChannels();

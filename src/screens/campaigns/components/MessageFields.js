@@ -1,15 +1,15 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, FormTextField } from '../../../components';
+import { Chip, ChipGroup, FormTextField } from '../../../components';
 import { useValidationRules } from '../../../hooks/useValidationRules';
 import { isTemplateMode } from '../formValues';
-import { ChipGroup } from './ChipGroup';
 import { MessageTextField } from './MessageTextField';
 import { TemplateField } from './TemplateField';
 
 const MAX_SUBJECT_LENGTH = 300;
 
+/** @param {{channel: import('../../../api/schema').components['schemas']['Channel']}} props */
 export function MessageFields({ control, channel }) {
   const { t } = useTranslation('campaigns');
   const rules = useValidationRules();

@@ -4,10 +4,9 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip, TextField } from '../../../components';
+import { Chip, ChipGroup, TextField } from '../../../components';
 import { useValidationRules } from '../../../hooks/useValidationRules';
 import { CONTACT_FIELDS } from '../formValues';
-import { ChipGroup } from './ChipGroup';
 
 const MAX_TEXT_LENGTH = 4000;
 

@@ -34,6 +34,7 @@ function DeliveryCounts({ campaign }) {
   );
 }
 
+/** @param {{campaign: import('../../../api/schema').components['schemas']['Campaign']}} props */
 export function ProgressCard({ campaign }) {
   const { t } = useTranslation('campaigns');
   const isPaused = useCampaignState(campaign) === 'paused';

@@ -38,7 +38,11 @@ function ReasonRow({ code, count, channelType }) {
   );
 }
 
-/** How many contacts can and cannot be reached, from the result of useCampaignPreview. */
+/**
+ * How many contacts can and cannot be reached, from the result of useCampaignPreview.
+ *
+ * @param {{channel: import('../../../api/schema').components['schemas']['Channel']}} props
+ */
 export function ReachCard({ preview: { data, error, isUpdating, refetch }, channel }) {
   const { t } = useTranslation('campaigns');
   if (error) {

@@ -6,6 +6,7 @@ import { useMoney } from '../../../hooks/useMoney';
 import { textVariants } from '../../../theme';
 import { Metric, MetricRow } from './Metrics';
 
+/** @param {{campaign: import('../../../api/schema').components['schemas']['Campaign']}} props */
 export function ResultsCard({ campaign }) {
   const { t } = useTranslation('campaigns');
   const { formatNumber, formatPercent } = useFormat();

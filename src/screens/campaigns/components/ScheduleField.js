@@ -1,29 +1,16 @@
 import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
 import { isFuture } from 'date-fns/isFuture';
-import { set } from 'date-fns/set';
 import { startOfHour } from 'date-fns/startOfHour';
 import { startOfToday } from 'date-fns/startOfToday';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Chip, DateTimeField, Field } from '../../../components';
-import { spacing } from '../../../theme';
-import { ChipGroup } from './ChipGroup';
+import { Chip, ChipGroup, DayAndTimeFields, Field } from '../../../components';
 
 const MAX_DAYS_AHEAD = 364;
 
 const getDefaultTime = () => startOfHour(addHours(new Date(), 2));
-
-function combineDayAndTime(day, time) {
-  return set(day, {
-    hours: time.getHours(),
-    minutes: time.getMinutes(),
-    seconds: 0,
-    milliseconds: 0,
-  });
-}
 
 /** The form field `scheduledAt`, in the phone's time zone. */
 export function ScheduleField({ control }) {
@@ -47,30 +34,15 @@ export function ScheduleField({ control }) {
         />
       </ChipGroup>
       {value && (
-        <View style={styles.pickers}>
-          <DateTimeField
-            label={t('schedule.date')}
-            value={value}
-            minimumDate={startOfToday()}
-            maximumDate={addDays(startOfToday(), MAX_DAYS_AHEAD)}
-            style={styles.date}
-            onChange={(day) => onChange(combineDayAndTime(day, value))}
-          />
-          <DateTimeField
-            mode="time"
-            label={t('schedule.time')}
-            value={value}
-            style={styles.time}
-            onChange={(time) => onChange(combineDayAndTime(value, time))}
-          />
-        </View>
+        <DayAndTimeFields
+          dateLabel={t('schedule.date')}
+          timeLabel={t('schedule.time')}
+          value={value}
+          minimumDate={startOfToday()}
+          maximumDate={addDays(startOfToday(), MAX_DAYS_AHEAD)}
+          onChange={onChange}
+        />
       )}
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  pickers: { flexDirection: 'row', gap: spacing.md },
-  date: { flex: 3 },
-  time: { flex: 2 },
-});

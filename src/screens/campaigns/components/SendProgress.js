@@ -5,6 +5,7 @@ import { ProgressBar, Text } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { spacing } from '../../../theme';
 
+/** @param {{campaign: import('../../../api/schema').components['schemas']['Campaign']}} props */
 export function SendProgress({ campaign }) {
   const { t } = useTranslation('campaigns');
   const { formatPercent } = useFormat();

@@ -7,7 +7,11 @@ import { spacing } from '../../../theme';
 import { MessageSample } from './MessageSample';
 import { ReachCard } from './ReachCard';
 
-/** The confirmation of a campaign, which needs a current count of its recipients. */
+/**
+ * The confirmation of a campaign, which needs a current count of its recipients.
+ *
+ * @param {{channel: import('../../../api/schema').components['schemas']['Channel']}} props
+ */
 export function SendSheet({ visible, preview, channel, scheduledAt, onConfirm, onClose }) {
   const { t } = useTranslation('campaigns');
   const { formatDateTime } = useFormat();

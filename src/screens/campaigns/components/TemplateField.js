@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '../../../components';
 import { isolateLeftToRight } from '../../../format';
-import { TemplateSheet } from '../../conversation/components/sheets/TemplateSheet';
+import { TemplateSheet } from '../../shared/components/TemplateSheet';
 import { CONTACT_FIELDS } from '../formValues';
 
 const PLACEHOLDERS = isolateLeftToRight(CONTACT_FIELDS.map((name) => `{${name}}`).join(' '));

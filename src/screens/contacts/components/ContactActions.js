@@ -7,23 +7,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components';
+import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { useChannels } from '../../../hooks/useSharedData';
-import { useToast } from '../../../hooks/useToast';
-import { useServices } from '../../../services/ServicesContext';
 import { spacing } from '../../../theme';
 import { listReachableChannels } from '../contactFields';
 import { StartConversationSheet } from './StartConversationSheet';
 
 const buildMailUrl = (address) => `mailto:${address.split('@').map(encodeURIComponent).join('@')}`;
 
+/** @param {{contact: import('../../../api/schema').components['schemas']['Contact']}} props */
 export function ContactActions({ contact, conversationsQuery }) {
   const { t } = useTranslation('contacts');
   const navigation = useNavigation();
-  const { linking } = useServices();
-  const { showToast } = useToast();
+  const openUrl = useOpenUrl();
   const channels = listReachableChannels(contact, useChannels());
   const [offeredChannels, setOfferedChannels] = useState(null);
-  const openUrl = (url) => linking.openUrl(url).catch(() => showToast(t('actions.noApp'), 'error'));
 
   function openChat() {
     const latestConversation = conversationsQuery.currentData?.pages[0].items[0];

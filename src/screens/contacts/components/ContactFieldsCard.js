@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, ListCard, Text } from '../../../components';
-import { formatPhone } from '../../../format/phone';
+import { formatPhone } from '../../../format';
 import { useMutationFeedback } from '../../../hooks/useMutationFeedback';
 import { useUndoContactFieldMutation } from '../../../redux/endpoints/contacts';
 import { spacing } from '../../../theme';
+import { FromChatBadge } from '../../shared/components/FromChatBadge';
 import { CONTACT_FIELDS } from '../contactFields';
-import { FromChatBadge } from './FromChatBadge';
 
 function UndoButton({ contactId, field }) {
   const { t } = useTranslation('contacts');
@@ -45,6 +45,7 @@ function FieldRow({ contactId, field, value, isFromChat, isMerged }) {
   );
 }
 
+/** @param {{contact: import('../../../api/schema').components['schemas']['Contact']}} props */
 export function ContactFieldsCard({ contact }) {
   const isFromChat = (field) => contact.aiFields.includes(field);
   // The heading already shows the name, so it gets a row only to offer Undo.

@@ -5,6 +5,7 @@ import { Avatar, Text } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { spacing } from '../../../theme';
 
+/** @param {{contact: import('../../../api/schema').components['schemas']['Contact']}} props */
 export function ContactHeading({ contact }) {
   const { t } = useTranslation('contacts');
   const { formatDate, joinParts } = useFormat();

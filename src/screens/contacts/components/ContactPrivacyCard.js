@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet, ListCard, ListRow, SectionTitle, Switch } from '../../../components';
+import { ConfirmSheet, ListCard, ListRow, SectionTitle, SwitchRow } from '../../../components';
 import { useHasRole } from '../../../hooks/useCurrentUser';
 import { useMutationFeedback } from '../../../hooks/useMutationFeedback';
 import {
@@ -17,20 +17,13 @@ function OptOutRow({ contact }) {
   const reportResult = useMutationFeedback();
   const [updateContact, { isLoading, originalArgs }] = useUpdateContactMutation();
   return (
-    <ListRow
+    <SwitchRow
       icon={MegaphoneOff}
       title={t('optOut.title')}
       subtitle={t('optOut.hint')}
-      trailing={
-        <Switch
-          label={t('optOut.title')}
-          value={isLoading ? originalArgs.optedOut : contact.optedOut}
-          disabled={isLoading}
-          onValueChange={(optedOut) =>
-            reportResult(updateContact({ contactId: contact.id, optedOut }))
-          }
-        />
-      }
+      value={isLoading ? originalArgs.optedOut : contact.optedOut}
+      disabled={isLoading}
+      onValueChange={(optedOut) => reportResult(updateContact({ contactId: contact.id, optedOut }))}
     />
   );
 }
@@ -73,6 +66,7 @@ function EraseRow({ contact }) {
   );
 }
 
+/** @param {{contact: import('../../../api/schema').components['schemas']['Contact']}} props */
 export function ContactPrivacyCard({ contact }) {
   const { t } = useTranslation('contacts');
   const isAdmin = useHasRole('admin');

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Button, ConfirmSheet, ListCard, ListRow, SectionTitle } from '../../../components';
-import { formatPhone } from '../../../format/phone';
+import { formatPhone } from '../../../format';
 import { useMutationFeedback } from '../../../hooks/useMutationFeedback';
 import {
   useListDuplicateContactsQuery,
@@ -36,6 +36,7 @@ function MergeSheet({ contact, duplicate, onClose }) {
   );
 }
 
+/** @param {{contact: import('../../../api/schema').components['schemas']['Contact']}} props */
 export function DuplicateSuggestions({ contact }) {
   const { t } = useTranslation('contacts');
   const navigation = useNavigation();

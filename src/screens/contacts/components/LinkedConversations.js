@@ -26,6 +26,7 @@ function ConversationLink({ conversation }) {
   );
 }
 
+/** @param {{contact: import('../../../api/schema').components['schemas']['Contact']}} props */
 export function LinkedConversations({ contact, query }) {
   const { t } = useTranslation('contacts');
   const channels = listReachableChannels(contact, useChannels());

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
-import { DealValue } from '../../pipeline/components/DealValue';
-import { useDealLabels } from '../../pipeline/hooks/useDealLabels';
+import { DealValue } from '../../shared/components/DealValue';
+import { useDealLabels } from '../../shared/hooks/useDealLabels';
 import { LinkedSection } from './LinkedSection';
 
 export function LinkedDeals({ contactId, query }) {

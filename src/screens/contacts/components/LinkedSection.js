@@ -1,8 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet } from 'react-native';
 
-import { IconButton, SectionTitle } from '../../../components';
-import { PagedCard } from '../../../components/PagedCard';
+import { IconButton, PagedCard, SectionTitle } from '../../../components';
 import { spacing } from '../../../theme';
 
 /** A titled PagedCard with a button that adds an item. */

@@ -9,7 +9,7 @@ import { colors, spacing } from '../../../theme';
 import { CardFrame } from './CardFrame';
 
 // The rest of the bar stands for the server's reading, which reports no progress.
-const UPLOAD_SHARE = 0.7;
+const UPLOAD_PROGRESS_RATIO = 0.7;
 
 const SCAN_LINE_ANIMATION = {
   animationName: { from: { top: '4%' }, to: { top: '96%' } },
@@ -36,7 +36,7 @@ export function ScanProgress({ scan: { photo, uploadRatio, error }, onRetry, onC
         <Text aria-live="polite" align="center" color={error ? 'danger' : 'textPrimary'}>
           {error ? getErrorMessage(error) : status}
         </Text>
-        {!error && <ProgressBar value={uploadRatio * UPLOAD_SHARE} label={status} />}
+        {!error && <ProgressBar value={uploadRatio * UPLOAD_PROGRESS_RATIO} label={status} />}
       </View>
       {error && <Button label={t('common:actions.retry')} onPress={onRetry} />}
       <Button variant="secondary" label={t('common:actions.cancel')} onPress={onCancel} />

@@ -13,9 +13,9 @@ import {
   ListRow,
   Sheet,
   Text,
+  useFormSubmit,
 } from '../../../components';
-import { useFormSubmit } from '../../../components/useFormSubmit';
-import { formatPhone } from '../../../format/phone';
+import { formatPhone } from '../../../format';
 import { useValidationRules } from '../../../hooks/useValidationRules';
 import { useStartConversationMutation } from '../../../redux/endpoints/conversations';
 import { getContactAddress } from '../contactFields';
@@ -74,7 +74,13 @@ function StartConversationForm({ contact, channels, onClose }) {
   );
 }
 
-/** Starts a conversation on one of `channels`, or explains why there is none. */
+/**
+ * Starts a conversation on one of `channels`, or explains why there is none.
+ *
+ * @param {object} props
+ * @param {import('../../../api/schema').components['schemas']['Contact']} props.contact
+ * @param {import('../../../api/schema').components['schemas']['Channel'][]} props.channels
+ */
 export function StartConversationSheet({ contact, channels, onClose }) {
   const { t } = useTranslation('contacts');
   return (

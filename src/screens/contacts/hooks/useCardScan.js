@@ -49,7 +49,7 @@ export function useCardScan() {
     setIsCapturing(true);
     try {
       const original = await getPhoto();
-      const photo = original && (await files.shrinkImage(original));
+      const photo = original && (await files.compressImage(original));
       if (photo && navigation.isFocused()) {
         uploadPhoto(photo);
       }

@@ -8,8 +8,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton, Text } from '../../../components';
-import { Portal } from '../../../components/Portal';
+import { IconButton, Portal, Text } from '../../../components';
 import { useIsRightToLeft } from '../../../hooks/useIsRightToLeft';
 import { useServices } from '../../../services/ServicesContext';
 import { colors, spacing } from '../../../theme';
@@ -41,7 +40,11 @@ function Pager({ index, count, onStep }) {
   );
 }
 
-/** Shows a message's photos and videos on the whole screen. */
+/**
+ * Shows a message's photos and videos on the whole screen.
+ *
+ * @param {{attachments: import('../../../api/schema').components['schemas']['Attachment'][]}} props
+ */
 export function MediaViewer({ attachments, initialIndex, onClose }) {
   const { t } = useTranslation('conversation');
   const { backButton, video } = useServices();

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { queueMessage } from '../../../redux/outbox';
-import { DeleteConversationSheet } from '../../inbox/components/DeleteConversationSheet';
+import { DeleteConversationSheet } from '../../shared/components/DeleteConversationSheet';
+import { TemplateSheet } from '../../shared/components/TemplateSheet';
 import { MediaViewer } from './MediaViewer';
 import { AnswerSheet } from './sheets/AnswerSheet';
 import { AssigneeSheet } from './sheets/AssigneeSheet';
@@ -15,7 +16,6 @@ import { MessageActionSheet } from './sheets/MessageActionSheet';
 import { MicrophoneSheet } from './sheets/MicrophoneSheet';
 import { ReminderSheet } from './sheets/ReminderSheet';
 import { SavedReplySheet } from './sheets/SavedReplySheet';
-import { TemplateSheet } from './sheets/TemplateSheet';
 
 function DeleteAndLeaveSheet(sheetProps) {
   const navigation = useNavigation();
@@ -53,7 +53,11 @@ const OVERLAYS = {
   templates: SendTemplateSheet,
 };
 
-/** The conversation's one open sheet or viewer. It hides under a screen that a notification opens. */
+/**
+ * The conversation's one open sheet or viewer. It hides under a screen that a notification opens.
+ *
+ * @param {{conversation: import('../../../api/schema').components['schemas']['Conversation']}} props
+ */
 export function Overlay({ name, props, conversation, onClose }) {
   const Component = OVERLAYS[name];
   return useIsFocused() && <Component {...props} conversation={conversation} onClose={onClose} />;

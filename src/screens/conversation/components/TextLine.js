@@ -1,11 +1,8 @@
 import { useLocale } from '@react-navigation/native';
 
 import { Text } from '../../../components';
-import { detectDirection } from '../../../format';
+import { detectDirection, DIRECTION_MARKS } from '../../../format';
 import { useFormat } from '../../../hooks/useFormat';
-
-// Android takes a line's direction from its first strong character, which these marks are.
-const DIRECTION_MARKS = { ltr: '\u200E', rtl: '\u200F' };
 
 /** A Text of the non-empty `parts`, which keep the layout's order whatever their own direction. */
 export function TextLine({ parts, ...textProps }) {

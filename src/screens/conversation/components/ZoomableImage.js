@@ -15,7 +15,11 @@ const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
 const SWIPE_DISTANCE = 80;
 
-/** Pinch or double-tap to zoom. While not zoomed, a swipe calls `onSwipe` with 1 (right) or -1. */
+/**
+ * Pinch or double-tap to zoom. While not zoomed, a swipe calls `onSwipe` with 1 (right) or -1.
+ *
+ * @param {{attachment: import('../../../api/schema').components['schemas']['Attachment']}} props
+ */
 export function ZoomableImage({ attachment, onSwipe }) {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();

@@ -7,7 +7,11 @@ import { useServices } from '../../../services/ServicesContext';
 
 const RATES = [1, 1.5, 2];
 
-/** Plays an audio attachment. Its player exists from the first play until the screen is left. */
+/**
+ * Plays an audio attachment. Its player exists from the first play until the screen is left.
+ *
+ * @param {import('../../../api/schema').components['schemas']['Attachment']} attachment
+ */
 export function useAudioPlayback({ url, durationMs = 0 }) {
   const { t } = useTranslation('conversation');
   const { audio } = useServices();

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useMarkConversationReadMutation } from '../../../redux/endpoints/conversations';
 import { useIsViewing } from './useIsViewing';
 
+/** @param {import('../../../api/schema').components['schemas']['Conversation']} conversation */
 export function useMarkRead({ id: conversationId, unreadCount, updatedAt }) {
   const isViewing = useIsViewing();
   const [markConversationRead] = useMarkConversationReadMutation();

@@ -12,17 +12,17 @@ import { useDispatch } from 'react-redux';
 
 import { useHasRole } from '../../../hooks/useCurrentUser';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useMutationFeedback } from '../../../hooks/useMutationFeedback';
 import { useToast } from '../../../hooks/useToast';
 import { replyStarted, revisionStarted } from '../../../redux/composerSlice';
 import { useMatchKnowledgeMutation } from '../../../redux/endpoints/knowledge';
 import { useMarkReplyWrongMutation } from '../../../redux/endpoints/messages';
 import { useServices } from '../../../services/ServicesContext';
+import { buildInitialValues } from '../../shared/entryValues';
 import { allowsAction, toQuote } from '../messageRules';
 import { useThread } from '../ThreadContext';
 import { findQuestion } from '../timelineItems';
 import { useRetry } from './useRetry';
-
-const MAX_SUGGESTED_TITLE_LENGTH = 60;
 
 function useSaveAsKnowledge(message, items) {
   const { i18n } = useTranslation();
@@ -34,21 +34,25 @@ function useSaveAsKnowledge(message, items) {
     const { data: match } = await matchKnowledge(message.text);
     const question = findQuestion(items, message);
     const initialValues = {
-      title: [...question].slice(0, MAX_SUGGESTED_TITLE_LENGTH).join(''),
-      questions: question ? [question] : [],
+      ...buildInitialValues([question]),
       answers: { [match?.language ?? i18n.language]: message.text },
     };
     navigation.navigate('KnowledgeEntry', { initialValues });
   };
 }
 
-/** The rows of a message's action sheet: `{type, onPress}` and the props of a ListRow. */
+/**
+ * The rows of a message's action sheet: `{type, onPress}` and the props of a ListRow.
+ *
+ * @param {import('../../../api/schema').components['schemas']['Message']} message
+ */
 export function useMessageActions(message, items, now) {
   const { t } = useTranslation('conversation');
   const dispatch = useDispatch();
   const { clipboard } = useServices();
   const { conversationId, openOverlay } = useThread();
-  const { showError, showToast } = useToast();
+  const { showToast } = useToast();
+  const reportResult = useMutationFeedback();
   const isOffline = !useIsOnline();
   const isManager = useHasRole('manager');
   const retryMessage = useRetry(message);
@@ -61,10 +65,7 @@ export function useMessageActions(message, items, now) {
   const startRevision = (type) =>
     dispatch(revisionStarted({ conversationId, revision: { type, source: quote, text } }));
   const copyText = () => clipboard.copyText(text).then(() => showToast(t('common:copied')));
-  const markWrong = () =>
-    markReplyWrong(message.id)
-      .unwrap()
-      .then(() => showToast(t('bubble.markedWrong')), showError);
+  const markWrong = () => reportResult(markReplyWrong(message.id), t('bubble.markedWrong'));
   const disabled = isOffline && !isUnsent;
   const deletion = {
     icon: Trash,

@@ -19,8 +19,8 @@ function useOwnPresence(conversationId) {
   const isViewing = useIsViewing();
   const [reportPresence] = useReportPresenceMutation();
   const text = useSelector((state) => getInputText(selectComposition(state, conversationId)));
-  const settledText = useDebouncedValue(text, TYPING_TIMEOUT_MS);
-  const state = text !== '' && text !== settledText ? 'typing' : 'viewing';
+  const debouncedText = useDebouncedValue(text, TYPING_TIMEOUT_MS);
+  const state = text !== '' && text !== debouncedText ? 'typing' : 'viewing';
 
   useEffect(() => {
     if (isViewing) {

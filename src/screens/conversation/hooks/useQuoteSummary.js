@@ -4,7 +4,11 @@ import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useOrganization, useUser } from '../../../hooks/useSharedData';
 import { useThread } from '../ThreadContext';
 
-/** The `authorName` and `text` by which a QuotedMessage is shown. */
+/**
+ * The `authorName` and `text` by which a QuotedMessage is shown.
+ *
+ * @param {import('../../../api/schema').components['schemas']['QuotedMessage']} quote
+ */
 export function useQuoteSummary({ author, userId, text, contentType }) {
   const { t } = useTranslation();
   const { contactName } = useThread();

@@ -4,7 +4,11 @@ import { useToast } from '../../../hooks/useToast';
 import { useRetryMessageMutation } from '../../../redux/endpoints/messages';
 import { itemRetried } from '../../../redux/outbox';
 
-/** Returns a function that queues the failed `message` again, in the outbox or on the server. */
+/**
+ * Returns a function that queues the failed `message` again, in the outbox or on the server.
+ *
+ * @param {import('../../../api/schema').components['schemas']['Message']} message
+ */
 export function useRetry(message) {
   const dispatch = useDispatch();
   const { showError } = useToast();

@@ -3,9 +3,9 @@ import { useCallback, useMemo, useRef, useState } from 'react';
 
 import { PagedList } from '../../../components';
 import { useListConversationsInfiniteQuery } from '../../../redux/endpoints/conversations';
+import { DeleteConversationSheet } from '../../shared/components/DeleteConversationSheet';
 import { useOfflineResults } from '../hooks/useOfflineResults';
 import { useRowActions } from '../hooks/useRowActions';
-import { DeleteConversationSheet } from './DeleteConversationSheet';
 import { InboxEmptyState } from './InboxEmptyState';
 import { SetupChecklist } from './SetupChecklist';
 import { SwipeableRow } from './SwipeableRow';

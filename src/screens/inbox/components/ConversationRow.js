@@ -8,6 +8,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Avatar, Badge, CountBadge, Icon, Text } from '../../../components';
+import { getFirstName } from '../../../format';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useFormat } from '../../../hooks/useFormat';
 import { useNow } from '../../../hooks/useNow';
@@ -38,7 +39,7 @@ function Snippet({ conversation }) {
   const { t } = useTranslation('inbox');
   const { lastAuthor, lastUserId, lastSnippet, lastContentType, unreadCount } = conversation;
   const isOwn = useCurrentUser().id === lastUserId;
-  const teammateName = useUser(lastUserId)?.displayName.split(' ')[0];
+  const teammateName = getFirstName(useUser(lastUserId)?.displayName);
   const senderName = { ai: t('common:ai'), user: isOwn ? t('common:you') : teammateName }[
     lastAuthor
   ];

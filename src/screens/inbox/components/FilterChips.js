@@ -7,10 +7,10 @@ import { useChannels } from '../../../hooks/useSharedData';
 
 const FILTERS = [
   { filter: 'all' },
+  { filter: 'needs_reply', countField: 'needsReply' },
   { filter: 'mine', countField: 'mine' },
   { filter: 'unassigned', countField: 'unassigned' },
   { filter: 'awaiting_approval', countField: 'awaitingApproval' },
-  { filter: 'needs_reply', countField: 'needsReply' },
 ];
 
 /** `selection` is `{filter, channelId}`. */

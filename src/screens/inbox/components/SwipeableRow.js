@@ -79,7 +79,11 @@ function ActionButton({ action: { icon, label, background, foreground, isEnabled
   );
 }
 
-/** An inbox row that a swipe towards the start opens, to show its actions. */
+/**
+ * An inbox row that a swipe towards the start opens, to show its actions.
+ *
+ * @param {{conversation: import('../../../api/schema').components['schemas']['Conversation']}} props
+ */
 export const SwipeableRow = memo(function SwipeableRow({
   conversation,
   showsWait,

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
-import { useToast } from '../../../hooks/useToast';
+import { useMutationFeedback } from '../../../hooks/useMutationFeedback';
 import {
   useAssignConversationMutation,
   useMarkConversationReadMutation,
@@ -14,7 +14,7 @@ export function useRowActions(confirmDelete) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const userId = useCurrentUser().id;
-  const { showToast, showError } = useToast();
+  const reportResult = useMutationFeedback();
   const [assignConversation] = useAssignConversationMutation();
   const [markConversationRead] = useMarkConversationReadMutation();
 
@@ -22,21 +22,13 @@ export function useRowActions(confirmDelete) {
     () => ({
       open: ({ id }) => navigation.navigate('Conversation', { conversationId: id }),
       assign: ({ id }) =>
-        assignConversation({ conversationId: id, assigneeId: userId })
-          .unwrap()
-          .then(() => showToast(t('assignedToYou')), showError),
-      markRead: ({ id }) => markConversationRead({ conversationId: id }).unwrap().catch(showError),
+        reportResult(
+          assignConversation({ conversationId: id, assigneeId: userId }),
+          t('assignedToYou'),
+        ),
+      markRead: ({ id }) => reportResult(markConversationRead({ conversationId: id })),
       delete: confirmDelete,
     }),
-    [
-      assignConversation,
-      confirmDelete,
-      markConversationRead,
-      navigation,
-      showError,
-      showToast,
-      t,
-      userId,
-    ],
+    [assignConversation, confirmDelete, markConversationRead, navigation, reportResult, t, userId],
   );
 }

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, Card, Text } from '../../../components';
-import { LANGUAGES } from '../../../i18n/languages';
+import { chooseTextLocale, LANGUAGES } from '../../../i18n/languages';
 import { spacing } from '../../../theme';
-import { chooseAnswerLocale } from '../entryValues';
 
 /** @param {{entry: import('../../../api/schema').components['schemas']['KnowledgeEntry']}} props */
 export function EntryCard({ entry: { title, questions, answers, learnedExampleCount }, onPress }) {
@@ -21,7 +20,7 @@ export function EntryCard({ entry: { title, questions, answers, learnedExampleCo
         </Text>
       </View>
       <Text variant="label" color="textSecondary" numberOfLines={2}>
-        {answers[chooseAnswerLocale(answers, i18n.language)]}
+        {answers[chooseTextLocale(answers, i18n.language)]}
       </Text>
       <View style={styles.badges}>
         {LANGUAGES.filter(({ locale }) => answers[locale]).map(({ locale, name }) => (

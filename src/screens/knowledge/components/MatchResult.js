@@ -1,15 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
 import Zap from 'lucide-react-native/icons/zap';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, ListCard, ListRow, ProgressBar, Text } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { colors, radius, spacing } from '../../../theme';
-import { buildInitialValues } from '../entryValues';
+import { buildInitialValues } from '../../shared/entryValues';
 
 function Verdict({ confidence, holdReason }) {
   const { t } = useTranslation('knowledge');

@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Field, FormTextField, IconButton } from '../../../components';
+import { hasText } from '../../../format';
 import { spacing } from '../../../theme';
-import { hasText } from '../entryValues';
 
 const COLLAPSED_COUNT = 3;
 const MAX_QUESTION_COUNT = 500;

@@ -12,8 +12,8 @@ import {
   useUpdateKnowledgeEntryMutation,
 } from '../../../redux/endpoints/knowledge';
 import { spacing } from '../../../theme';
-import { buildInitialValues } from '../entryValues';
-import { EntryPickerSheet } from './EntryPickerSheet';
+import { EntryPickerSheet } from '../../shared/components/EntryPickerSheet';
+import { buildInitialValues } from '../../shared/entryValues';
 
 // Only the wordings that the manager can see become example questions.
 const MAX_WORDING_COUNT = 4;

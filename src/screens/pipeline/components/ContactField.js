@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native';
 
 import { Avatar, EmptyState, SelectField, Sheet } from '../../../components';
 import { useGetContactQuery } from '../../../redux/endpoints/contacts';
-import { ContactList } from '../../contacts/components/ContactList';
+import { ContactList } from '../../shared/components/ContactList';
 
 /** The form field `contactId`, chosen from a searchable sheet. */
 export function ContactField({ control, disabled }) {

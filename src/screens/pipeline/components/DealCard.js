@@ -6,10 +6,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge, Card, ChannelIcon, Icon, Text } from '../../../components';
 import { colors, spacing } from '../../../theme';
-import { FromChatBadge } from '../../contacts/components/FromChatBadge';
-import { useDealLabels } from '../hooks/useDealLabels';
-import { DealValue } from './DealValue';
+import { DealValue } from '../../shared/components/DealValue';
+import { FromChatBadge } from '../../shared/components/FromChatBadge';
+import { useDealLabels } from '../../shared/hooks/useDealLabels';
 
+/** @param {{deal: import('../../../api/schema').components['schemas']['Deal']}} props */
 export const DealCard = memo(function DealCard({ deal, style }) {
   const { t } = useTranslation('pipeline');
   const { getAgeLabel, getStageLabel } = useDealLabels();

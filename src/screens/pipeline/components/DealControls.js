@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, Icon, Text } from '../../../components';
 import { colors, spacing } from '../../../theme';
+import { useDealLabels } from '../../shared/hooks/useDealLabels';
 import { useDealActions } from '../hooks/useDealActions';
-import { useDealLabels } from '../hooks/useDealLabels';
 import { CLOSED_OUTCOMES } from '../outcomes';
 import { StageField } from './StagePicker';
 import { WonSheet } from './WonSheet';
@@ -40,7 +40,11 @@ function StageSuggestion({ deal }) {
   );
 }
 
-/** Moves or closes an open deal, and reopens a closed one. */
+/**
+ * Moves or closes an open deal, and reopens a closed one.
+ *
+ * @param {{deal: import('../../../api/schema').components['schemas']['Deal']}} props
+ */
 export function DealControls({ deal }) {
   const { t } = useTranslation('pipeline');
   const { moveDeal, markLost, reopenDeal, isUpdating } = useDealActions();

@@ -3,22 +3,22 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, ChannelIcon, ListCard, ListRow } from '../../../components';
-import { useToast } from '../../../hooks/useToast';
-import { useServices } from '../../../services/ServicesContext';
+import { isOpenableUrl } from '../../../format';
+import { useOpenUrl } from '../../../hooks/useOpenUrl';
 
-// An ad's URL comes from a webhook, so it may open a web page and nothing else.
-const WEB_URL_PATTERN = /^https?:\/\//i;
-
-/** Where a deal came from: its contact, its channel or conversation, and its ad. */
+/**
+ * Where a deal came from: its contact, its channel or conversation, and its ad.
+ *
+ * @param {{deal: import('../../../api/schema').components['schemas']['Deal']}} props
+ */
 export function DealLinks({
   deal: { contactId, contactName, conversationId, sourceChannelType, ad },
 }) {
   const { t } = useTranslation('pipeline');
   const navigation = useNavigation();
-  const { linking } = useServices();
-  const { showError } = useToast();
+  const openUrl = useOpenUrl();
   const openConversation = () => navigation.navigate('Conversation', { conversationId });
-  const openAd = () => linking.openUrl(ad.url).catch(showError);
+
   return (
     <ListCard>
       <ListRow
@@ -40,7 +40,7 @@ export function DealLinks({
           icon={Megaphone}
           title={ad.headline || ad.url}
           subtitle={t('detail.ad')}
-          onPress={WEB_URL_PATTERN.test(ad.url) ? openAd : undefined}
+          onPress={isOpenableUrl(ad.url) ? () => openUrl(ad.url) : undefined}
         />
       )}
     </ListCard>

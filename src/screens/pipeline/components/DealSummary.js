@@ -8,10 +8,10 @@ import { useMutationFeedback } from '../../../hooks/useMutationFeedback';
 import { useStages } from '../../../hooks/useSharedData';
 import { useUndoCrmChangeMutation } from '../../../redux/endpoints/contacts';
 import { colors, radius, spacing } from '../../../theme';
-import { FromChatBadge } from '../../contacts/components/FromChatBadge';
-import { useDealLabels } from '../hooks/useDealLabels';
+import { DealValue } from '../../shared/components/DealValue';
+import { FromChatBadge } from '../../shared/components/FromChatBadge';
+import { useDealLabels } from '../../shared/hooks/useDealLabels';
 import { CLOSED_OUTCOMES } from '../outcomes';
-import { DealValue } from './DealValue';
 
 function StageProgress({ deal, tone }) {
   const stages = useStages();
@@ -66,6 +66,7 @@ function FromChatRow({ changeId }) {
   );
 }
 
+/** @param {{deal: import('../../../api/schema').components['schemas']['Deal']}} props */
 export function DealSummary({ deal }) {
   const { getStatusLabel, getAgeLabel } = useDealLabels();
   const { icon, tone = 'accent' } = CLOSED_OUTCOMES[deal.outcome] ?? {};

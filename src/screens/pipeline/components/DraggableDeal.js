@@ -15,6 +15,8 @@ const MIN_DRAG_DISTANCE = 8;
 /**
  * A card on the board; `controls` comes from useDealDrag. A long press lifts an open deal. Releasing
  * it unmoved, like the accessibility action, calls `onPickStage(deal)`.
+ *
+ * @param {{deal: import('../../../api/schema').components['schemas']['Deal']}} props
  */
 export function DraggableDeal({ deal, isDragged, controls, onPickStage }) {
   const { t } = useTranslation('pipeline');

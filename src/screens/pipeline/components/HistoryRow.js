@@ -7,7 +7,7 @@ import { ListRow } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { useUser } from '../../../hooks/useSharedData';
 import { useStageName } from '../../../hooks/useStageName';
-import { FromChatBadge } from '../../contacts/components/FromChatBadge';
+import { FromChatBadge } from '../../shared/components/FromChatBadge';
 import { CLOSED_OUTCOMES } from '../outcomes';
 
 const EVENT_ICONS = {

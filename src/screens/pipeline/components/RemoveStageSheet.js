@@ -12,7 +12,13 @@ function findAdjacentStage(stages, stage) {
   return stages[index - 1] ?? stages[index + 1];
 }
 
-/** Removes `stage`, one of at least two `stages`, after asking where its deals go. */
+/**
+ * Removes `stage`, one of at least two `stages`, after asking where its deals go.
+ *
+ * @param {object} props
+ * @param {import('../../../api/schema').components['schemas']['Stage']} props.stage
+ * @param {import('../../../api/schema').components['schemas']['Stage'][]} props.stages
+ */
 export function RemoveStageSheet({ stage, stages, onClose }) {
   const { t } = useTranslation('pipeline');
   const getStageName = useStageName();

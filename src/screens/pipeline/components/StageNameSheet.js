@@ -1,8 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FieldError, FormTextField, Sheet } from '../../../components';
-import { useFormSubmit } from '../../../components/useFormSubmit';
+import { Button, FieldError, FormTextField, Sheet, useFormSubmit } from '../../../components';
 import { useStageName } from '../../../hooks/useStageName';
 import { useToast } from '../../../hooks/useToast';
 import { useValidationRules } from '../../../hooks/useValidationRules';
@@ -10,7 +9,11 @@ import { useCreateStageMutation, useRenameStageMutation } from '../../../redux/e
 
 const MAX_NAME_LENGTH = 60;
 
-/** Renames `stage`, or adds a stage when there is none. */
+/**
+ * Renames `stage`, or adds a stage when there is none.
+ *
+ * @param {{stage: import('../../../api/schema').components['schemas']['Stage']}} props
+ */
 export function StageNameSheet({ stage, canRemove, onRemove, onClose }) {
   const { t } = useTranslation('pipeline');
   const { showToast } = useToast();

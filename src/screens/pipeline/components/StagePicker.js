@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { OptionSheet, SelectField } from '../../../components';
 import { useStages } from '../../../hooks/useSharedData';
-import { useDealLabels } from '../hooks/useDealLabels';
+import { useDealLabels } from '../../shared/hooks/useDealLabels';
 
 /** Lists the stages with `stageId` ticked, and calls `onSelect({stageId, name})`. */
 export function StageSheet({ stageId, excludedStageId, onSelect, onClose }) {

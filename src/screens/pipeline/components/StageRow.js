@@ -7,7 +7,11 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton, ListRow } from '../../../components';
 import { useStageName } from '../../../hooks/useStageName';
 
-/** `onMove` receives -1 for up and 1 for down. */
+/**
+ * `onMove` receives -1 for up and 1 for down.
+ *
+ * @param {{stage: import('../../../api/schema').components['schemas']['Stage']}} props
+ */
 export function StageRow({ stage, dealCount, canMoveUp, canMoveDown, onMove, onEdit }) {
   const { t } = useTranslation('pipeline');
   const name = useStageName()(stage);

@@ -1,14 +1,17 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet, FieldError } from '../../../components';
-import { useFormSubmit } from '../../../components/useFormSubmit';
+import { ConfirmSheet, FieldError, useFormSubmit } from '../../../components';
 import { useToast } from '../../../hooks/useToast';
 import { useUpdateDealMutation } from '../../../redux/endpoints/deals';
 import { useDealAmount } from '../hooks/useDealAmount';
 import { MoneyFields } from './MoneyFields';
 
-/** Marks `deal` as won once its value and currency are confirmed, since reports sum them. */
+/**
+ * Marks `deal` as won once its value and currency are confirmed, since reports sum them.
+ *
+ * @param {{deal: import('../../../api/schema').components['schemas']['Deal']}} props
+ */
 export function WonSheet({ deal, onClose }) {
   const { t } = useTranslation('pipeline');
   const { showToast } = useToast();

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Badge } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
-import { getChangeRatio } from '../figures';
+import { getChangeRatio } from '../aggregates';
 
 const UNCHANGED = { labelKey: 'change.none', tone: 'neutral' };
 const MIN_VISIBLE_RATIO = 0.005;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '../../../components';
 import { isolateLeftToRight } from '../../../format';
 import { useOrganization } from '../../../hooks/useSharedData';
-import { listCurrencies } from '../figures';
+import { listCurrencies } from '../aggregates';
 import { AdsCard } from './cards/AdsCard';
 import { AiRepliesCard } from './cards/AiRepliesCard';
 import { CampaignsCard } from './cards/CampaignsCard';
@@ -13,7 +13,11 @@ import { FunnelCard, StageMovementsCard } from './cards/PipelineCards';
 import { FirstResponseCard, ReplyTimeCard } from './cards/ResponseCards';
 import { TeammatesCard } from './cards/TeammatesCard';
 
-/** Every amount is in one currency: `preferredCurrency` when the report has revenue in it. */
+/**
+ * Every amount is in one currency: `preferredCurrency` when the report has revenue in it.
+ *
+ * @param {{report: import('../../../api/schema').components['schemas']['Report']}} props
+ */
 export const ReportCards = memo(function ReportCards({
   report,
   preferredCurrency,

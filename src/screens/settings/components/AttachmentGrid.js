@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AttachmentTile } from '../../../components/AttachmentTile';
+import { AttachmentTile } from '../../../components';
 import { spacing } from '../../../theme';
 
 /** @param {{attachments: import('../../../api/schema').components['schemas']['Attachment'][]}} props */

@@ -3,34 +3,42 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Button, ChannelIcon, Icon, ListCard, Text, Touchable } from '../../../components';
+import {
+  Badge,
+  Button,
+  ChannelIcon,
+  Icon,
+  ListCard,
+  SwitchRow,
+  Text,
+  Touchable,
+} from '../../../components';
+import { useMutationFeedback } from '../../../hooks/useMutationFeedback';
 import { getErrorMessage } from '../../../i18n/errorMessage';
 import { useUpdateChannelMutation } from '../../../redux/endpoints/channels';
 import { spacing } from '../../../theme';
 import { useReconnect } from '../hooks/useReconnect';
-import { useRequestFeedback } from '../hooks/useRequestFeedback';
 import { ChannelMenu } from './ChannelMenu';
-import { SwitchRow } from './SwitchRow';
 
 const STATUS_TONES = { connected: 'success', error: 'danger', disconnected: 'neutral' };
 
 function AutoSendRow({ channel }) {
   const { t } = useTranslation('channels');
-  const awaitRequest = useRequestFeedback();
+  const reportResult = useMutationFeedback();
   const [updateChannel, { isLoading, originalArgs }] = useUpdateChannelMutation();
 
   return (
     <SwitchRow
       title={t('autoSend')}
       value={isLoading ? originalArgs.autoSend : channel.autoSend}
-      onValueChange={(autoSend) => awaitRequest(updateChannel({ channelId: channel.id, autoSend }))}
+      onValueChange={(autoSend) => reportResult(updateChannel({ channelId: channel.id, autoSend }))}
     />
   );
 }
 
 function ReconnectRow({ channel }) {
   const { t } = useTranslation('channels');
-  const { reconnect, isReconnecting } = useReconnect(channel);
+  const { startReconnect, isReconnecting } = useReconnect(channel);
   const hasError = channel.status === 'error';
   const wasNeverLinked = channel.accountName === '';
   const disconnectedText = wasNeverLinked ? t('notLinked') : t('historyKept');
@@ -46,7 +54,7 @@ function ReconnectRow({ channel }) {
         label={wasNeverLinked ? t('connect') : t('reconnect')}
         loading={isReconnecting}
         style={styles.reconnect}
-        onPress={reconnect}
+        onPress={startReconnect}
       />
     </View>
   );

@@ -7,18 +7,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet, OptionSheet } from '../../../components';
+import { useMutationFeedback } from '../../../hooks/useMutationFeedback';
 import { useDisconnectChannelMutation } from '../../../redux/endpoints/channels';
-import { useRequestFeedback } from '../hooks/useRequestFeedback';
 
 const DISCONNECT = 'disconnect';
 
+/** @param {{channel: import('../../../api/schema').components['schemas']['Channel']}} props */
 export function ChannelMenu({
   channel: { id: channelId, type, status, webhookUrl },
   ...sheetProps
 }) {
   const { t } = useTranslation('channels');
   const navigation = useNavigation();
-  const awaitRequest = useRequestFeedback();
+  const reportResult = useMutationFeedback();
   const [disconnectChannel, { isLoading }] = useDisconnectChannelMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const hasCredentials = status !== 'disconnected';
@@ -44,7 +45,7 @@ export function ChannelMenu({
     value === DISCONNECT ? setIsConfirming(true) : navigation.navigate(value, { channelId, type });
 
   async function confirmDisconnection() {
-    if (await awaitRequest(disconnectChannel(channelId), t('disconnect.done'))) {
+    if (await reportResult(disconnectChannel(channelId), t('disconnect.done'))) {
       setIsConfirming(false);
     }
   }

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FormSelectField } from '../../../components';
 import { useValidationRules } from '../../../hooks/useValidationRules';
 import { spacing } from '../../../theme';
 import { getStandardPort, parsePort, suggestMailHost } from '../channelCredentials';
 import { CredentialField } from './CredentialField';
-import { FormSelectField } from './FormSelectField';
 
 const PROTOCOLS = ['imap', 'smtp'];
 const SECURITY_OPTIONS = [

@@ -4,14 +4,13 @@ import Globe from 'lucide-react-native/icons/globe';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, LanguageSheet, ListCard, ListRow } from '../../../components';
+import { Button, LanguageSheet, ListCard, ListRow, SwitchRow } from '../../../components';
+import { useMutationFeedback } from '../../../hooks/useMutationFeedback';
 import { usePushPermission } from '../../../hooks/usePushPermission';
 import { useChannels } from '../../../hooks/useSharedData';
 import { getLanguage } from '../../../i18n/languages';
 import { useUpdateCurrentUserMutation } from '../../../redux/endpoints/me';
 import { useSendTestNotificationMutation } from '../../../redux/endpoints/notifications';
-import { useRequestFeedback } from '../hooks/useRequestFeedback';
-import { SwitchRow } from './SwitchRow';
 import { TelegramAlertsRow } from './TelegramAlertsRow';
 import { WarningNotice } from './WarningNotice';
 
@@ -31,13 +30,17 @@ function PermissionHint({ permission, requestPermission, openSettings }) {
   );
 }
 
-/** The language and the notification settings. */
+/**
+ * The language and the notification settings.
+ *
+ * @param {{user: import('../../../api/schema').components['schemas']['User']}} props
+ */
 export function PreferencesCard({ user }) {
   const { t, i18n } = useTranslation('settings');
   const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
   const [updateCurrentUser] = useUpdateCurrentUserMutation();
   const [sendTestNotification] = useSendTestNotificationMutation();
-  const awaitRequest = useRequestFeedback();
+  const reportResult = useMutationFeedback();
   const push = usePushPermission();
   const hasTelegramBot = useChannels().some(
     ({ type, status }) => type === 'telegram' && status === 'connected',
@@ -57,7 +60,7 @@ export function PreferencesCard({ user }) {
           icon={Bell}
           title={t('notifications.title')}
           value={user.pushEnabled}
-          onValueChange={(pushEnabled) => awaitRequest(updateCurrentUser({ pushEnabled }))}
+          onValueChange={(pushEnabled) => reportResult(updateCurrentUser({ pushEnabled }))}
         />
         {user.pushEnabled && (hasTelegramBot || user.telegramLinked) && (
           // The key closes the row's sheet when the link is made or removed.
@@ -68,7 +71,7 @@ export function PreferencesCard({ user }) {
             icon={BellRing}
             title={t('notifications.test')}
             chevron={false}
-            onPress={() => awaitRequest(sendTestNotification(), t('notifications.testSent'))}
+            onPress={() => reportResult(sendTestNotification(), t('notifications.testSent'))}
           />
         )}
       </ListCard>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, Badge, Card, Text } from '../../../components';
 import { spacing } from '../../../theme';
 
+/** @param {{user: import('../../../api/schema').components['schemas']['User']}} props */
 export function ProfileCard({ user }) {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();

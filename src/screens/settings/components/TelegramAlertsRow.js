@@ -3,19 +3,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet, ListRow, Text } from '../../../components';
+import { useMutationFeedback } from '../../../hooks/useMutationFeedback';
 import { useToast } from '../../../hooks/useToast';
 import {
   useCreateTelegramLinkMutation,
   useDeleteTelegramLinkMutation,
 } from '../../../redux/endpoints/telegramLink';
 import { useServices } from '../../../services/ServicesContext';
-import { useRequestFeedback } from '../hooks/useRequestFeedback';
 
 export function TelegramAlertsRow({ isLinked }) {
   const { t } = useTranslation('settings');
   const { linking } = useServices();
   const { showError } = useToast();
-  const awaitRequest = useRequestFeedback();
+  const reportResult = useMutationFeedback();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [createLink, creation] = useCreateTelegramLinkMutation();
   const [deleteLink, deletion] = useDeleteTelegramLinkMutation();
@@ -29,7 +29,7 @@ export function TelegramAlertsRow({ isLinked }) {
     }
   }
 
-  const stopAlerts = () => awaitRequest(deleteLink(), t('telegram.stopped'));
+  const stopAlerts = () => reportResult(deleteLink(), t('telegram.stopped'));
 
   return (
     <>

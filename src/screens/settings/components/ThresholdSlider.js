@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
+import { useMutationFeedback } from '../../../hooks/useMutationFeedback';
 import { useUpdateOrganizationMutation } from '../../../redux/endpoints/organization';
 import { useServices } from '../../../services/ServicesContext';
 import { colors, spacing, TOUCH_TARGET } from '../../../theme';
-import { useRequestFeedback } from '../hooks/useRequestFeedback';
 
 const MIN_THRESHOLD = 50;
 const MAX_THRESHOLD = 99;
@@ -21,7 +21,7 @@ export function ThresholdSlider({ savedThreshold, summary }) {
   const { t } = useTranslation('settings');
   const { formatPercent } = useFormat();
   const { layoutDirection } = useServices();
-  const awaitRequest = useRequestFeedback();
+  const reportResult = useMutationFeedback();
   const [updateOrganization] = useUpdateOrganizationMutation();
   const [draggedThreshold, setDraggedThreshold] = useState(null);
   const threshold = draggedThreshold ?? savedThreshold;
@@ -29,7 +29,7 @@ export function ThresholdSlider({ savedThreshold, summary }) {
 
   async function saveThreshold(aiThreshold) {
     if (aiThreshold !== savedThreshold) {
-      await awaitRequest(updateOrganization({ aiThreshold }), t('common:saved'));
+      await reportResult(updateOrganization({ aiThreshold }), t('common:saved'));
     }
     setDraggedThreshold(null);
   }

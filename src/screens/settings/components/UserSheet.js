@@ -7,8 +7,8 @@ import { StyleSheet } from 'react-native';
 
 import { ConfirmSheet, Divider, Icon, ListRow, Sheet } from '../../../components';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
+import { useMutationFeedback } from '../../../hooks/useMutationFeedback';
 import { useResendInvitationMutation, useUpdateUserMutation } from '../../../redux/endpoints/users';
-import { useRequestFeedback } from '../hooks/useRequestFeedback';
 import { useRoleOptions } from '../hooks/useRoleOptions';
 
 function RoleRows({ role, onSelect }) {
@@ -26,11 +26,15 @@ function RoleRows({ role, onSelect }) {
   ));
 }
 
-/** Changes the role of `user`, resends their invitation, and deactivates or reactivates them. */
+/**
+ * Changes the role of `user`, resends their invitation, and deactivates or reactivates them.
+ *
+ * @param {{user: import('../../../api/schema').components['schemas']['User']}} props
+ */
 export function UserSheet({ user, onClose }) {
   const { t } = useTranslation('settings');
   const isSelf = useCurrentUser()?.id === user.id;
-  const awaitRequest = useRequestFeedback();
+  const reportResult = useMutationFeedback();
   const [updateUser, { isLoading }] = useUpdateUserMutation();
   const [resendInvitation] = useResendInvitationMutation();
   const [confirmation, setConfirmation] = useState(
@@ -38,7 +42,7 @@ export function UserSheet({ user, onClose }) {
   );
 
   async function closeOnSuccess(request, successMessage) {
-    if (await awaitRequest(request, successMessage)) {
+    if (await reportResult(request, successMessage)) {
       onClose();
     }
   }

@@ -1,10 +1,9 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Field, ListCard } from '../../../components';
+import { Field, ListCard, SwitchRow } from '../../../components';
 import { isolateLeftToRight } from '../../../format';
 import { createRange, listWeekdays, replaceDayRanges } from '../workingHours';
-import { SwitchRow } from './SwitchRow';
 import { WorkingDayRow } from './WorkingDayRow';
 
 /** Edits the form's `workingHours`, where an empty list means always open. */

@@ -12,14 +12,18 @@ const CREDENTIAL_ERROR_CODES = [
   'permission_missing',
 ];
 
-/** `reconnect()` tries the stored credentials when they may still work, and else asks for new ones. */
+/**
+ * `startReconnect()` tries stored credentials that may be valid, and else asks for new ones.
+ *
+ * @param {import('../../../api/schema').components['schemas']['Channel']} channel
+ */
 export function useReconnect({ id: channelId, type, status, lastError }) {
   const { t } = useTranslation('channels');
   const navigation = useNavigation();
   const { showError, showToast } = useToast();
   const [reconnectChannel, { isLoading }] = useReconnectChannelMutation();
 
-  const askForCredentials = () =>
+  const openCredentialsForm = () =>
     navigation.navigate(type === 'whatsapp_qr' ? 'ChannelPairing' : 'ChannelForm', {
       channelId,
       type,
@@ -32,13 +36,13 @@ export function useReconnect({ id: channelId, type, status, lastError }) {
     } else if (error && isConnectionError(error)) {
       showError(error);
     } else {
-      askForCredentials();
+      openCredentialsForm();
     }
   }
 
-  const mayStillWork = status === 'error' && !CREDENTIAL_ERROR_CODES.includes(lastError);
+  const canReuseCredentials = status === 'error' && !CREDENTIAL_ERROR_CODES.includes(lastError);
   return {
-    reconnect: mayStillWork ? tryStoredCredentials : askForCredentials,
+    startReconnect: canReuseCredentials ? tryStoredCredentials : openCredentialsForm,
     isReconnecting: isLoading,
   };
 }

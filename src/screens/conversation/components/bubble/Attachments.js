@@ -50,6 +50,7 @@ function MissingFileCard({ attachment: { kind, name, state } }) {
 
 const COMPONENTS = { audio: VoiceNote, document: DocumentCard, sticker: Sticker, voice: VoiceNote };
 
+/** @param {{message: import('../../../../api/schema').components['schemas']['Message']}} props */
 export function Attachments({ message: { attachments, status, uploadProgress } }) {
   const { t } = useTranslation('conversation');
   const gridAttachments = attachments.filter(isInGrid);

@@ -1,6 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
-import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Moon from 'lucide-react-native/icons/moon';
@@ -14,11 +14,12 @@ import { colors, radius, spacing, TOUCH_TARGET } from '../../../../theme';
 import { isInbound } from '../../messageRules';
 import { useThread } from '../../ThreadContext';
 import { Attachments } from './Attachments';
-import { BubbleContext, getPalette, isAutomated, useBubble } from './BubbleContext';
+import { BubbleContext, useBubble } from './BubbleContext';
 import { BubbleFooter } from './BubbleFooter';
 import { BubbleTouchable } from './BubbleTouchable';
 import { AdCard, LocationCard, Quote, SharedContactCard } from './ContentCards';
 import { MessageText } from './MessageText';
+import { getPalette, isAutomated } from './palettes';
 
 const CONTENT_ICONS = {
   button_reply: MousePointerClick,

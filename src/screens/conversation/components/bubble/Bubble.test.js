@@ -5,8 +5,9 @@ import {
   createMessage,
   createReply,
 } from '../../../../../test/conversationFactories';
-import { pressButton, renderConversation } from '../../../../../test/conversationScreen';
+import { renderConversation } from '../../../../../test/conversationScreen';
 import { TIMESTAMP } from '../../../../../test/factories';
+import { pressButton } from '../../../../../test/userActions';
 
 function renderAttachments(...attachments) {
   return renderConversation({
@@ -31,12 +32,17 @@ it.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-it('tags the AI’s reply, but not an away message', async () => {
-  const messages = ['automatic', 'away'].map((origin) => createReply({ author: 'ai', origin }));
-  await renderConversation({ messages });
+it('tags the AI’s reply', async () => {
+  await renderConversation({ messages: [createReply({ author: 'ai', origin: 'automatic' })] });
 
-  expect(screen.getAllByTestId('ai-tag')).toHaveLength(1);
+  expect(screen.getByTestId('ai-tag')).toBeOnTheScreen();
+});
+
+it('labels an away message in place of the AI tag', async () => {
+  await renderConversation({ messages: [createReply({ author: 'ai', origin: 'away' })] });
+
   expect(screen.getByText('Away message')).toBeOnTheScreen();
+  expect(screen.queryByTestId('ai-tag')).not.toBeOnTheScreen();
 });
 
 it('gives each message its own direction in a right-to-left layout', async () => {

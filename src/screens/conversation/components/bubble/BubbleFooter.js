@@ -8,13 +8,15 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Icon, Text } from '../../../../components';
+import { getFirstName } from '../../../../format';
 import { useCurrentUser } from '../../../../hooks/useCurrentUser';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useUser } from '../../../../hooks/useSharedData';
 import { selectIsOnline } from '../../../../redux/connectionSlice';
 import { colors, radius, spacing } from '../../../../theme';
 import { TextLine } from '../TextLine';
-import { isAutomated, useBubble } from './BubbleContext';
+import { useBubble } from './BubbleContext';
+import { isAutomated } from './palettes';
 
 const STATUS_ICONS = { queued: Clock, sent: Check, delivered: CheckCheck, read: CheckCheck };
 
@@ -55,7 +57,7 @@ function useFooterParts(message) {
   const { formatTime } = useFormat();
   const { createdAt, deletedAt, editedAt, isUnsent, kind, origin, status, userId } = message;
   const isOwn = useCurrentUser()?.id === userId;
-  const authorName = useUser(userId)?.displayName.split(' ')[0];
+  const authorName = getFirstName(useUser(userId)?.displayName);
   // While online a send is confirmed in a moment, and the word would only flicker.
   const showsStatus = useSelector(
     (state) => status === 'failed' || (isUnsent && !selectIsOnline(state)),
@@ -70,6 +72,7 @@ function useFooterParts(message) {
   ];
 }
 
+/** @param {{message: import('../../../../api/schema').components['schemas']['Message']}} props */
 export function BubbleFooter({ message }) {
   const { t } = useTranslation('conversation');
   const { palette, onLongPress } = useBubble();

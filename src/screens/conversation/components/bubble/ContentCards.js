@@ -5,11 +5,12 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { isOpenableUrl } from '../../../../format';
+import { useOpenUrl } from '../../../../hooks/useOpenUrl';
 import { useQuoteSummary } from '../../hooks/useQuoteSummary';
-import { isOpenableUrl } from '../../messageText';
 import { InsetCard } from './InsetCard';
 
+/** @param {{quote: import('../../../../api/schema').components['schemas']['QuotedMessage']}} props */
 export function Quote({ quote, onPress }) {
   const { authorName, text } = useQuoteSummary(quote);
   return <InsetCard title={authorName} subtitle={text} onPress={onPress} />;
@@ -46,6 +47,7 @@ export function LocationCard({ location: { latitude, longitude, name, address } 
   );
 }
 
+/** @param {{contact: import('../../../../api/schema').components['schemas']['SharedContact']}} props */
 export function SharedContactCard({ contact }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -49,7 +49,11 @@ function Photo({ attachment }) {
   );
 }
 
-/** Photos and videos in two columns. With an odd count, the first takes the whole width. */
+/**
+ * Photos and videos in two columns. With an odd count, the first takes the whole width.
+ *
+ * @param {{attachments: import('../../../../api/schema').components['schemas']['Attachment'][]}} props
+ */
 export function MediaGrid({ attachments }) {
   const { t } = useTranslation();
   const { openOverlay } = useThread();
@@ -70,6 +74,7 @@ export function MediaGrid({ attachments }) {
   return <View style={styles.grid}>{attachments.map(renderTile)}</View>;
 }
 
+/** @param {{attachment: import('../../../../api/schema').components['schemas']['Attachment']}} props */
 export function Sticker({ attachment }) {
   const { t } = useTranslation();
   return (

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Text } from '../../../../components';
-import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useOpenUrl } from '../../../../hooks/useOpenUrl';
 import { splitMessageText } from '../../messageText';
 import { useBubble } from './BubbleContext';
 

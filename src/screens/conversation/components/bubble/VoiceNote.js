@@ -35,7 +35,11 @@ function SeekBar({ label, ratio, onSeek }) {
   );
 }
 
-/** Playback controls run left to right in every language. */
+/**
+ * Playback controls run left to right in every language.
+ *
+ * @param {{attachment: import('../../../../api/schema').components['schemas']['Attachment']}} props
+ */
 export function VoiceNote({ attachment }) {
   const { t } = useTranslation('conversation');
   const { formatNumber, formatTimer } = useFormat();

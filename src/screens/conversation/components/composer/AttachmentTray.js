@@ -1,12 +1,16 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { AttachmentTile } from '../../../../components/AttachmentTile';
+import { AttachmentTile } from '../../../../components';
 import { attachmentRemoved } from '../../../../redux/composerSlice';
 import { spacing } from '../../../../theme';
 import { useThread } from '../../ThreadContext';
 
-/** The files that the next message will carry. */
+/**
+ * The files that the next message will carry.
+ *
+ * @param {{attachments: import('../../../../api/schema').components['schemas']['Attachment'][]}} props
+ */
 export function AttachmentTray({ attachments }) {
   const dispatch = useDispatch();
   const { conversationId } = useThread();

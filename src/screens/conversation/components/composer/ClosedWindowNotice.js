@@ -7,8 +7,8 @@ import { Button, Card, Icon, Text } from '../../../../components';
 import { colors, spacing } from '../../../../theme';
 import { useThread } from '../../ThreadContext';
 
-/** Replaces the input while the platform takes no free text. `keptText` was typed before that. */
-export function ClosedWindowNotice({ keptText }) {
+/** Replaces the input while the platform takes no free text. `unsentText` was typed before that. */
+export function ClosedWindowNotice({ unsentText }) {
   const { t } = useTranslation('conversation');
   const { hasTemplates, openOverlay } = useThread();
   return (
@@ -22,9 +22,15 @@ export function ClosedWindowNotice({ keptText }) {
       <Text variant="label" color="textSecondary">
         {hasTemplates ? t('window.useTemplate') : t('window.wait')}
       </Text>
-      {keptText !== '' && (
-        <Text selectable variant="label" align="content" numberOfLines={3} style={styles.keptText}>
-          {keptText}
+      {unsentText !== '' && (
+        <Text
+          selectable
+          variant="label"
+          align="content"
+          numberOfLines={3}
+          style={styles.unsentText}
+        >
+          {unsentText}
         </Text>
       )}
       {hasTemplates && (
@@ -42,5 +48,9 @@ export function ClosedWindowNotice({ keptText }) {
 const styles = StyleSheet.create({
   title: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   titleText: { flex: 1 },
-  keptText: { paddingHorizontal: spacing.sm, borderStartWidth: 2, borderColor: colors.sheetBorder },
+  unsentText: {
+    paddingHorizontal: spacing.sm,
+    borderStartWidth: 2,
+    borderColor: colors.sheetBorder,
+  },
 });

@@ -36,6 +36,7 @@ function ChannelWarning({ channelId }) {
   );
 }
 
+/** @param {{conversation: import('../../../../api/schema').components['schemas']['Conversation']}} props */
 export function Composer({ conversation }) {
   const { audio } = useServices();
   const { openOverlay } = useThread();
@@ -57,7 +58,7 @@ export function Composer({ conversation }) {
       return <VoiceRecorder replyTo={composition.replyTo} onClose={() => setIsRecording(false)} />;
     }
     if (isMessage && isWindowClosed) {
-      return <ClosedWindowNotice keptText={getInputText(composition)} />;
+      return <ClosedWindowNotice unsentText={getInputText(composition)} />;
     }
     return (
       <InputRow

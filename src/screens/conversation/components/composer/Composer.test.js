@@ -4,7 +4,6 @@ import { CONVERSATION_ID, createAttachment } from '../../../../../test/conversat
 import {
   createWhatsAppChannel,
   getInput,
-  pressButton,
   renderConversation,
   SEND_ROUTE,
   sendText,
@@ -12,6 +11,7 @@ import {
 import { createId, createList } from '../../../../../test/factories';
 import { createErrorResponse } from '../../../../../test/fakeServer';
 import { stopApp } from '../../../../../test/testStore';
+import { pressButton } from '../../../../../test/userActions';
 import { selectComposition } from '../../../../redux/composerSlice';
 
 const TEMPLATE = {
@@ -89,7 +89,7 @@ it('refuses a document over the size limit before uploading it', async () => {
   await pressButton('Document');
 
   expect(await screen.findByText('A file must be under 25 MB.')).toBeOnTheScreen();
-  expect(services.files.keepFile).not.toHaveBeenCalled();
+  expect(services.files.persistFile).not.toHaveBeenCalled();
 });
 
 it('uploads a recording as a voice note', async () => {

@@ -12,6 +12,7 @@ import { useDispatch } from 'react-redux';
 import { Icon, IconButton, TextInput } from '../../../../components';
 import { getInputText, textChanged } from '../../../../redux/composerSlice';
 import { colors, spacing, TOUCH_TARGET } from '../../../../theme';
+import { getPlatformType } from '../../../shared/channelTypes';
 import { useSubmitComposition } from '../../hooks/useSubmitComposition';
 import { useThread } from '../../ThreadContext';
 
@@ -49,10 +50,7 @@ export function InputRow({ composition, channelType, onRecord }) {
   const isNote = kind === 'note';
   const hasTools = !isNote && !revision;
   const sourceId = (revision?.source ?? replyTo)?.id;
-  // Both kinds of WhatsApp channel go by the shorter name, which fits the input.
-  const channel = t(
-    `common:channelTypes.${channelType === 'whatsapp_cloud' ? 'whatsapp_qr' : channelType}`,
-  );
+  const channel = t(`common:channelTypes.${getPlatformType(channelType)}`);
 
   useEffect(() => {
     if (sourceId) {

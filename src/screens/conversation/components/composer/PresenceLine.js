@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../../../components';
+import { getFirstName } from '../../../../format';
 import { useUser } from '../../../../hooks/useSharedData';
 import { usePresence } from '../../hooks/usePresence';
 import { useThread } from '../../ThreadContext';
@@ -13,7 +14,7 @@ export function PresenceLine() {
   const { t } = useTranslation('conversation');
   const teammates = usePresence(useThread().conversationId);
   const shown = teammates.find(({ state }) => state === 'typing') ?? teammates[0];
-  const name = useUser(shown?.userId)?.displayName.split(' ')[0];
+  const name = getFirstName(useUser(shown?.userId)?.displayName);
   if (!name) {
     return null;
   }

@@ -10,7 +10,7 @@ import { IconButton, Skeleton, Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useToast } from '../../../../hooks/useToast';
 import { attachmentsAdded, replyEnded } from '../../../../redux/composerSlice';
-import { keepAttachment, queueMessage } from '../../../../redux/outbox';
+import { persistAttachment, queueMessage } from '../../../../redux/outbox';
 import { useServices } from '../../../../services/ServicesContext';
 import { colors, radius, spacing } from '../../../../theme';
 import { useThread } from '../../ThreadContext';
@@ -44,7 +44,7 @@ export function VoiceRecorder({ replyTo, onClose }) {
 
   async function storeRecording(shouldSend) {
     const file = await stopRecording();
-    const attachments = [await dispatch(keepAttachment(file, { kind: 'voice', durationMs }))];
+    const attachments = [await dispatch(persistAttachment(file, { kind: 'voice', durationMs }))];
     if (shouldSend && dispatch(queueMessage({ conversationId, attachments, replyTo }))) {
       dispatch(replyEnded({ conversationId }));
     } else {

@@ -36,6 +36,7 @@ function ContactSummary({ conversation }) {
   );
 }
 
+/** @param {{conversation: import('../../../../api/schema').components['schemas']['Conversation']}} props */
 export function ConversationHeader({ conversation }) {
   const { t } = useTranslation('conversation');
   const navigation = useNavigation();

@@ -1,8 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { CONVERSATION_ID, LATER_TIMESTAMP } from '../../../../../test/conversationFactories';
-import { getInput, pressButton, renderConversation } from '../../../../../test/conversationScreen';
+import { getInput, renderConversation } from '../../../../../test/conversationScreen';
 import { createId, createList, createUser, TIMESTAMP } from '../../../../../test/factories';
+import { pressButton } from '../../../../../test/userActions';
 
 const teammate = createUser({ displayName: 'Aram Kareem' });
 

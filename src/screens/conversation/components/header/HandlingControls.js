@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Avatar, Icon, Text, Touchable } from '../../../../components';
+import { getFirstName } from '../../../../format';
 import { useCurrentUser } from '../../../../hooks/useCurrentUser';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { useChannel, useUser } from '../../../../hooks/useSharedData';
@@ -23,7 +24,7 @@ function AssigneeButton({ assigneeId, disabled }) {
   const { t } = useTranslation('conversation');
   const { openOverlay } = useThread();
   const name = useUser(assigneeId)?.displayName ?? '';
-  const assigneeLabel = useCurrentUser()?.id === assigneeId ? t('common:you') : name.split(' ')[0];
+  const assigneeLabel = useCurrentUser()?.id === assigneeId ? t('common:you') : getFirstName(name);
   const label = assigneeId ? assigneeLabel : t('common:unassigned');
   return (
     <Touchable
@@ -105,7 +106,11 @@ function ModeButton({ conversation, disabled }) {
   );
 }
 
-/** Who handles the conversation: its assignee, and the AI or a person. */
+/**
+ * Who handles the conversation: its assignee, and the AI or a person.
+ *
+ * @param {{conversation: import('../../../../api/schema').components['schemas']['Conversation']}} props
+ */
 export function HandlingControls({ conversation }) {
   const isOffline = !useIsOnline();
   const channel = useChannel(conversation.channelId);

@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../../../hooks/useToast';
 import { useChooseDraftAnswerMutation } from '../../../../redux/endpoints/drafts';
-import { EntryPickerSheet } from '../../../knowledge/components/EntryPickerSheet';
+import { EntryPickerSheet } from '../../../shared/components/EntryPickerSheet';
 
+/** @param {{draft: import('../../../../api/schema').components['schemas']['Draft']}} props */
 export function AnswerSheet({ draft, onClose }) {
   const { t } = useTranslation('conversation');
   const { showError } = useToast();

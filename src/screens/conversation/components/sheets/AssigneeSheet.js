@@ -3,19 +3,23 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar, Icon, OptionSheet } from '../../../../components';
 import { hasRole, useCurrentUser } from '../../../../hooks/useCurrentUser';
+import { useMutationFeedback } from '../../../../hooks/useMutationFeedback';
 import { useUsers } from '../../../../hooks/useSharedData';
-import { useToast } from '../../../../hooks/useToast';
 import { useAssignConversationMutation } from '../../../../redux/endpoints/conversations';
 
 const AVATAR_SIZE = 32;
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;
 
-/** A manager chooses anyone. An agent takes the conversation, or gives up their own. */
+/**
+ * A manager chooses anyone. An agent takes the conversation, or gives up their own.
+ *
+ * @param {{conversation: import('../../../../api/schema').components['schemas']['Conversation']}} props
+ */
 export function AssigneeSheet({ conversation, onClose }) {
   const { t } = useTranslation('conversation');
   const currentUser = useCurrentUser();
   const users = useUsers();
-  const { showError, showToast } = useToast();
+  const reportResult = useMutationFeedback();
   const [assignConversation] = useAssignConversationMutation();
   const isManager = hasRole(currentUser, 'manager');
   const teammates = isManager
@@ -33,9 +37,10 @@ export function AssigneeSheet({ conversation, onClose }) {
   }
 
   const assignTo = (assigneeId) =>
-    assignConversation({ conversationId: conversation.id, assigneeId })
-      .unwrap()
-      .then(() => showToast(getConfirmation(assigneeId)), showError);
+    reportResult(
+      assignConversation({ conversationId: conversation.id, assigneeId }),
+      getConfirmation(assigneeId),
+    );
 
   const options = [currentUser, ...teammates].map(({ id, displayName, role }) => ({
     value: id,

@@ -9,7 +9,7 @@ import { useAttachmentPicker } from '../../../../hooks/useAttachmentPicker';
 import { useToast } from '../../../../hooks/useToast';
 import { attachmentsAdded, selectComposition } from '../../../../redux/composerSlice';
 import { MAX_FILE_COUNT } from '../../../../redux/endpoints/files';
-import { keepAttachment } from '../../../../redux/outbox';
+import { persistAttachment } from '../../../../redux/outbox';
 import { useThread } from '../../ThreadContext';
 
 export function AttachSheet({ onClose }) {
@@ -23,7 +23,7 @@ export function AttachSheet({ onClose }) {
   );
 
   async function attachFiles(files) {
-    const attachments = await Promise.all(files.map((file) => dispatch(keepAttachment(file))));
+    const attachments = await Promise.all(files.map((file) => dispatch(persistAttachment(file))));
     dispatch(attachmentsAdded({ conversationId, attachments }));
   }
 

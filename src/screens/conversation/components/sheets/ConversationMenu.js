@@ -11,17 +11,18 @@ import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
-import { useToast } from '../../../../hooks/useToast';
+import { useMutationFeedback } from '../../../../hooks/useMutationFeedback';
 import { useDismissConversationMutation } from '../../../../redux/endpoints/conversations';
 import { useSuggestReplyMutation } from '../../../../redux/endpoints/drafts';
 import { useOpenDeal } from '../../hooks/useOpenDeal';
 import { useThread } from '../../ThreadContext';
 
+/** @param {{conversation: import('../../../../api/schema').components['schemas']['Conversation']}} props */
 export function ConversationMenu({ conversation, onClose }) {
   const { t } = useTranslation('conversation');
   const navigation = useNavigation();
   const { formatDateTime } = useFormat();
-  const { showError, showToast } = useToast();
+  const reportResult = useMutationFeedback();
   const { conversationId, openOverlay } = useThread();
   const { contactId, needsReplySince, pendingDraftId, remindAt } = conversation;
   const disabled = !useIsOnline();
@@ -33,12 +34,9 @@ export function ConversationMenu({ conversation, onClose }) {
     contact: () => navigation.navigate('ContactDetail', { contactId }),
     deal: () => navigation.navigate('DealDetail', { dealId: deal.id }),
     newDeal: () => navigation.navigate('DealForm', { contactId, conversationId }),
-    dismiss: () =>
-      dismissConversation({ conversationId })
-        .unwrap()
-        .then(() => showToast(t('menu.dismissed')), showError),
+    dismiss: () => reportResult(dismissConversation({ conversationId }), t('menu.dismissed')),
     remind: () => openOverlay('reminder'),
-    suggest: () => suggestReply(conversationId).unwrap().catch(showError),
+    suggest: () => reportResult(suggestReply(conversationId)),
     aiActivity: () => navigation.navigate('AiActivity', { conversationId }),
     delete: () => openOverlay('deleteConversation'),
   };

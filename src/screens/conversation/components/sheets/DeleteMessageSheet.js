@@ -7,7 +7,11 @@ import { useDeleteMessageMutation } from '../../../../redux/endpoints/messages';
 import { itemRemoved } from '../../../../redux/outbox';
 import { allowsAction } from '../../messageRules';
 
-/** Deletes a sent message on its platform, or removes an unsent one. */
+/**
+ * Deletes a sent message on its platform, or removes an unsent one.
+ *
+ * @param {{message: import('../../../../api/schema').components['schemas']['Message']}} props
+ */
 export function DeleteMessageSheet({ message, onClose }) {
   const { t } = useTranslation('conversation');
   const dispatch = useDispatch();

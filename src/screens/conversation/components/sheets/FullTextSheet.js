@@ -4,7 +4,11 @@ import { QueryContent, Sheet, Skeleton, Text } from '../../../../components';
 import { useGetFullTextQuery } from '../../../../redux/endpoints/messages';
 import { radius } from '../../../../theme';
 
-/** An e-mail with the quotes and the signature that its bubble leaves out. */
+/**
+ * An e-mail with the quotes and the signature that its bubble leaves out.
+ *
+ * @param {{message: import('../../../../api/schema').components['schemas']['Message']}} props
+ */
 export function FullTextSheet({ message, onClose }) {
   const { t } = useTranslation();
   const query = useGetFullTextQuery(message.id);

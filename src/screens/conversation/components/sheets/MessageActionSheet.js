@@ -14,6 +14,7 @@ import { ReactionPicker } from './ReactionPicker';
 
 const PREVIEW_LINE_COUNT = 4;
 
+/** @param {{message: import('../../../../api/schema').components['schemas']['Message']}} props */
 export function MessageActionSheet({ message: pressedMessage, onClose }) {
   const { t } = useTranslation('conversation');
   const thread = useThread();

@@ -9,12 +9,12 @@ import {
 import {
   getInput,
   openActions,
-  pressButton,
   renderConversation,
   SEND_ROUTE,
   sendText,
 } from '../../../../../test/conversationScreen';
 import { createErrorResponse } from '../../../../../test/fakeServer';
+import { pressButton } from '../../../../../test/userActions';
 
 const question = createMessage({ actions: createActions('reply', 'react') });
 const reply = createReply({ actions: createActions('reply', 'edit', 'correct', 'delete') });

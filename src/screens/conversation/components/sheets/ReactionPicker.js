@@ -17,7 +17,11 @@ const EMOJI_ROWS = [
   ['🔥', '🎉', '🌹', '💯', '✅', '⭐'],
 ];
 
-/** Choosing the current reaction again removes it. */
+/**
+ * Choosing the current reaction again removes it.
+ *
+ * @param {{message: import('../../../../api/schema').components['schemas']['Message']}} props
+ */
 export function ReactionPicker({ message, onPicked }) {
   const { t } = useTranslation('conversation');
   const { showError } = useToast();

@@ -7,20 +7,22 @@ import Clock from 'lucide-react-native/icons/clock';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Button, DateTimeField, Divider, FieldError, ListRow, Sheet } from '../../../../components';
+import {
+  Button,
+  DayAndTimeFields,
+  Divider,
+  FieldError,
+  ListRow,
+  Sheet,
+} from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
+import { useMutationFeedback } from '../../../../hooks/useMutationFeedback';
 import { useNow } from '../../../../hooks/useNow';
-import { useToast } from '../../../../hooks/useToast';
 import { useSetReminderMutation } from '../../../../redux/endpoints/conversations';
-import { spacing } from '../../../../theme';
 
-const MORNING_HOUR = 9;
-
-const setTimeOfDay = (day, hours, minutes) =>
-  set(day, { hours, minutes, seconds: 0, milliseconds: 0 });
-const combineDayAndTime = (day, time) => setTimeOfDay(day, time.getHours(), time.getMinutes());
+const MORNING_TIME = { hours: 9, minutes: 0, seconds: 0, milliseconds: 0 };
 
 function CustomTimeForm({ initialTime, now, onSubmit }) {
   const { t } = useTranslation('conversation');
@@ -28,46 +30,37 @@ function CustomTimeForm({ initialTime, now, onSubmit }) {
   const isPast = time.getTime() <= now;
   return (
     <>
-      <View style={styles.fields}>
-        <DateTimeField
-          label={t('reminder.date')}
-          value={time}
-          minimumDate={new Date(now)}
-          style={styles.field}
-          onChange={(day) => setTime(combineDayAndTime(day, time))}
-        />
-        <DateTimeField
-          mode="time"
-          label={t('reminder.time')}
-          value={time}
-          style={styles.field}
-          onChange={(timeOfDay) => setTime(combineDayAndTime(time, timeOfDay))}
-        />
-      </View>
+      <DayAndTimeFields
+        dateLabel={t('reminder.date')}
+        timeLabel={t('reminder.time')}
+        value={time}
+        minimumDate={new Date(now)}
+        onChange={setTime}
+      />
       {isPast && <FieldError message={t('reminder.past')} />}
       <Button label={t('reminder.set')} disabled={isPast} onPress={() => onSubmit(time)} />
     </>
   );
 }
 
+/** @param {{conversation: import('../../../../api/schema').components['schemas']['Conversation']}} props */
 export function ReminderSheet({ conversation, onClose }) {
   const { t } = useTranslation('conversation');
   const { formatDateTime, formatTime } = useFormat();
-  const { showError, showToast } = useToast();
+  const reportResult = useMutationFeedback();
   const [setReminder] = useSetReminderMutation();
   const [isCustom, setIsCustom] = useState(false);
   const now = useNow();
   const inOneHour = addHours(now, 1);
-  const tomorrow = setTimeOfDay(addDays(now, 1), MORNING_HOUR, 0);
+  const tomorrow = set(addDays(now, 1), MORNING_TIME);
 
   function saveReminder(time) {
     const confirmation = time
       ? t('reminder.saved', { time: formatDateTime(time) })
       : t('reminder.cancelled');
     onClose();
-    setReminder({ conversationId: conversation.id, remindAt: time?.toISOString() ?? null })
-      .unwrap()
-      .then(() => showToast(confirmation), showError);
+    const remindAt = time?.toISOString() ?? null;
+    reportResult(setReminder({ conversationId: conversation.id, remindAt }), confirmation);
   }
 
   const renderPreset = (icon, title, time) => (
@@ -109,8 +102,3 @@ export function ReminderSheet({ conversation, onClose }) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', gap: spacing.md, marginBottom: spacing.sm },
-  field: { flex: 1 },
-});

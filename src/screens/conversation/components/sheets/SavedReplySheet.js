@@ -12,6 +12,7 @@ import {
   ListRow,
   NoResultsState,
   QueryContent,
+  SearchSheet,
 } from '../../../../components';
 import { matchesSearch } from '../../../../format';
 import { useFormat } from '../../../../hooks/useFormat';
@@ -20,7 +21,6 @@ import { attachmentsAdded, selectComposition, textChanged } from '../../../../re
 import { MAX_FILE_COUNT } from '../../../../redux/endpoints/files';
 import { useListSavedRepliesQuery } from '../../../../redux/endpoints/savedReplies';
 import { fillContactName } from '../../messageText';
-import { SearchSheet } from './SearchSheet';
 
 function SavedReplyList({ replies, onSelect }) {
   const { formatNumber } = useFormat();
@@ -48,7 +48,11 @@ function SavedReplyList({ replies, onSelect }) {
   );
 }
 
-/** Adds a saved reply's text and files to the composer, where the user can still change them. */
+/**
+ * Adds a saved reply's text and files to the composer, where the user can still change them.
+ *
+ * @param {{conversation: import('../../../../api/schema').components['schemas']['Conversation']}} props
+ */
 export function SavedReplySheet({ conversation: { id: conversationId, contactName }, onClose }) {
   const { t } = useTranslation('conversation');
   const dispatch = useDispatch();
@@ -70,9 +74,9 @@ export function SavedReplySheet({ conversation: { id: conversationId, contactNam
     onClose();
   }
 
-  function openSettings() {
+  function openReplyForm() {
     onClose();
-    navigation.navigate('SavedReplies');
+    navigation.navigate('SavedReplyForm');
   }
 
   function renderReplies(replies, searchText) {
@@ -82,7 +86,7 @@ export function SavedReplySheet({ conversation: { id: conversationId, contactNam
           icon={Zap}
           title={t('savedReplies.empty')}
           actionLabel={t('savedReplies.add')}
-          onAction={openSettings}
+          onAction={openReplyForm}
         />
       );
     }
@@ -93,7 +97,7 @@ export function SavedReplySheet({ conversation: { id: conversationId, contactNam
   }
 
   return (
-    <SearchSheet title={t('savedReplies.title')} onClose={onClose}>
+    <SearchSheet visible title={t('savedReplies.title')} onClose={onClose}>
       {(searchText) => (
         <QueryContent query={query}>{(replies) => renderReplies(replies, searchText)}</QueryContent>
       )}

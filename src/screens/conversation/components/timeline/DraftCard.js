@@ -8,10 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { Button, Card, Icon, ProgressBar, Text, Touchable } from '../../../../components';
-import { useFormat } from '../../../../hooks/useFormat';
+import { Button, Card, Icon, Text, Touchable } from '../../../../components';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
-import { useOrganization } from '../../../../hooks/useSharedData';
 import { revisionStarted, selectComposition } from '../../../../redux/composerSlice';
 import {
   useApproveDraftMutation,
@@ -22,29 +20,7 @@ import { selectOutboxItems } from '../../../../redux/outbox';
 import { colors, spacing, TOUCH_TARGET } from '../../../../theme';
 import { useSendErrorHandler } from '../../hooks/useSendErrorHandler';
 import { useThread } from '../../ThreadContext';
-
-function Confidence({ confidence }) {
-  const { t } = useTranslation('conversation');
-  const { formatPercent } = useFormat();
-  const threshold = useOrganization()?.aiThreshold;
-  return (
-    <View style={styles.confidence}>
-      {threshold !== undefined && (
-        <View style={styles.meter}>
-          <ProgressBar
-            value={confidence}
-            color={colors.warning}
-            label={t('draft.threshold', { percent: formatPercent(threshold / 100) })}
-          />
-          <View style={[styles.threshold, { start: `${threshold}%` }]} />
-        </View>
-      )}
-      <Text variant="label" weight="semibold" color="warning">
-        {t('draft.confidence', { percent: formatPercent(confidence) })}
-      </Text>
-    </View>
-  );
-}
+import { DraftConfidence } from './DraftConfidence';
 
 function Detail({ icon, text }) {
   return (
@@ -143,7 +119,7 @@ export const DraftCard = memo(function DraftCard({ draftId }) {
         <Text role="heading" variant="label" weight="semibold" style={styles.title}>
           {t('draft.title')}
         </Text>
-        <Confidence confidence={draft.confidence} />
+        <DraftConfidence confidence={draft.confidence} />
       </View>
       <Text align="content">{draft.text}</Text>
       <View>
@@ -162,9 +138,6 @@ const styles = StyleSheet.create({
   },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   title: { flexGrow: 1 },
-  confidence: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  meter: { width: 70, justifyContent: 'center' },
-  threshold: { position: 'absolute', width: 2, height: 12, backgroundColor: colors.textMuted },
   detail: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 5 },
   shrinkable: { flexShrink: 1 },
   source: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },

@@ -4,12 +4,12 @@ import { createDraft, createReply } from '../../../../../test/conversationFactor
 import {
   createWhatsAppChannel,
   getInput,
-  pressButton,
   renderConversation,
   sendText,
 } from '../../../../../test/conversationScreen';
 import { createId, createList } from '../../../../../test/factories';
 import { createErrorResponse } from '../../../../../test/fakeServer';
+import { pressButton } from '../../../../../test/userActions';
 
 const draft = createDraft();
 

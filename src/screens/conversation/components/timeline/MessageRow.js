@@ -61,6 +61,7 @@ function FailureReason({ code }) {
   );
 }
 
+/** @param {{message: import('../../../../api/schema').components['schemas']['Message']}} props */
 export function MessageRow({ message, onQuotePress }) {
   const dispatch = useDispatch();
   const { haptics } = useServices();

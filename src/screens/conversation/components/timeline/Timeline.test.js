@@ -5,20 +5,16 @@ import {
   createReply,
   LATER_TIMESTAMP,
 } from '../../../../../test/conversationFactories';
-import {
-  pressButton,
-  renderConversation,
-  SEND_ROUTE,
-  sendText,
-} from '../../../../../test/conversationScreen';
+import { renderConversation, SEND_ROUTE, sendText } from '../../../../../test/conversationScreen';
 import { createId, createList, createUser, TIMESTAMP } from '../../../../../test/factories';
 import { createErrorResponse } from '../../../../../test/fakeServer';
 import { stopApp } from '../../../../../test/testStore';
-import { getPalette } from '../bubble/BubbleContext';
+import { pressButton } from '../../../../../test/userActions';
+import { getPalette } from '../bubble/palettes';
 
 // Each render of a bubble asks for its palette, which makes the renders countable.
-jest.mock('../bubble/BubbleContext', () => {
-  const actual = jest.requireActual('../bubble/BubbleContext');
+jest.mock('../bubble/palettes', () => {
+  const actual = jest.requireActual('../bubble/palettes');
   return { ...actual, getPalette: jest.fn(actual.getPalette) };
 });
 

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useMoney } from '../../../../hooks/useMoney';
 import { colors } from '../../../../theme';
-import { getRatio, sumMoney } from '../../figures';
+import { getRatio, sumMoney } from '../../aggregates';
 import { BarChart } from '../charts/BarChart';
 import { ReportCard } from '../ReportCard';
 
+/** @param {{report: import('../../../../api/schema').components['schemas']['Report']}} props */
 export function AdsCard({ report: { ads, revenueByChannel }, currency }) {
   const { t } = useTranslation('reports');
   const { formatPercent } = useFormat();

@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../../../hooks/useFormat';
+import { sumField } from '../../aggregates';
 import { getReplySegments } from '../../aiCounts';
-import { sumField } from '../../figures';
 import { Bar } from '../charts/Bar';
 import { Legend } from '../charts/Legend';
 import { EmptyChart, ReportCard } from '../ReportCard';
 
+/** @param {{report: import('../../../../api/schema').components['schemas']['Report']}} props */
 export function AiRepliesCard({ report: { from, to, aiCounts, previousAiCounts } }) {
   const { t } = useTranslation('reports');
   const navigation = useNavigation();

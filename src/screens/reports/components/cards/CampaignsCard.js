@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Button, ListRow, Text } from '../../../../components';
 import { useMoney } from '../../../../hooks/useMoney';
 import { colors } from '../../../../theme';
-import { sumMoney } from '../../figures';
+import { sumMoney } from '../../aggregates';
 import { Bar } from '../charts/Bar';
 import { EmptyChart, ReportCard } from '../ReportCard';
 
@@ -31,6 +31,7 @@ function CampaignResult({ campaign: { id, name, sentCount, replyCount, revenue }
   );
 }
 
+/** @param {{report: import('../../../../api/schema').components['schemas']['Report']}} props */
 export function CampaignsCard({ report: { campaigns }, currency }) {
   const { t } = useTranslation('reports');
   const navigation = useNavigation();

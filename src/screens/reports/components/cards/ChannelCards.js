@@ -7,7 +7,7 @@ import { ChannelIcon, Chip, Icon, OptionSheet } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useMoney } from '../../../../hooks/useMoney';
 import { channelColors, colors } from '../../../../theme';
-import { filterByCurrency, getRatio, groupByPlatform, sumField, sumMoney } from '../../figures';
+import { filterByCurrency, getRatio, groupByPlatform, sumField, sumMoney } from '../../aggregates';
 import { BarChart } from '../charts/BarChart';
 import { ReportCard } from '../ReportCard';
 
@@ -50,6 +50,7 @@ function CurrencyPicker({ currency, currencies, onSelect }) {
   );
 }
 
+/** @param {{report: import('../../../../api/schema').components['schemas']['Report']}} props */
 export function RevenueCard({
   report: { revenueByChannel, previousRevenue },
   currency,
@@ -87,6 +88,7 @@ export function RevenueCard({
   );
 }
 
+/** @param {{report: import('../../../../api/schema').components['schemas']['Report']}} props */
 export function MessagesCard({ report: { messagesByChannel, previousMessageCount } }) {
   const { t } = useTranslation('reports');
   const { formatNumber } = useFormat();

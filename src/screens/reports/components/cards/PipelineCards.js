@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useStageName } from '../../../../hooks/useStageName';
 import { colors } from '../../../../theme';
-import { getRatio, sumField } from '../../figures';
+import { getRatio, sumField } from '../../aggregates';
 import { BarChart } from '../charts/BarChart';
 import { Legend } from '../charts/Legend';
 import { ReportCard } from '../ReportCard';
 
+/** @param {{report: import('../../../../api/schema').components['schemas']['Report']}} props */
 export function FunnelCard({ report: { funnel } }) {
   const { t } = useTranslation('reports');
   const { formatNumber, formatPercent } = useFormat();
@@ -44,6 +45,7 @@ export function FunnelCard({ report: { funnel } }) {
   );
 }
 
+/** @param {{report: import('../../../../api/schema').components['schemas']['Report']}} props */
 export function StageMovementsCard({ report: { stageMovements, previousStageMoveCount } }) {
   const { t } = useTranslation('reports');
   const { formatNumber, joinParts } = useFormat();

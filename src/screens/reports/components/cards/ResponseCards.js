@@ -14,6 +14,7 @@ function getDurationChange({ medianSeconds, previousMedianSeconds }) {
   return { kind: 'duration', current: medianSeconds, previous: previousMedianSeconds };
 }
 
+/** @param {{report: import('../../../../api/schema').components['schemas']['Report']}} props */
 export function FirstResponseCard({ report: { firstResponse, firstResponseTrend } }) {
   const { t } = useTranslation('reports');
   const { formatDuration } = useFormat();
@@ -56,6 +57,7 @@ function ReplyTimeTile({ icon, color, label, statistic }) {
   );
 }
 
+/** @param {{report: import('../../../../api/schema').components['schemas']['Report']}} props */
 export function ReplyTimeCard({ report: { aiReplyTime, humanReplyTime } }) {
   const { t } = useTranslation('reports');
   return (

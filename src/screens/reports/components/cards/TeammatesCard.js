@@ -5,10 +5,11 @@ import { useFormat } from '../../../../hooks/useFormat';
 import { useMoney } from '../../../../hooks/useMoney';
 import { useUsers } from '../../../../hooks/useSharedData';
 import { colors } from '../../../../theme';
-import { sumMoney } from '../../figures';
+import { sumMoney } from '../../aggregates';
 import { BarChart } from '../charts/BarChart';
 import { ReportCard } from '../ReportCard';
 
+/** @param {{report: import('../../../../api/schema').components['schemas']['Report']}} props */
 export function TeammatesCard({ report: { teammates }, currency }) {
   const { t } = useTranslation('reports');
   const { formatDuration } = useFormat();

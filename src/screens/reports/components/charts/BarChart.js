@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text, Touchable } from '../../../../components';
 import { spacing, TOUCH_TARGET } from '../../../../theme';
-import { sumField } from '../../figures';
+import { sumField } from '../../aggregates';
 import { EmptyChart } from '../ReportCard';
 import { Bar } from './Bar';
 

@@ -1,4 +1,4 @@
-import { getRatio } from '../../figures';
+import { getRatio } from '../../aggregates';
 
 const SEGMENT_GAP_PERCENT = 0.6;
 const MIN_SEGMENT_PERCENT = 2;

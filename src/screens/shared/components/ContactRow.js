@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Badge, Text, Touchable } from '../../../components';
-import { formatPhone } from '../../../format/phone';
+import { formatPhone } from '../../../format';
 import { useFormat } from '../../../hooks/useFormat';
 import { colors, spacing } from '../../../theme';
 import { FromChatBadge } from './FromChatBadge';
 
+/** @param {{contact: import('../../../api/schema').components['schemas']['Contact']}} props */
 export const ContactRow = memo(function ContactRow({ contact, onSelect }) {
   const { t } = useTranslation('contacts');
   const { joinParts } = useFormat();

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SearchField, Sheet } from '../../../../components';
+import { SearchField } from './SearchField';
+import { Sheet } from './Sheet';
 
 function SearchContent({ renderResults }) {
   const { t } = useTranslation();
@@ -20,9 +21,9 @@ function SearchContent({ renderResults }) {
 }
 
 /** A sheet with a search field above the list that `children(searchText)` renders. */
-export function SearchSheet({ title, onClose, children }) {
+export function SearchSheet({ children, ...sheetProps }) {
   return (
-    <Sheet visible title={title} scrollable={false} onClose={onClose}>
+    <Sheet {...sheetProps} scrollable={false}>
       <SearchContent renderResults={children} />
     </Sheet>
   );

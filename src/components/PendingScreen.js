@@ -1,4 +1,6 @@
-import { QueryContent, Screen, StackHeader } from '../../../components';
+import { QueryContent } from './QueryContent';
+import { Screen } from './Screen';
+import { StackHeader } from './StackHeader';
 
 /** Shows the skeleton or the error of `query`, for a form that cannot mount without its data. */
 export function PendingScreen({ title, query }) {

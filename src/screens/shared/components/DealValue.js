@@ -5,6 +5,7 @@ import { useMoney } from '../../../hooks/useMoney';
 
 const COLORS_BY_OUTCOME = { open: 'textPrimary', won: 'success', lost: 'textMuted' };
 
+/** @param {{deal: import('../../../api/schema').components['schemas']['Deal']}} props */
 export function DealValue({ deal, size }) {
   const { t } = useTranslation('pipeline');
   const { formatMoney } = useMoney();

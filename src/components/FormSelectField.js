@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
-import { OptionSheet, SelectField } from '../../../components';
+import { OptionSheet } from './OptionSheet';
+import { SelectField } from './SelectField';
 
 /** A picker bound to react-hook-form. `options` are those of OptionSheet; `onSelect` runs after a choice. */
 export function FormSelectField({ control, name, label, hint, options, searchable, onSelect }) {
@@ -24,6 +25,7 @@ export function FormSelectField({ control, name, label, hint, options, searchabl
         hint={hint}
         error={error?.message}
         value={selectedOption?.label ?? value}
+        leading={selectedOption?.leading}
         onPress={() => setIsChoosing(true)}
       />
       <OptionSheet

@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 
-import { IconButton, StackHeader } from '../../../components';
+import { IconButton } from './IconButton';
+import { StackHeader } from './StackHeader';
 
 /** A StackHeader with an add button, whose accessibility label is `addLabel`. */
 export function AddHeader({ title, addLabel, onAdd }) {

@@ -2,11 +2,18 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 
-import { Divider, EmptyState, Icon, ListRow, NoResultsState, PagedList } from '../../../components';
+import {
+  Divider,
+  EmptyState,
+  Icon,
+  ListRow,
+  NoResultsState,
+  PagedList,
+  SearchSheet,
+} from '../../../components';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { chooseTextLocale } from '../../../i18n/languages';
 import { useListKnowledgeInfiniteQuery } from '../../../redux/endpoints/knowledge';
-import { SearchSheet } from '../../conversation/components/sheets/SearchSheet';
-import { chooseAnswerLocale } from '../entryValues';
 
 function EntryList({ searchText, selectedId, onSelect }) {
   const { t, i18n } = useTranslation('conversation');
@@ -15,7 +22,7 @@ function EntryList({ searchText, selectedId, onSelect }) {
   const renderEntry = ({ item: entry }) => (
     <ListRow
       title={entry.title}
-      subtitle={entry.answers[chooseAnswerLocale(entry.answers, i18n.language)]}
+      subtitle={entry.answers[chooseTextLocale(entry.answers, i18n.language)]}
       aria-selected={entry.id === selectedId}
       chevron={false}
       trailing={entry.id === selectedId && <Icon icon={Check} color="accent" />}
@@ -43,7 +50,7 @@ export function EntryPickerSheet({ title, selectedId, onSelect, onClose }) {
   }
 
   return (
-    <SearchSheet title={title} onClose={onClose}>
+    <SearchSheet visible title={title} onClose={onClose}>
       {(searchText) => (
         <EntryList searchText={searchText} selectedId={selectedId} onSelect={selectEntry} />
       )}

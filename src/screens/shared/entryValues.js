@@ -1,16 +1,7 @@
+import { hasText } from '../../format';
 import { LANGUAGES } from '../../i18n/languages';
 
 /** @typedef {import('../../api/schema').components['schemas']['KnowledgeEntryInput']} EntryInput */
-
-export const hasText = (text) => Boolean(text?.trim());
-
-/** `preferredLocale`, unless only other languages have an answer. */
-export function chooseAnswerLocale(answers, preferredLocale) {
-  return (
-    [preferredLocale, ...Object.keys(answers)].find((locale) => hasText(answers[locale])) ??
-    preferredLocale
-  );
-}
 
 /** @param {Partial<EntryInput>} [entry] */
 export function toFormValues({ title = '', questions = [], answers = {} } = {}) {

@@ -16,12 +16,12 @@ import {
   Sheet,
   SkeletonCards,
   Text,
-} from '../../../../components';
-import { isolateLeftToRight } from '../../../../format';
-import { useValidationRules } from '../../../../hooks/useValidationRules';
-import { useListTemplatesQuery } from '../../../../redux/endpoints/templates';
-import { colors, radius, spacing } from '../../../../theme';
-import { renderTemplate } from '../../messageText';
+} from '../../../components';
+import { isolateLeftToRight } from '../../../format';
+import { useValidationRules } from '../../../hooks/useValidationRules';
+import { useListTemplatesQuery } from '../../../redux/endpoints/templates';
+import { colors, radius, spacing } from '../../../theme';
+import { renderTemplate } from '../templateText';
 
 const MAX_VALUE_LENGTH = 1000;
 

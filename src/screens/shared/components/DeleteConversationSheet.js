@@ -1,22 +1,24 @@
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '../../../components';
-import { useToast } from '../../../hooks/useToast';
+import { useMutationFeedback } from '../../../hooks/useMutationFeedback';
 import { useDeleteConversationMutation } from '../../../redux/endpoints/conversations';
 
-/** Visible while `conversation` is set. */
+/**
+ * Visible while `conversation` is set.
+ *
+ * @param {{conversation: import('../../../api/schema').components['schemas']['Conversation']}} props
+ */
 export function DeleteConversationSheet({ conversation, onClose, onDeleted }) {
   const { t } = useTranslation('inbox');
-  const { showToast, showError } = useToast();
+  const reportResult = useMutationFeedback();
   const [deleteConversation, { isLoading }] = useDeleteConversationMutation();
 
   async function handleConfirm() {
-    const { error } = await deleteConversation({ conversationId: conversation.id });
+    const request = deleteConversation({ conversationId: conversation.id });
+    const isDeleted = await reportResult(request, t('delete.done'));
     onClose();
-    if (error) {
-      showError(error);
-    } else {
-      showToast(t('delete.done'));
+    if (isDeleted) {
       onDeleted?.();
     }
   }

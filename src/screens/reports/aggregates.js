@@ -1,3 +1,5 @@
+import { getPlatformType } from '../shared/channelTypes';
+
 /** @typedef {import('../../api/schema').components['schemas']['Report']} Report */
 
 export function sumField(rows, field) {
@@ -22,13 +24,9 @@ export function getChangeRatio(current, previous) {
   return current === null || !previous ? null : (current - previous) / previous;
 }
 
-/**
- * One row for each platform, largest first, with the sum of each of `fields` and their `total`.
- * Both WhatsApp types become `whatsapp_qr`, whose name is plain "WhatsApp".
- */
+/** One row for each platform, largest first, with the sum of each of `fields` and their `total`. */
 export function groupByPlatform(rows, fields) {
-  const getPlatform = ({ channelType }) =>
-    channelType === 'whatsapp_cloud' ? 'whatsapp_qr' : channelType;
+  const getPlatform = ({ channelType }) => getPlatformType(channelType);
   return [...new Set(rows.map(getPlatform))]
     .map((channelType) => {
       const members = rows.filter((row) => getPlatform(row) === channelType);
