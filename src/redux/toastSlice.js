@@ -6,8 +6,11 @@ export const toastSlice = createSlice({
   name: 'toast',
   initialState: { current: null },
   reducers: {
+    /** An `undoAction` adds an Undo button that dispatches it. */
     showToast: {
-      prepare: (message, tone = 'success') => ({ payload: { id: nanoid(), message, tone } }),
+      prepare: (message, tone = 'success', undoAction) => ({
+        payload: { id: nanoid(), message, tone, undoAction },
+      }),
       reducer: (_state, { payload }) => ({ current: payload }),
     },
     toastDismissed: () => ({ current: null }),

@@ -1,3 +1,5 @@
+import { createAction } from '@reduxjs/toolkit';
+
 import { fetchPages } from '../../api/fetchPages';
 import { api } from '../api';
 import { conversationCache } from '../conversationCache';
@@ -5,10 +7,14 @@ import { onRealtimeEvent, onReconnect, registerListener } from '../listeners';
 import { registerOfflinePolicy } from '../offlineCache';
 import { cursorPaging } from '../paging';
 import { createThrottledInvalidation } from '../throttledInvalidation';
+import { showErrorToast } from '../toastSlice';
 
 const countsOutdated = createThrottledInvalidation('conversations/countsOutdated', [
   'ConversationCounts',
 ]);
+
+/** The payload is the ID of a deleted conversation. */
+export const restoreRequested = createAction('conversations/restoreRequested');
 
 /** Stores a Conversation that came from the server. */
 function receiveConversation(conversation) {
@@ -87,6 +93,7 @@ export const conversationsApi = api.injectEndpoints({
       getChanges: () => ({ needsReplySince: null, waitingSince: null, pendingDraftId: null }),
     }),
     deleteConversation: buildMutation(build, { method: 'DELETE' }),
+    restoreConversation: buildMutation(build, { path: '/restore' }),
   }),
 });
 
@@ -119,6 +126,19 @@ onRealtimeEvent('conversation.updated', ({ conversation }, { dispatch }) =>
 registerListener({
   matcher: conversationsApi.endpoints.startConversation.matchFulfilled,
   effect: ({ payload }, { dispatch }) => dispatch(receiveConversation(payload)),
+});
+
+registerListener({
+  actionCreator: restoreRequested,
+  effect: async ({ payload: conversationId }, { dispatch }) => {
+    const { restoreConversation } = conversationsApi.endpoints;
+    const { error } = await dispatch(
+      restoreConversation.initiate({ conversationId }, { track: false }),
+    );
+    if (error) {
+      dispatch(showErrorToast(error));
+    }
+  },
 });
 
 onReconnect(async ({ since }, { dispatch, extra }) => {

@@ -149,6 +149,21 @@ describe('row actions', () => {
     expect(await screen.findByText('No conversations yet.')).toBeOnTheScreen();
   });
 
+  test('Undo brings a deleted chat back', async () => {
+    const routes = {
+      'DELETE /conversations/:id': { ...conversation, deleted: true },
+      'POST /conversations/:id/restore': { ...conversation, updatedAt: LATER },
+    };
+    await renderInbox([conversation], { routes });
+    await runRowAction('delete');
+    await pressButton('Delete chat');
+    await screen.findByText('No conversations yet.');
+
+    await pressButton('Undo');
+
+    expect(await findRow()).toBeOnTheScreen();
+  });
+
   test('no action is offered while offline', async () => {
     const { setOnline } = await renderInbox([conversation]);
     await findRow();

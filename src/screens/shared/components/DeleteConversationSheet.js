@@ -1,8 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 
 import { ConfirmSheet } from '../../../components';
 import { useMutationFeedback } from '../../../hooks/useMutationFeedback';
-import { useDeleteConversationMutation } from '../../../redux/endpoints/conversations';
+import {
+  restoreRequested,
+  useDeleteConversationMutation,
+} from '../../../redux/endpoints/conversations';
+import { showToast } from '../../../redux/toastSlice';
 
 /**
  * Visible while `conversation` is set.
@@ -11,14 +16,15 @@ import { useDeleteConversationMutation } from '../../../redux/endpoints/conversa
  */
 export function DeleteConversationSheet({ conversation, onClose, onDeleted }) {
   const { t } = useTranslation('inbox');
+  const dispatch = useDispatch();
   const reportResult = useMutationFeedback();
   const [deleteConversation, { isLoading }] = useDeleteConversationMutation();
 
   async function handleConfirm() {
-    const request = deleteConversation({ conversationId: conversation.id });
-    const isDeleted = await reportResult(request, t('delete.done'));
+    const isDeleted = await reportResult(deleteConversation({ conversationId: conversation.id }));
     onClose();
     if (isDeleted) {
+      dispatch(showToast(t('delete.done'), 'success', restoreRequested(conversation.id)));
       onDeleted?.();
     }
   }
