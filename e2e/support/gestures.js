@@ -1,4 +1,6 @@
 const MOVE_COUNT = 12;
+// Chromium drops moves within 15 points of the touch, so the first one is longer than the rest.
+const FIRST_MOVE_INDEX = 2;
 const LONG_PRESS_MS = 800;
 // Lifting a moving finger starts a fling, and Chromium takes the next tap as the end of that fling.
 const RELEASE_DELAY_MS = 200;
@@ -16,12 +18,18 @@ export async function dragBy(locator, { dx = 0, dy = 0, holdMs = 0, endEvent = '
     y: box.y + box.height / 2 + dy * progress,
   });
 
-  await dispatchTouch('touchStart', [getPoint(0)]);
-  // The page's own timer, so that a busy page has also seen the time pass.
-  await page.evaluate((ms) => new Promise((resolve) => setTimeout(resolve, ms)), holdMs);
+  const moveTouch = (moveIndex) => dispatchTouch('touchMove', [getPoint(moveIndex / MOVE_COUNT)]);
+  const touchStart = dispatchTouch('touchStart', [getPoint(0)]);
+  if (holdMs > 0) {
+    await touchStart;
+    // The page's own timer, so that a busy page has also seen the time pass.
+    await page.evaluate((ms) => new Promise((resolve) => setTimeout(resolve, ms)), holdMs);
+  }
   if (dx !== 0 || dy !== 0) {
-    for (let moveIndex = 1; moveIndex <= MOVE_COUNT; moveIndex += 1) {
-      await dispatchTouch('touchMove', [getPoint(moveIndex / MOVE_COUNT)]);
+    // The first move is sent along with the touch, or a busy page would see a long press.
+    await Promise.all([touchStart, moveTouch(FIRST_MOVE_INDEX)]);
+    for (let moveIndex = FIRST_MOVE_INDEX + 1; moveIndex <= MOVE_COUNT; moveIndex += 1) {
+      await moveTouch(moveIndex);
     }
     await page.waitForTimeout(RELEASE_DELAY_MS);
   }

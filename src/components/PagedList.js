@@ -6,6 +6,7 @@ import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 import { getPageItems } from '../redux/paging';
 import { colors, spacing } from '../theme';
 import { Button } from './Button';
+import { ListCell } from './ListCell';
 import { QueryContent } from './QueryContent';
 import { SkeletonRows } from './Skeleton';
 import { useRefreshControl } from './useRefreshControl';
@@ -78,6 +79,7 @@ export function PagedList({
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header}
       ListFooterComponent={<NextPageStatus query={query} />}
       onEndReached={loadNextPage}
