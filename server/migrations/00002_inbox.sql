@@ -166,8 +166,8 @@ CREATE UNIQUE INDEX messages_external_id ON messages (channel_id, external_id) W
 CREATE UNIQUE INDEX messages_client_id ON messages (conversation_id, client_id) WHERE client_id IS NOT NULL;
 CREATE INDEX messages_queued ON messages (conversation_id, created_at, sequence) WHERE is_queued;
 CREATE INDEX messages_recent ON messages (organization_id, created_at, sequence);
-CREATE INDEX messages_search ON messages USING gin (organization_id, search_text gin_trgm_ops)
-    WITH (gin_pending_list_limit = 256);
+-- organization_id is left out: reading a large organization's posting list takes longer than the whole search without it.
+CREATE INDEX messages_search ON messages USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 256);
 
 -- The external IDs of an outbound message, which the platform's limits can split into several parts.
 CREATE TABLE message_parts (

@@ -36,7 +36,6 @@ const (
 // Options replaces parts of the production wiring. The zero value is production.
 type Options struct {
 	AssistantOptions
-	CampaignOptions
 	CardOptions
 	ChannelOptions
 	CRMOptions

@@ -10,9 +10,6 @@ import (
 	"karwan/internal/model"
 )
 
-// CampaignOptions replaces parts of the campaign wiring.
-type CampaignOptions struct{}
-
 func (a *App) wireCampaign() error {
 	a.Campaigns = campaign.NewService(a.Resources, a.Inbox, a.Registry, a.optOutContact)
 	a.Inbox.Observers = append(a.Inbox.Observers, a.Campaigns.ObserveMessages)

@@ -11,6 +11,7 @@ import (
 
 	"karwan/api"
 	"karwan/internal/apperror"
+	"karwan/internal/database"
 	"karwan/internal/inbox"
 	"karwan/internal/model"
 )
@@ -65,8 +66,8 @@ func listDeliveries(db *gorm.DB, messages []inbox.CustomerMessage) ([]delivery, 
 	var deliveries []delivery
 	err := db.Raw(`
 		SELECT campaign_recipients.*, channel_id FROM campaign_recipients JOIN campaigns ON campaigns.id = campaign_id
-		WHERE organization_id = ? AND contact_id IN ? AND status IN ('queued', 'sent')
-		ORDER BY queued_at DESC, campaign_recipients.id DESC`, messages[0].Message.OrganizationID, contactIDs).Scan(&deliveries).Error
+		WHERE organization_id = ? AND contact_id = ANY (?) AND status IN ('queued', 'sent')
+		ORDER BY queued_at DESC, campaign_recipients.id DESC`, messages[0].Message.OrganizationID, database.UUIDArray(contactIDs)).Scan(&deliveries).Error
 	return deliveries, err
 }
 

@@ -1,6 +1,7 @@
 package database
 
 import (
+	"database/sql/driver"
 	"errors"
 	"strings"
 
@@ -52,4 +53,13 @@ func IsUniqueViolation(err error) bool {
 // BuildSubstringPattern returns a LIKE pattern that matches text literally, anywhere in a value.
 func BuildSubstringPattern(text string) string {
 	return "%" + likeEscaper.Replace(text) + "%"
+}
+
+// UUIDArray is the one parameter of `= ANY (?)`. Use it for a list of varying length on a hot path,
+// where `IN ?` would prepare another statement for each length.
+type UUIDArray []uuid.UUID
+
+// Value implements driver.Valuer.
+func (a UUIDArray) Value() (driver.Value, error) {
+	return "{" + strings.Join(uuid.UUIDs(a).Strings(), ",") + "}", nil
 }

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"karwan/api"
+	"karwan/internal/database"
 	"karwan/internal/jobs"
 	"karwan/internal/model"
 )
@@ -69,15 +70,15 @@ func (o observation) observeBatch(ctx context.Context, tasks []messageTask) erro
 	return o.deleteTasks(ctx, o.jobType, tasks...)
 }
 
-func (s *Service) loadCustomerMessages(ctx context.Context, messageIDs []uuid.UUID) ([]CustomerMessage, error) {
+func (s *Service) loadCustomerMessages(ctx context.Context, messageIDs database.UUIDArray) ([]CustomerMessage, error) {
 	db := s.DB.WithContext(ctx)
 	var messages []model.Message
-	if err := db.Where("id IN ?", messageIDs).Order("sequence").Find(&messages).Error; err != nil {
+	if err := db.Where("id = ANY (?)", messageIDs).Order("sequence").Find(&messages).Error; err != nil {
 		return nil, err
 	}
 	var conversations []model.Conversation
 	conversationIDs := api.ToArray(messages, func(message model.Message) uuid.UUID { return message.ConversationID })
-	if err := SelectConversations(db).Where("id IN ?", conversationIDs).Find(&conversations).Error; err != nil {
+	if err := SelectConversations(db).Where("id = ANY (?)", database.UUIDArray(conversationIDs)).Find(&conversations).Error; err != nil {
 		return nil, err
 	}
 	conversationsByID := make(map[uuid.UUID]model.Conversation, len(conversations))

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"karwan/api"
+	"karwan/internal/database"
 	"karwan/internal/jobs"
 )
 
@@ -48,9 +49,9 @@ func (s *Service) claimTasks(ctx context.Context, jobType jobs.Type, organizatio
 }
 
 func (s *Service) deleteTasks(ctx context.Context, jobType jobs.Type, tasks ...messageTask) error {
-	return s.DB.WithContext(ctx).Exec("DELETE FROM message_tasks WHERE kind = ? AND message_id IN ?", jobType.Name, listMessageIDs(tasks)).Error
+	return s.DB.WithContext(ctx).Exec("DELETE FROM message_tasks WHERE kind = ? AND message_id = ANY (?)", jobType.Name, listMessageIDs(tasks)).Error
 }
 
-func listMessageIDs(tasks []messageTask) []uuid.UUID {
+func listMessageIDs(tasks []messageTask) database.UUIDArray {
 	return api.ToArray(tasks, func(task messageTask) uuid.UUID { return task.MessageID })
 }

@@ -50,6 +50,7 @@ func (s *Service) ListAIConversations(ctx context.Context, actor model.Actor, pa
 		return api.AIConversationList{}, err
 	}
 	start, end := current.getStart(), current.getEnd()
+	// The last comparison stays inside its subquery, or the planner expects few rows and sorts the whole range.
 	query := db.Table("ai_events AS latest").
 		Select("latest.id AS event_id, latest.at, latest.conversation_id, display_name AS contact_name, channel_type, counts.*").
 		Joins("JOIN conversations ON conversations.id = latest.conversation_id JOIN contacts ON contacts.id = contact_id").
@@ -57,8 +58,8 @@ func (s *Service) ListAIConversations(ctx context.Context, actor model.Actor, pa
 			SELECT `+aiCountColumns+` FROM ai_events WHERE conversation_id = latest.conversation_id AND at >= ? AND at < ?
 		) AS counts`, start, end).
 		Where("latest.organization_id = ? AND latest.at >= ? AND latest.at < ?", actor.OrganizationID, start, end).
-		Where(`latest.id = (
-			SELECT id FROM ai_events WHERE conversation_id = latest.conversation_id AND at < ? ORDER BY at DESC, id DESC LIMIT 1
+		Where(`(
+			SELECT id = latest.id FROM ai_events WHERE conversation_id = latest.conversation_id AND at < ? ORDER BY at DESC, id DESC LIMIT 1
 		)`, end)
 	rows, cursor, err := latestActivityFirst.FindPage(query, database.NewPage(parameters.Cursor, parameters.Limit))
 	items := api.ToArray(rows, func(row aiConversationRow) api.AIConversation {
