@@ -21,6 +21,7 @@ import (
 	"karwan/dev/simulator"
 	"karwan/internal/app"
 	"karwan/internal/config"
+	"karwan/internal/language"
 	"karwan/test/fakes"
 )
 
@@ -39,7 +40,7 @@ func main() {
 	err := runServer(ctx, *isTemporary)
 	stop()
 	if err != nil && !errors.Is(err, context.Canceled) {
-		fmt.Fprintln(os.Stderr, strings.Join(strings.Fields(err.Error()), " "))
+		fmt.Fprintln(os.Stderr, language.CollapseSpaces(err.Error()))
 		os.Exit(1)
 	}
 }

@@ -35,7 +35,7 @@ type Content struct {
 func (s *Service) buildContent(ctx context.Context, source model.Channel, input api.CampaignPreviewInput) (Content, error) {
 	content := Content{Text: language.TrimText(api.ToValue(input.Text)), Template: input.Template}
 	if channel.GetCapabilities(source.Type).HasThreads {
-		content.Subject = collapseWhiteSpace(api.ToValue(input.Subject))
+		content.Subject = language.CollapseSpaces(api.ToValue(input.Subject))
 	}
 	if input.Template == nil {
 		return content, nil
@@ -65,7 +65,7 @@ func (c Content) requireComplete(channelType api.ChannelType) error {
 func (c Content) fillForContact(contact model.Contact) Content {
 	fields := map[string]string{"name": getPersonalName(contact), "company": contact.Company, "title": contact.Title}
 	// WhatsApp refuses a template value that is empty or has a line break, and a subject is one line too.
-	fillLine := func(text string) string { return collapseWhiteSpace(c.fillRequiredText(text, fields)) }
+	fillLine := func(text string) string { return language.CollapseSpaces(c.fillRequiredText(text, fields)) }
 
 	var filled Content
 	if c.Subject != "" {
@@ -115,10 +115,6 @@ func getPersonalName(contact model.Contact) string {
 		return contact.Name
 	}
 	return cmp.Or(contact.Name, contact.ProfileName)
-}
-
-func collapseWhiteSpace(text string) string {
-	return strings.Join(strings.Fields(text), " ")
 }
 
 // detectLocale leaves out the placeholders, which are English in every language.

@@ -18,7 +18,7 @@ type Database struct {
 // Config holds the settings of `karwan serve`.
 type Config struct {
 	Database
-	DatabasePoolSize       int            `env:"DATABASE_POOL_SIZE"       envDefault:"20"`
+	DatabasePoolSize       int            `env:"DATABASE_POOL_SIZE"       envDefault:"25"`
 	RedisURL               string         `env:"REDIS_URL"                envDefault:"redis://127.0.0.1:6379/0"`
 	HTTPAddr               string         `env:"HTTP_ADDR"                envDefault:":8080"`
 	MetricsAddr            string         `env:"METRICS_ADDR"`

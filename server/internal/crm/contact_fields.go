@@ -3,7 +3,6 @@ package crm
 import (
 	"cmp"
 	"slices"
-	"strings"
 	"unicode/utf8"
 
 	"karwan/api"
@@ -65,7 +64,7 @@ func normalizeField(field api.ContactField, text, country string) (string, error
 }
 
 func collapseSpaces(text string) string {
-	return strings.Join(strings.Fields(language.TrimText(text)), " ")
+	return language.CollapseSpaces(language.TrimText(text))
 }
 
 // setFieldByUser stores a person's value, which the AI never replaces, even when it is empty.

@@ -2,13 +2,10 @@
 package database
 
 import (
-	"context"
 	"errors"
 	"fmt"
-	"time"
 
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
@@ -26,7 +23,7 @@ func Open(databaseURL string, poolSize int, clock clock.Clock) (*gorm.DB, error)
 	}
 	// JIT compilation costs more than any query here takes.
 	config.RuntimeParams["jit"] = "off"
-	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(scanTimesAsUTC))
+	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(registerCodecs))
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)
 
@@ -49,13 +46,4 @@ func Close(db *gorm.DB) error {
 		return err
 	}
 	return pool.Close()
-}
-
-func scanTimesAsUTC(_ context.Context, connection *pgx.Conn) error {
-	connection.TypeMap().RegisterType(&pgtype.Type{
-		Name:  "timestamptz",
-		OID:   pgtype.TimestamptzOID,
-		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
-	})
-	return nil
 }

@@ -87,7 +87,7 @@ func (s *Service) runChange(ctx context.Context, lock func(*gorm.DB) (*model.Con
 		if reflect.DeepEqual(original, *conversation) {
 			return nil
 		}
-		return change.writeConversation()
+		return change.writeConversation(&original)
 	})
 	if err != nil {
 		return api.Conversation{}, err
@@ -99,10 +99,10 @@ func (s *Service) runChange(ctx context.Context, lock func(*gorm.DB) (*model.Con
 	return PresentConversation(*change.Conversation), nil
 }
 
-func (c *Change) writeConversation() error {
+func (c *Change) writeConversation(original *model.Conversation) error {
 	c.Conversation.UpdatedAt = c.getNextUpdateTime(c.Conversation.UpdatedAt)
 	c.Publish(api.RealtimeEvent{Type: api.RealtimeEventTypeConversationUpdated, Conversation: new(PresentConversation(*c.Conversation))})
-	return c.Tx.Select("*").Updates(c.Conversation).Error
+	return database.UpdateChangedFields(c.Tx, original, c.Conversation)
 }
 
 // getNextUpdateTime makes updatedAt a version number: it grows by at least a millisecond, which is

@@ -3,16 +3,22 @@ package inbox
 import (
 	"context"
 	"errors"
+	"time"
 
 	"github.com/google/uuid"
 
 	"karwan/api"
+	"karwan/internal/channel"
 	"karwan/internal/database"
 	"karwan/internal/jobs"
 	"karwan/internal/model"
 )
 
-const observeBatchSize = 100
+const (
+	observeBatchSize = 100
+	// observeBatchInterval lets a stream of messages form large batches, since each batch costs about ten queries.
+	observeBatchInterval = 200 * time.Millisecond
+)
 
 // observation is a list of observers with the job that runs them.
 type observation struct {
@@ -37,6 +43,9 @@ func (o observation) observeMessages(ctx context.Context, organizationID uuid.UU
 		}
 		if err := o.observeBatch(ctx, tasks); err != nil {
 			return errors.Join(err, o.observeSeparately(ctx, tasks))
+		}
+		if len(tasks) < observeBatchSize {
+			channel.Sleep(ctx, observeBatchInterval)
 		}
 	}
 }

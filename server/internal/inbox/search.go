@@ -18,7 +18,7 @@ const (
 	// minMessageSearchLength is the length of a trigram: a shorter text cannot use the index.
 	minMessageSearchLength = 3
 	// A page stops after maxSearchBatches, each four times the size of the last, and its cursor continues the search.
-	maxSearchBatches = 5
+	maxSearchBatches = 4
 )
 
 // searchCursor is the position in a search, which lists the conversations whose contact matches and
@@ -99,7 +99,7 @@ func (s *search) addMessageMatches() error {
 	missingCount, pageStart := s.limit-len(s.results), s.cursor.Message
 	var conversationIDs []uuid.UUID
 	for batchIndex := 0; batchIndex < maxSearchBatches && len(conversationIDs) < missingCount && !s.isExhausted; batchIndex++ {
-		batchSize := (2*s.limit + 1) << (2 * batchIndex)
+		batchSize := (4*s.limit + 1) << (2 * batchIndex)
 		matches, err := s.findMessageMatches(batchSize, pageStart)
 		if err != nil {
 			return err

@@ -30,7 +30,7 @@ const recoveryInterval = 5 * time.Second
 
 // What one organization, or for sends one channel, may have running on an instance.
 const (
-	maxConcurrentIngests = 8
+	maxConcurrentIngests = 12
 	maxReplyWorkers      = 6
 	maxObserveWorkers    = 3
 	maxDownloadWorkers   = 4

@@ -2,7 +2,6 @@ package inbox
 
 import (
 	"context"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -12,6 +11,7 @@ import (
 	"karwan/internal/apperror"
 	"karwan/internal/channel"
 	"karwan/internal/database"
+	"karwan/internal/language"
 	"karwan/internal/model"
 )
 
@@ -21,7 +21,7 @@ func (s *Service) StartConversation(ctx context.Context, actor model.Actor, inpu
 	if err != nil {
 		return api.Conversation{}, err
 	}
-	subject := strings.Join(strings.Fields(api.ToValue(input.Subject)), " ")
+	subject := language.CollapseSpaces(api.ToValue(input.Subject))
 	return s.ChangeContactConversation(ctx, *source, input.ContactID, subject, func(change *Change) error {
 		change.Conversation.Deleted = false
 		if change.Conversation.LastAuthor != "" {

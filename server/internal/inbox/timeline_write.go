@@ -139,7 +139,7 @@ func (c *Change) setSummary(message *model.Message) {
 
 // BuildSnippet returns the start of text on one line.
 func BuildSnippet(text string) string {
-	return language.TruncateText(strings.Join(strings.Fields(text), " "), maxSnippetLength)
+	return language.TruncateText(language.CollapseSpaces(text), maxSnippetLength)
 }
 
 func buildSearchText(message *model.Message) string {

@@ -28,7 +28,7 @@ const (
 // NormalizeText folds case, marks, letter variants, digits and white space, so that equivalent
 // spellings compare equal. Stored search_text columns hold its result: changing it needs a migration.
 func NormalizeText(text string) string {
-	return strings.Join(strings.Fields(strings.Map(foldRune, norm.NFKD.String(text))), " ")
+	return CollapseSpaces(strings.Map(foldRune, norm.NFKD.String(text)))
 }
 
 func foldRune(character rune) rune {
@@ -68,6 +68,11 @@ func TrimText(text string) string {
 	return strings.TrimFunc(text, func(character rune) bool {
 		return unicode.IsSpace(character) || unicode.Is(unicode.Bidi_Control, character) || strings.ContainsRune(zeroWidthSpaces, character)
 	})
+}
+
+// CollapseSpaces returns text on one line, with single spaces between its words.
+func CollapseSpaces(text string) string {
+	return strings.Join(strings.Fields(text), " ")
 }
 
 // TruncateText returns at most maxRunes runes of text, and never splits a grapheme cluster.

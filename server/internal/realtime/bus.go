@@ -2,8 +2,10 @@
 package realtime
 
 import (
+	"bytes"
 	"context"
 	"encoding/json"
+	"errors"
 	"log/slog"
 	"time"
 
@@ -23,10 +25,9 @@ type audience struct {
 	SessionID      uuid.UUID   `json:"sessionId,omitzero"`
 }
 
-// envelope is a Redis message. Frame is api.RealtimeEvent when it is written, and raw JSON when it is read.
-type envelope[Frame any] struct {
+// header is the first line of a Redis message. Each further line is a frame, which a hub forwards without parsing it.
+type header struct {
 	Audience   audience `json:"audience"`
-	Frames     []Frame  `json:"frames,omitempty"`
 	Disconnect bool     `json:"disconnect,omitempty"`
 }
 
@@ -58,27 +59,32 @@ func (b *Bus) PublishToUsers(ctx context.Context, organizationID uuid.UUID, user
 	for index := range events {
 		events[index].At = now
 	}
-	b.send(ctx, envelope[api.RealtimeEvent]{Audience: audience{OrganizationID: organizationID, UserIDs: userIDs}, Frames: events})
+	b.send(ctx, header{Audience: audience{OrganizationID: organizationID, UserIDs: userIDs}}, events...)
 }
 
 // DisconnectUser closes the user's sockets on every instance.
 func (b *Bus) DisconnectUser(ctx context.Context, organizationID, userID uuid.UUID) {
-	b.send(ctx, envelope[api.RealtimeEvent]{Audience: audience{OrganizationID: organizationID, UserIDs: []uuid.UUID{userID}}, Disconnect: true})
+	b.send(ctx, header{Audience: audience{OrganizationID: organizationID, UserIDs: []uuid.UUID{userID}}, Disconnect: true})
 }
 
 // DisconnectSession closes the session's sockets on every instance.
 func (b *Bus) DisconnectSession(ctx context.Context, organizationID, sessionID uuid.UUID) {
-	b.send(ctx, envelope[api.RealtimeEvent]{Audience: audience{OrganizationID: organizationID, SessionID: sessionID}, Disconnect: true})
+	b.send(ctx, header{Audience: audience{OrganizationID: organizationID, SessionID: sessionID}, Disconnect: true})
 }
 
-func (b *Bus) send(ctx context.Context, message envelope[api.RealtimeEvent]) {
+func (b *Bus) send(ctx context.Context, first header, events ...api.RealtimeEvent) {
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), publishTimeout)
 	defer cancel()
-	payload, err := json.Marshal(message)
+	var payload bytes.Buffer
+	encoder := json.NewEncoder(&payload)
+	err := encoder.Encode(first)
+	for _, event := range events {
+		err = errors.Join(err, encoder.Encode(event))
+	}
 	if err == nil {
-		err = b.redis.Publish(ctx, b.topic, payload).Err()
+		err = b.redis.Publish(ctx, b.topic, payload.Bytes()).Err()
 	}
 	if err != nil {
-		b.logger.Warn("publish failed", "organizationId", message.Audience.OrganizationID, "error", err)
+		b.logger.Warn("publish failed", "organizationId", first.Audience.OrganizationID, "error", err)
 	}
 }

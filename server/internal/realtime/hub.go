@@ -1,6 +1,7 @@
 package realtime
 
 import (
+	"bytes"
 	"context"
 	"encoding/json"
 	"fmt"
@@ -66,8 +67,9 @@ func (h *Hub) CountSockets() int {
 }
 
 func (h *Hub) dispatch(payload string) {
-	var message envelope[json.RawMessage]
-	if err := json.Unmarshal([]byte(payload), &message); err != nil {
+	lines := bytes.Split(bytes.TrimSpace([]byte(payload)), []byte("\n"))
+	var message header
+	if err := json.Unmarshal(lines[0], &message); err != nil {
 		h.bus.logger.Error("event is not valid JSON", "error", err)
 		return
 	}
@@ -77,7 +79,7 @@ func (h *Hub) dispatch(payload string) {
 		if !message.Audience.includes(socket.actor) {
 			continue
 		}
-		for _, frame := range message.Frames {
+		for _, frame := range lines[1:] {
 			socket.enqueueFrame(frame)
 		}
 		if message.Disconnect {

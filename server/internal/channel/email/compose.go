@@ -56,7 +56,7 @@ func composeMail(from, to string, message channel.OutboundMessage) *gomail.Messa
 }
 
 func buildSubject(message channel.OutboundMessage) string {
-	subject := collapseWhitespace(message.Subject)
+	subject := language.CollapseSpaces(message.Subject)
 	isReply := len(message.ThreadExternalIDs) > 0 && message.Origin != api.MessageOriginCampaign
 	if isReply && !strings.HasPrefix(strings.ToLower(subject), "re:") {
 		return "Re: " + subject

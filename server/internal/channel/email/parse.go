@@ -108,7 +108,7 @@ func buildMessage(fetched fetchedMail, envelope *enmime.Envelope, customer chann
 		Customer:          customer,
 		SentAt:            fetched.receivedAt,
 		ContentType:       api.ContentTypeText,
-		Subject:           collapseWhitespace(language.SanitizeText(envelope.GetHeader("Subject"))),
+		Subject:           language.CollapseSpaces(language.SanitizeText(envelope.GetHeader("Subject"))),
 		Text:              trimQuotes(fullText),
 		Attachments:       listAttachments(envelope, fetched.location),
 		ThreadExternalIDs: listThreadIDs(envelope),
@@ -132,8 +132,4 @@ func extractText(envelope *enmime.Envelope) (text string, err error) {
 		text, err = html2text.FromString(language.TruncateText(envelope.HTML, maxBodyLength))
 	}
 	return strings.TrimSpace(strings.ReplaceAll(language.TruncateText(text, maxBodyLength), "\r\n", "\n")), err
-}
-
-func collapseWhitespace(text string) string {
-	return strings.Join(strings.Fields(text), " ")
 }

@@ -11,6 +11,7 @@ import (
 	"karwan/api"
 	"karwan/internal/channel"
 	"karwan/internal/channel/platformhttp"
+	"karwan/internal/language"
 )
 
 // templateCacheTTL keeps a campaign from reading the templates once per recipient, which Meta limits per hour.
@@ -97,7 +98,7 @@ func fillComponents(definition template, values []string) []platformhttp.Object 
 		var parameters []platformhttp.Object
 		for _, name := range component.listVariables() {
 			// WhatsApp refuses a value with a line break, a tab or a run of spaces.
-			parameter := platformhttp.Object{"type": "text", "text": strings.Join(strings.Fields(values[0]), " ")}
+			parameter := platformhttp.Object{"type": "text", "text": language.CollapseSpaces(values[0])}
 			if parsePosition(name) == 0 {
 				parameter["parameter_name"] = name
 			}
