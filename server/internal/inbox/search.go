@@ -14,12 +14,12 @@ import (
 	"karwan/internal/model"
 )
 
-const (
-	// minMessageSearchLength is the length of a trigram: a shorter text cannot use the index.
-	minMessageSearchLength = 3
-	// A page stops after maxSearchBatches, each four times the size of the last, and its cursor continues the search.
-	maxSearchBatches = 4
-)
+// minMessageSearchLength is the length of a trigram: a shorter text cannot use the index.
+const minMessageSearchLength = 3
+
+// batchSizeFactors size the batches of matches that one page reads, as multiples of the page size.
+// Two small ones nearly always fill it. After the last, the page's cursor continues the search.
+var batchSizeFactors = []int{4, 4, 16, 64}
 
 // searchCursor is the position in a search, which lists the conversations whose contact matches and
 // then those with a matching message.
@@ -98,8 +98,11 @@ func (s *search) addContactMatches() error {
 func (s *search) addMessageMatches() error {
 	missingCount, pageStart := s.limit-len(s.results), s.cursor.Message
 	var conversationIDs []uuid.UUID
-	for batchIndex := 0; batchIndex < maxSearchBatches && len(conversationIDs) < missingCount && !s.isExhausted; batchIndex++ {
-		batchSize := (4*s.limit + 1) << (2 * batchIndex)
+	for _, factor := range batchSizeFactors {
+		if len(conversationIDs) == missingCount || s.isExhausted {
+			break
+		}
+		batchSize := factor * s.limit
 		matches, err := s.findMessageMatches(batchSize, pageStart)
 		if err != nil {
 			return err
