@@ -93,7 +93,7 @@ func (s *supervisor) listExpectedChannels(ctx context.Context) (map[uuid.UUID]mo
 	types := slices.Collect(maps.Keys(selectConnectors[channel.Listener](s.service.channels)))
 	var rows []model.Channel
 	err := s.service.DB.WithContext(ctx).Select("id", "organization_id", "credentials_updated_at").
-		Where("type IN ? AND (status = 'connected' OR last_error IN ?)", types, channel.OutageCodes).Or("id IN ?", pairingIDs).Find(&rows).Error
+		Where("(type IN ? AND (status = 'connected' OR last_error IN ?)) OR id IN ?", types, channel.OutageCodes, pairingIDs).Find(&rows).Error
 	expected := make(map[uuid.UUID]model.Channel, len(rows))
 	for _, row := range rows {
 		expected[row.ID] = row
