@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { getLanguage } from '../../src/i18n/languages';
+import { RELEASE_DELAY_MS } from './gestures';
 
 const MOVE_COUNT = 6;
 
@@ -30,6 +31,9 @@ export async function liftDeal({ page, locale }, title) {
         await sendTouch('touchMove', [point]);
       }
     },
-    dropDeal: () => sendTouch('touchEnd', []),
+    async dropDeal() {
+      await page.waitForTimeout(RELEASE_DELAY_MS);
+      await sendTouch('touchEnd', []);
+    },
   };
 }

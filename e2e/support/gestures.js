@@ -3,7 +3,7 @@ const MOVE_COUNT = 12;
 const FIRST_MOVE_INDEX = 2;
 const LONG_PRESS_MS = 800;
 // Lifting a moving finger starts a fling, and Chromium takes the next tap as the end of that fling.
-const RELEASE_DELAY_MS = 200;
+export const RELEASE_DELAY_MS = 200;
 
 /** Touches the centre of `locator`, waits `holdMs`, moves by `dx` and `dy` points, and lifts. */
 export async function dragBy(locator, { dx = 0, dy = 0, holdMs = 0, endEvent = 'touchEnd' }) {
