@@ -99,7 +99,7 @@ func (t *transaction) saveContact(contact *model.Contact) (api.Contact, error) {
 		return other.Value == *getFieldPointer(contact, other.Field)
 	})
 	contact.SearchText = contact.BuildSearchText()
-	contact.UpdatedAt = t.getNextUpdateTime(contact.UpdatedAt)
+	contact.UpdatedAt = database.GetNextUpdateTime(t.now, contact.UpdatedAt)
 	if err := t.startQuery().Clauses(returnDisplayName).Select("*").Updates(contact).Error; err != nil {
 		return api.Contact{}, err
 	}

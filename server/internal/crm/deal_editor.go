@@ -91,6 +91,6 @@ func (e *dealEditor) writeDeal() error {
 	if e.isNew {
 		return e.tx.Create(e.deal).Error
 	}
-	e.deal.UpdatedAt = e.getNextUpdateTime(e.deal.UpdatedAt)
+	e.deal.UpdatedAt = database.GetNextUpdateTime(e.now, e.deal.UpdatedAt)
 	return e.startQuery().Select("*").Updates(e.deal).Error
 }

@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"karwan/api"
+	"karwan/internal/database"
 	"karwan/internal/knowledge"
 	"karwan/internal/model"
 )
@@ -41,7 +42,7 @@ func (t *transaction) publishErasure(contactID uuid.UUID, conversations []model.
 	for _, conversation := range conversations {
 		tombstone := model.ConversationTombstone{
 			ID: conversation.ID, OrganizationID: t.organizationID, ChannelType: conversation.ChannelType,
-			UpdatedAt: t.getNextUpdateTime(conversation.UpdatedAt),
+			UpdatedAt: database.GetNextUpdateTime(t.now, conversation.UpdatedAt),
 		}
 		if err := t.tx.Create(&tombstone).Error; err != nil {
 			return err

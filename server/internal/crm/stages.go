@@ -146,7 +146,7 @@ func (t *transaction) savePositions(stages pipeline) error {
 func (t *transaction) moveAllDeals(actor model.Actor, fromStageID, toStageID uuid.UUID) error {
 	err := t.startQuery().Model(&model.Deal{}).
 		Where("(suggested_stage_id = ? OR (stage_id = ? AND suggested_stage_id IS NOT NULL))", fromStageID, fromStageID).
-		Updates(map[string]any{"suggested_stage_id": nil, "updated_at": t.buildNextUpdateTime()}).Error
+		Updates(map[string]any{"suggested_stage_id": nil, "updated_at": database.BuildNextUpdateTime(t.now)}).Error
 	if err != nil {
 		return err
 	}
@@ -157,7 +157,7 @@ func (t *transaction) moveAllDeals(actor model.Actor, fromStageID, toStageID uui
 		)
 		INSERT INTO stage_events (id, organization_id, deal_id, kind, from_stage_id, to_stage_id, author, user_id, at)
 		SELECT gen_random_uuid(), organization_id, id, 'moved', ?, stage_id, 'user', ?, ? FROM moved WHERE outcome = 'open'`,
-		toStageID, t.buildNextUpdateTime(), t.organizationID, fromStageID, fromStageID, actor.UserID, t.now).Error
+		toStageID, database.BuildNextUpdateTime(t.now), t.organizationID, fromStageID, fromStageID, actor.UserID, t.now).Error
 }
 
 func loadPipeline(db *gorm.DB, organizationID uuid.UUID) (pipeline, error) {

@@ -75,16 +75,6 @@ func (t *transaction) startQuery() *gorm.DB {
 	return t.tx.Where("organization_id = ?", t.organizationID)
 }
 
-// getNextUpdateTime returns a time at least a millisecond after previous: the app keeps the later of two copies.
-func (t *transaction) getNextUpdateTime(previous time.Time) time.Time {
-	return previous.Add(max(t.now.Sub(previous), time.Millisecond))
-}
-
-// buildNextUpdateTime is getNextUpdateTime for a statement that updates many rows.
-func (t *transaction) buildNextUpdateTime() clause.Expr {
-	return gorm.Expr("GREATEST(?, updated_at + interval '1 millisecond')", t.now)
-}
-
 func (t *transaction) lockConversations(contactIDs ...uuid.UUID) ([]model.Conversation, error) {
 	var conversations []model.Conversation
 	err := inbox.SelectConversations(t.startQuery()).Clauses(database.UpdateLock).Where("contact_id IN ?", contactIDs).Order("id").Find(&conversations).Error
@@ -99,17 +89,17 @@ func (t *transaction) republishConversations(contactID uuid.UUID) error {
 	for _, conversation := range conversations {
 		t.publishConversation(conversation)
 	}
-	return t.startQuery().Model(&model.Conversation{}).Where("contact_id = ?", contactID).Update("updated_at", t.buildNextUpdateTime()).Error
+	return t.startQuery().Model(&model.Conversation{}).Where("contact_id = ?", contactID).Update("updated_at", database.BuildNextUpdateTime(t.now)).Error
 }
 
 // publishConversation publishes the next version of a locked conversation.
 func (t *transaction) publishConversation(conversation model.Conversation) {
-	conversation.UpdatedAt = t.getNextUpdateTime(conversation.UpdatedAt)
+	conversation.UpdatedAt = database.GetNextUpdateTime(t.now, conversation.UpdatedAt)
 	t.publishEvent(api.RealtimeEvent{Type: api.RealtimeEventTypeConversationUpdated, Conversation: new(inbox.PresentConversation(conversation))})
 }
 
 func (t *transaction) republishDeals(contactID uuid.UUID) error {
-	err := t.startQuery().Model(&model.Deal{}).Where("contact_id = ?", contactID).Update("updated_at", t.buildNextUpdateTime()).Error
+	err := t.startQuery().Model(&model.Deal{}).Where("contact_id = ?", contactID).Update("updated_at", database.BuildNextUpdateTime(t.now)).Error
 	if err != nil {
 		return err
 	}

@@ -100,15 +100,9 @@ func (s *Service) runChange(ctx context.Context, lock func(*gorm.DB) (*model.Con
 }
 
 func (c *Change) writeConversation(original *model.Conversation) error {
-	c.Conversation.UpdatedAt = c.getNextUpdateTime(c.Conversation.UpdatedAt)
+	c.Conversation.UpdatedAt = database.GetNextUpdateTime(c.Now, c.Conversation.UpdatedAt)
 	c.Publish(api.RealtimeEvent{Type: api.RealtimeEventTypeConversationUpdated, Conversation: new(PresentConversation(*c.Conversation))})
 	return database.UpdateChangedFields(c.Tx, original, c.Conversation)
-}
-
-// getNextUpdateTime makes updatedAt a version number: it grows by at least a millisecond, which is
-// JavaScript's precision, even when the clocks of two instances disagree.
-func (c *Change) getNextUpdateTime(previous time.Time) time.Time {
-	return getLaterTime(c.Now, previous.Add(time.Millisecond))
 }
 
 func getLaterTime(first, second time.Time) time.Time {

@@ -6,7 +6,6 @@ import (
 	"github.com/google/uuid"
 
 	"karwan/api"
-	"karwan/internal/apperror"
 	"karwan/internal/model"
 )
 
@@ -17,8 +16,8 @@ func (s *Service) RetryMessage(ctx context.Context, actor model.Actor, messageID
 		if message.Status != api.MessageStatusFailed {
 			return nil
 		}
-		if message.Details.Template == nil && !change.IsReplyWindowOpen(message.Author) {
-			return apperror.New(api.ErrorCodeWindowClosed, "the reply window of conversation %s is closed", message.ConversationID)
+		if err := change.checkReplyWindow(message.Author, message.Details); err != nil {
+			return err
 		}
 		return change.requeueMessage(message)
 	})

@@ -37,8 +37,8 @@ type Outbound struct {
 // window_closed error for free text outside the reply window. A person's message switches the
 // conversation to human mode, unless it belongs to a campaign.
 func (c *Change) QueueMessage(outbound Outbound) (*model.Message, error) {
-	if outbound.Details.Template == nil && !c.IsReplyWindowOpen(outbound.Author) {
-		return nil, apperror.New(api.ErrorCodeWindowClosed, "the reply window of conversation %s is closed", c.Conversation.ID)
+	if err := c.checkReplyWindow(outbound.Author, outbound.Details); err != nil {
+		return nil, err
 	}
 	message, err := c.buildOutboundMessage(outbound)
 	if err != nil {
@@ -62,6 +62,14 @@ func (c *Change) QueueMessage(outbound Outbound) (*model.Message, error) {
 // IsReplyWindowOpen reports whether author can send free text now.
 func (c *Change) IsReplyWindowOpen(author api.MessageAuthor) bool {
 	return channel.GetCapabilities(c.Conversation.ChannelType).IsReplyWindowOpen(c.Conversation.LastInboundAt, author, c.Now)
+}
+
+// checkReplyWindow returns a window_closed error for free text outside the window. A template needs none.
+func (c *Change) checkReplyWindow(author api.MessageAuthor, details model.MessageDetails) error {
+	if details.Template == nil && !c.IsReplyWindowOpen(author) {
+		return apperror.New(api.ErrorCodeWindowClosed, "the reply window of conversation %s is closed", c.Conversation.ID)
+	}
+	return nil
 }
 
 func (c *Change) buildOutboundMessage(outbound Outbound) (*model.Message, error) {

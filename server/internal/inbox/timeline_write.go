@@ -34,7 +34,7 @@ func (c *Change) AddCRMEvent(crmChange api.CRMChange) error {
 // UpdateMessage writes and publishes a timeline item of the locked conversation.
 func (c *Change) UpdateMessage(message *model.Message) error {
 	message.SearchText = buildSearchText(message)
-	message.UpdatedAt = c.getNextUpdateTime(message.UpdatedAt)
+	message.UpdatedAt = database.GetNextUpdateTime(c.Now, message.UpdatedAt)
 	if err := c.Tx.Select("*").Updates(message).Error; err != nil {
 		return err
 	}

@@ -50,7 +50,12 @@ type Actor struct {
 	TokenExpiresAt time.Time
 }
 
-// IsManager reports whether the actor has a manager's permissions, which an admin has too.
+// IsManager reports whether the actor has a manager's permissions.
 func (a Actor) IsManager() bool {
-	return a.Role == api.RoleManager || a.Role == api.RoleAdmin
+	return IsManagerRole(a.Role)
+}
+
+// IsManagerRole reports whether role has a manager's permissions, which an admin has too.
+func IsManagerRole(role api.Role) bool {
+	return role == api.RoleManager || role == api.RoleAdmin
 }

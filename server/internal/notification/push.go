@@ -9,6 +9,7 @@ import (
 
 	"karwan/api"
 	"karwan/internal/infra"
+	"karwan/internal/model"
 )
 
 // Push is a batch of notifications for users who share a language.
@@ -49,7 +50,7 @@ type member struct {
 }
 
 func (m member) isManager() bool {
-	return m.Role != api.RoleAgent
+	return model.IsManagerRole(m.Role)
 }
 
 // team holds everybody whom a notification of the organization can be addressed to.

@@ -125,10 +125,10 @@ func revokeAccess(tx *gorm.DB, userID uuid.UUID) error {
 func (s *Service) unassignConversations(tx *gorm.DB, user model.User) ([]model.Conversation, error) {
 	var conversations []model.Conversation
 	err := tx.Raw(`
-		UPDATE conversations SET assignee_id = NULL, updated_at = GREATEST(?, updated_at + interval '1 millisecond')
+		UPDATE conversations SET assignee_id = NULL, updated_at = ?
 		WHERE organization_id = ? AND assignee_id = ?
 		RETURNING *, (SELECT display_name FROM contacts WHERE contacts.id = contact_id) AS contact_name`,
-		s.Clock.Now(), user.OrganizationID, user.ID).Scan(&conversations).Error
+		database.BuildNextUpdateTime(s.Clock.Now()), user.OrganizationID, user.ID).Scan(&conversations).Error
 	return conversations, err
 }
 
