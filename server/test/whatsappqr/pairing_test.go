@@ -15,6 +15,7 @@ import (
 	"karwan/internal/channel/whatsappqr"
 	"karwan/test/standin"
 	"karwan/test/testdb"
+	"karwan/test/testserver"
 )
 
 func TestPairing_ConnectsChannelToScannedNumber(t *testing.T) {
@@ -144,4 +145,29 @@ func TestMigrate_CreatesDeviceStoreUnderConcurrentCalls(t *testing.T) {
 	}
 
 	require.NoError(t, group.Wait())
+}
+
+func (f *fixture) countChannelsAfter(duration time.Duration) int {
+	f.Clock.Advance(duration)
+	f.RunPeriodicJobs()
+	return len(testserver.Decode[api.ChannelList](f.Admin.Get("/channels")).Items)
+}
+
+func TestPairing_DeletesAChannelThatWasNeverLinked(t *testing.T) {
+	require.Zero(t, startUnpaired(t).countChannelsAfter(2*time.Hour))
+}
+
+func TestPairing_KeepsAChannelAfterARecentAttempt(t *testing.T) {
+	f := startUnpaired(t)
+	f.Clock.Advance(50 * time.Minute)
+	f.startPairing(api.PairingInput{})
+
+	require.Equal(t, 1, f.countChannelsAfter(50*time.Minute))
+}
+
+func TestPairing_KeepsADisconnectedChannelThatHadANumber(t *testing.T) {
+	f := startPaired(t)
+	f.Admin.Post(f.buildPath("/disconnect"), nil).RequireSuccess()
+
+	require.Equal(t, 1, f.countChannelsAfter(2*time.Hour))
 }

@@ -40,6 +40,7 @@ func NewConnector(resources infra.Resources, newClient ClientFactory, completePa
 	}
 	connector := &Connector{Resources: resources, devices: newContainer(pool), newClient: newClient, completePairing: completePairing}
 	resources.Jobs.HandlePeriodic("whatsappqr:delete_abandoned_commands", time.Minute, connector.deleteAbandonedCommands)
+	resources.Jobs.HandlePeriodic("whatsappqr:delete_unpaired_channels", time.Minute, connector.deleteUnpairedChannels)
 	return connector, nil
 }
 

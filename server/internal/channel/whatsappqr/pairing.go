@@ -16,8 +16,12 @@ import (
 	"karwan/internal/phone"
 )
 
-// pairingTTL exceeds the 160 seconds after which WhatsApp runs out of codes.
-const pairingTTL = 4 * time.Minute
+const (
+	// pairingTTL exceeds the 160 seconds after which WhatsApp runs out of codes.
+	pairingTTL = 4 * time.Minute
+	// unpairedChannelTTL is how long a channel that never had a number outlives its last attempt.
+	unpairedChannelTTL = time.Hour
+)
 
 // whatsappPairing is a channel's latest attempt to link a device. Any instance writes the request,
 // and the one that listens to the channel writes the codes.
@@ -115,4 +119,14 @@ func (c *Connector) updatePairing(ctx context.Context, pairing *whatsappPairing)
 
 func (c *Connector) deletePairing(ctx context.Context, channelID uuid.UUID) error {
 	return c.DB.WithContext(ctx).Delete(&whatsappPairing{ChannelID: channelID}).Error
+}
+
+func (c *Connector) deleteUnpairedChannels(ctx context.Context) error {
+	return c.DB.WithContext(ctx).Exec(`
+		DELETE FROM channels
+		WHERE type = @type AND external_account_id = '' AND credentials_updated_at < @cutoff
+			AND NOT EXISTS (SELECT FROM whatsapp_pairings WHERE channel_id = channels.id AND expires_at > @cutoff)
+			AND NOT EXISTS (SELECT FROM whatsapp_devices WHERE channel_id = channels.id)
+			AND NOT EXISTS (SELECT FROM conversations WHERE channel_id = channels.id)`,
+		map[string]any{"type": api.ChannelTypeWhatsappQR, "cutoff": c.Clock.Now().Add(-unpairedChannelTTL)}).Error
 }
