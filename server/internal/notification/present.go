@@ -2,8 +2,10 @@ package notification
 
 import (
 	"cmp"
+	"slices"
 
 	"karwan/api"
+	"karwan/internal/channel"
 	"karwan/internal/inbox"
 	"karwan/internal/language"
 )
@@ -50,6 +52,14 @@ var bodiesByKind = map[api.NotificationKind]language.Translation{
 	},
 }
 
+var outageBody = language.Translation{
+	En:  "This channel cannot be reached. Karwan keeps trying.",
+	Ar:  "تعذّر الوصول إلى هذه القناة. يواصل Karwan المحاولة.",
+	Ckb: "ئەم کەناڵە بەردەست نییە. Karwan بەردەوام هەوڵ دەداتەوە.",
+	Tr:  "Bu kanala ulaşılamıyor. Karwan denemeye devam ediyor.",
+	Ka:  "ეს არხი მიუწვდომელია. Karwan ცდას განაგრძობს.",
+}
+
 // contentLabels describe a message that has no text.
 var contentLabels = map[api.ContentType]language.Translation{
 	api.ContentTypeImage:    {En: "Photo", Ar: "صورة", Ckb: "وێنە", Tr: "Fotoğraf", Ka: "ფოტო"},
@@ -75,11 +85,13 @@ func (n notification) getTitle() string {
 }
 
 func (n notification) buildBody(locale api.Locale) string {
-	switch n.Kind {
-	case api.NotificationKindMessage:
+	switch {
+	case n.Kind == api.NotificationKindMessage:
 		return n.Content.buildPreview(locale)
-	case api.NotificationKindDraft:
+	case n.Kind == api.NotificationKindDraft:
 		return bodiesByKind[n.Kind].Localize(locale) + ": " + n.Content.buildPreview(locale)
+	case slices.Contains(channel.OutageCodes, n.Content.ChannelError):
+		return outageBody.Localize(locale)
 	default:
 		return bodiesByKind[n.Kind].Localize(locale)
 	}

@@ -77,7 +77,7 @@ func (s *Service) NotifyEscalation(change *inbox.Change) error {
 	})
 }
 
-// NotifyChannelError tells the admins that a channel must be reconnected.
+// NotifyChannelError tells the admins that a channel has stopped working.
 func (s *Service) NotifyChannelError(ctx context.Context, failed model.Channel) error {
 	return s.notifyTeam(ctx, failed.OrganizationID, func(users team) []notification {
 		return []notification{{
@@ -85,7 +85,7 @@ func (s *Service) NotifyChannelError(ctx context.Context, failed model.Channel) 
 			Kind:         api.NotificationKindChannelError,
 			ChannelID:    &failed.ID,
 			RecipientIDs: users.selectRecipients(func(user member) bool { return user.Role == api.RoleAdmin }),
-			Content:      content{ChannelLabel: failed.Label},
+			Content:      content{ChannelLabel: failed.Label, ChannelError: api.ToValue(failed.LastError)},
 		}}
 	})
 }

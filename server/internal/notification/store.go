@@ -32,6 +32,7 @@ type notification struct {
 type content struct {
 	ContactName  string
 	ChannelLabel string
+	ChannelError api.ErrorCode
 	Text         string
 	ContentType  api.ContentType
 }
@@ -69,7 +70,7 @@ func (s *Service) insertNotifications(db *gorm.DB, organizationID uuid.UUID, not
 func selectUnacknowledged(db *gorm.DB, organizationID, userID uuid.UUID) *gorm.DB {
 	return db.Table("notifications").
 		Select(`notifications.id, notifications.kind, notifications.conversation_id, notifications.created_at,
-			contacts.display_name AS contact_name, channels.label AS channel_label,
+			contacts.display_name AS contact_name, channels.label AS channel_label, channels.last_error AS channel_error,
 			left(messages.text, 1000) AS text, messages.content_type`).
 		Joins("LEFT JOIN conversations ON conversations.id = notifications.conversation_id").
 		Joins("LEFT JOIN contacts ON contacts.id = conversations.contact_id").

@@ -12,6 +12,7 @@ import (
 	"karwan/test/standin"
 	"karwan/test/standin/email"
 	"karwan/test/standin/whatsappqr"
+	"karwan/test/testserver"
 )
 
 const outageThreshold = 15 * time.Minute
@@ -54,6 +55,15 @@ func TestOutage_ShowsItsReasonAndNotifiesTheAdminOnce(t *testing.T) {
 
 	require.Equal(t, api.ErrorCodeHostUnreachable, failed.LastError.MustGet())
 	require.Equal(t, 1, countNotifications(f.Admin, api.NotificationKindChannelError))
+}
+
+func TestOutage_DoesNotAskTheAdminToReconnect(t *testing.T) {
+	f, _ := startEmailOutage(t)
+
+	f.WaitUntil("the admin is notified", func() bool { return countNotifications(f.Admin, api.NotificationKindChannelError) > 0 })
+
+	notifications := testserver.Decode[api.NotificationList](f.Admin.Get("/notifications"))
+	require.Equal(t, "This channel cannot be reached. Karwan keeps trying.", notifications.Items[0].Body)
 }
 
 func TestOutage_IsNotReportedBeforeTheThreshold(t *testing.T) {
