@@ -32,10 +32,11 @@ func (s *Service) GetSummary(ctx context.Context, actor model.Actor) (api.Knowle
 	var confidences []float64
 	err := db.Raw(`
 		SELECT confidence FROM (
-			SELECT confidence, at FROM ai_events WHERE organization_id = @organizationID AND at >= @since AND kind = 'auto_sent'
+			(SELECT confidence, at FROM ai_events
+			WHERE organization_id = @organizationID AND at >= @since AND kind = 'auto_sent' ORDER BY at DESC LIMIT @limit)
 			UNION ALL
-			SELECT CASE WHEN hold_reason = 'low_confidence' THEN confidence ELSE 0 END, created_at FROM drafts
-			WHERE organization_id = @organizationID AND created_at >= @since AND hold_reason <> 'suggestion'
+			(SELECT CASE WHEN hold_reason = 'low_confidence' THEN confidence ELSE 0 END, created_at FROM drafts
+			WHERE organization_id = @organizationID AND created_at >= @since AND hold_reason <> 'suggestion' ORDER BY created_at DESC LIMIT @limit)
 		) AS replies ORDER BY at DESC LIMIT @limit`,
 		map[string]any{"organizationID": actor.OrganizationID, "since": s.Clock.Now().Add(-recentPeriod), "limit": maxRecentReplyCount},
 	).Scan(&confidences).Error
