@@ -58,3 +58,12 @@ func ToArray[Row, Item any](rows []Row, convert func(Row) Item) []Item {
 	}
 	return items
 }
+
+// ToMap indexes rows by getKey.
+func ToMap[Row any, Key comparable](rows []Row, getKey func(Row) Key) map[Key]Row {
+	rowsByKey := make(map[Key]Row, len(rows))
+	for _, row := range rows {
+		rowsByKey[getKey(row)] = row
+	}
+	return rowsByKey
+}

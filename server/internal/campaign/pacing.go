@@ -10,7 +10,7 @@ import (
 
 	"karwan/api"
 	"karwan/internal/apperror"
-	"karwan/internal/channel"
+	"karwan/internal/clock"
 	"karwan/internal/database"
 	"karwan/internal/jobs"
 	"karwan/internal/model"
@@ -75,7 +75,7 @@ func (s *Service) queueBatches(ctx context.Context, campaign Campaign) error {
 		if err := s.queueBatch(ctx, campaign); err != nil && !apperror.HasCode(err, api.ErrorCodeRateLimited) {
 			return err
 		}
-		channel.Sleep(ctx, batchInterval)
+		clock.Sleep(ctx, batchInterval)
 	}
 	return nil
 }

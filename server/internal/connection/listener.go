@@ -9,6 +9,7 @@ import (
 
 	"karwan/api"
 	"karwan/internal/channel"
+	"karwan/internal/clock"
 	"karwan/internal/model"
 )
 
@@ -35,7 +36,7 @@ func (s *Service) listenWithBackoff(ctx context.Context, source model.Channel) {
 			}
 			delay = max(delay, failure.RetryAfter)
 		}
-		channel.Sleep(ctx, delay)
+		clock.Sleep(ctx, delay)
 	}
 }
 

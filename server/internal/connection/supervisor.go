@@ -11,6 +11,7 @@ import (
 
 	"karwan/api"
 	"karwan/internal/channel"
+	"karwan/internal/clock"
 	"karwan/internal/model"
 )
 
@@ -36,7 +37,7 @@ func (s *Service) RunListeners(ctx context.Context, databaseURL string) error {
 	for ctx.Err() == nil {
 		if err := s.superviseListeners(ctx, databaseURL); ctx.Err() == nil {
 			s.Logger.Error("stopped all listeners after a database error", "error", err)
-			channel.Sleep(ctx, reconcileInterval)
+			clock.Sleep(ctx, reconcileInterval)
 		}
 	}
 	return nil

@@ -1,12 +1,12 @@
 package database
 
 import (
-	"database/sql/driver"
 	"errors"
 	"strings"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/pgtype"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -55,11 +55,8 @@ func BuildSubstringPattern(text string) string {
 	return "%" + likeEscaper.Replace(text) + "%"
 }
 
-// UUIDArray is the one parameter of `= ANY (?)`. Use it for a list of varying length on a hot path,
+// NewArray returns the one parameter of `= ANY (?)`. Use it for a list of varying length on a hot path,
 // where `IN ?` would prepare another statement for each length.
-type UUIDArray []uuid.UUID
-
-// Value implements driver.Valuer.
-func (a UUIDArray) Value() (driver.Value, error) {
-	return "{" + strings.Join(uuid.UUIDs(a).Strings(), ",") + "}", nil
+func NewArray[Element any](elements []Element) pgtype.Array[Element] {
+	return pgtype.Array[Element]{Elements: elements, Dims: []pgtype.ArrayDimension{{Length: int32(len(elements)), LowerBound: 1}}, Valid: true}
 }

@@ -2,7 +2,6 @@ package inbox
 
 import (
 	"context"
-	"reflect"
 	"time"
 
 	"github.com/google/uuid"
@@ -13,7 +12,11 @@ import (
 	"karwan/internal/model"
 )
 
-// Change is a transaction that holds one conversation's row lock. Fields of Conversation that
+// ConversationColumns selects a model.Conversation with its ContactName.
+const ConversationColumns = `conversations.*,
+	COALESCE((SELECT display_name FROM contacts WHERE contacts.id = conversations.contact_id), '') AS contact_name`
+
+// Change is a write to one conversation, under its row lock. Fields of Conversation that
 // differ at the end are written and published. Run every query on Tx: a second connection taken
 // from the pool meanwhile can deadlock it.
 type Change struct {
@@ -22,13 +25,13 @@ type Change struct {
 	Now          time.Time
 
 	service     *Service
-	events      []api.RealtimeEvent
-	afterCommit []func(context.Context)
+	transaction *transaction
+	original    model.Conversation
 }
 
 // ChangeConversation runs apply in a Change and returns the conversation as it was committed.
 func (s *Service) ChangeConversation(ctx context.Context, organizationID, conversationID uuid.UUID, apply func(*Change) error) (api.Conversation, error) {
-	return s.runChange(ctx, func(tx *gorm.DB) (*model.Conversation, error) {
+	return s.runChange(ctx, organizationID, func(tx *gorm.DB) (*model.Conversation, error) {
 		return lockConversation(tx, organizationID, conversationID)
 	}, apply)
 }
@@ -53,12 +56,12 @@ func (s *Service) ChangeMessage(ctx context.Context, organizationID, messageID u
 
 // Publish sends event to the organization after the commit.
 func (c *Change) Publish(event api.RealtimeEvent) {
-	c.events = append(c.events, event)
+	c.transaction.events = append(c.transaction.events, event)
 }
 
 // AfterCommit runs action after the commit and the events.
 func (c *Change) AfterCommit(action func(context.Context)) {
-	c.afterCommit = append(c.afterCommit, action)
+	c.transaction.afterCommit = append(c.transaction.afterCommit, action)
 }
 
 func (s *Service) changeMessage(ctx context.Context, unlocked *model.Message, apply func(*Change, *model.Message) error) error {
@@ -72,37 +75,18 @@ func (s *Service) changeMessage(ctx context.Context, unlocked *model.Message, ap
 	return err
 }
 
-func (s *Service) runChange(ctx context.Context, lock func(*gorm.DB) (*model.Conversation, error), apply func(*Change) error) (api.Conversation, error) {
-	change := &Change{service: s}
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		conversation, err := lock(tx)
-		if err != nil {
+func (s *Service) runChange(ctx context.Context, organizationID uuid.UUID, lock func(*gorm.DB) (*model.Conversation, error), apply func(*Change) error) (api.Conversation, error) {
+	var conversation *model.Conversation
+	err := s.runTransaction(ctx, organizationID, func(t *transaction) (err error) {
+		if conversation, err = lock(t.tx); err != nil {
 			return err
 		}
-		original := *conversation
-		change.Tx, change.Conversation, change.Now = tx, conversation, s.Clock.Now()
-		if err := apply(change); err != nil {
-			return err
-		}
-		if reflect.DeepEqual(original, *conversation) {
-			return nil
-		}
-		return change.writeConversation(&original)
+		return apply(t.startChange(conversation))
 	})
 	if err != nil {
 		return api.Conversation{}, err
 	}
-	s.Events.Publish(ctx, change.Conversation.OrganizationID, change.events...)
-	for _, action := range change.afterCommit {
-		action(ctx)
-	}
-	return PresentConversation(*change.Conversation), nil
-}
-
-func (c *Change) writeConversation(original *model.Conversation) error {
-	c.Conversation.UpdatedAt = database.GetNextUpdateTime(c.Now, c.Conversation.UpdatedAt)
-	c.Publish(api.RealtimeEvent{Type: api.RealtimeEventTypeConversationUpdated, Conversation: new(PresentConversation(*c.Conversation))})
-	return database.UpdateChangedFields(c.Tx, original, c.Conversation)
+	return PresentConversation(*conversation), nil
 }
 
 func getLaterTime(first, second time.Time) time.Time {
@@ -114,8 +98,7 @@ func getLaterTime(first, second time.Time) time.Time {
 
 // SelectConversations starts a query for conversations with their ContactName.
 func SelectConversations(db *gorm.DB) *gorm.DB {
-	return db.Model(&model.Conversation{}).Select(`conversations.*,
-		COALESCE((SELECT display_name FROM contacts WHERE contacts.id = conversations.contact_id), '') AS contact_name`)
+	return db.Model(&model.Conversation{}).Select(ConversationColumns)
 }
 
 func lockConversation(tx *gorm.DB, organizationID, conversationID uuid.UUID) (*model.Conversation, error) {

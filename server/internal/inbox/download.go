@@ -21,11 +21,10 @@ const (
 	platformMediaTTL = 7 * 24 * time.Hour
 )
 
-func (c *Change) scheduleDownload(message *model.Message) error {
-	if !slices.ContainsFunc(message.Attachments, func(attachment model.Attachment) bool { return attachment.Reference != "" }) {
-		return nil
+func (c *Change) scheduleDownload(message *model.Message) {
+	if slices.ContainsFunc(message.Attachments, func(attachment model.Attachment) bool { return attachment.Reference != "" }) {
+		c.addTask(downloadJob, message.ID)
 	}
-	return c.addTask(downloadJob, message.ID)
 }
 
 // downloadAttachments copies the organization's pending attachments from their platforms.

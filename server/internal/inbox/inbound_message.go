@@ -171,14 +171,13 @@ func (c *Change) replacePlaceholder(source model.Channel, redelivered *model.Mes
 	if err := c.UpdateMessage(stored); err != nil {
 		return err
 	}
-	if err := c.scheduleDownload(stored); err != nil {
-		return err
-	}
+	c.scheduleDownload(stored)
 	if err := c.refreshSummary(); err != nil || !stored.AwaitsResponse {
 		return err
 	}
-	if err := c.scheduleObservers(stored.ID); err != nil || c.Conversation.WaitingSince == nil {
-		return err
+	c.scheduleObservers(stored.ID)
+	if c.Conversation.WaitingSince == nil {
+		return nil
 	}
 	return c.routeToAI(source)
 }

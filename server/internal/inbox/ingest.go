@@ -7,7 +7,7 @@ import (
 	"fmt"
 	"time"
 
-	"gorm.io/gorm"
+	"github.com/google/uuid"
 
 	"karwan/api"
 	"karwan/internal/channel"
@@ -15,14 +15,9 @@ import (
 	"karwan/internal/model"
 )
 
-// IngestEvents stores what a connector parsed, each event in its own transaction. It is idempotent.
+// IngestEvents stores what a connector parsed, and commits each event before the next. It is idempotent.
 // An error means that PostgreSQL failed, and that the platform must deliver the events again.
 func (s *Service) IngestEvents(ctx context.Context, source model.Channel, events ...channel.Event) error {
-	slots := s.ingestSlots.GetSemaphore(source.OrganizationID)
-	if err := slots.Acquire(ctx, 1); err != nil {
-		return err
-	}
-	defer slots.Release(1)
 	var errs []error
 	for _, event := range events {
 		if err := s.ingestEvent(ctx, source, event); err != nil {
@@ -33,9 +28,14 @@ func (s *Service) IngestEvents(ctx context.Context, source model.Channel, events
 }
 
 func (s *Service) ingestEvent(ctx context.Context, source model.Channel, event channel.Event) error {
+	if message, ok := event.(channel.InboundMessage); ok {
+		return s.ingestMessage(ctx, source, sanitizeMessage(message, s.Clock.Now()))
+	}
+	return s.ingestSlots.Run(ctx, source.OrganizationID, func() error { return s.ingestMessageUpdate(ctx, source, event) })
+}
+
+func (s *Service) ingestMessageUpdate(ctx context.Context, source model.Channel, event channel.Event) error {
 	switch event := event.(type) {
-	case channel.InboundMessage:
-		return s.ingestMessage(ctx, source, sanitizeMessage(event, s.Clock.Now()))
 	case channel.Receipt:
 		return s.ingestReceipt(ctx, source, event)
 	case channel.Reaction:
@@ -61,34 +61,55 @@ func (s *Service) ingestMessage(ctx context.Context, source model.Channel, inbou
 			return err
 		}
 	}
-	_, err := s.runChange(ctx,
-		func(tx *gorm.DB) (*model.Conversation, error) { return s.lockThread(tx, source, inbound) },
-		func(change *Change) error { return change.storeInboundMessage(source, inbound) })
-	if errors.Is(err, errDuplicateMessage) {
-		return nil
-	}
-	return err
+	return s.commitMessage(ctx, source, inbound)
 }
 
-func (c *Change) storeInboundMessage(source model.Channel, inbound channel.InboundMessage) error {
+// storeInboundMessages stores messages of different conversations, each locked by its change.
+func (t *transaction) storeInboundMessages(batch []*ingestion) error {
+	var messages []*model.Message
+	ingestionsByMessageID := map[uuid.UUID]*ingestion{}
+	for _, received := range batch {
+		message, err := received.change.prepareInboundMessage(received.inbound)
+		if err != nil {
+			return err
+		}
+		if message != nil {
+			messages, ingestionsByMessageID[message.ID] = append(messages, message), received
+		}
+	}
+	if err := insertMessages(t.tx, messages...); err != nil {
+		return err
+	}
+	for _, message := range messages {
+		received := ingestionsByMessageID[message.ID]
+		if err := received.change.applyInboundMessage(received.source, received.inbound, message); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// prepareInboundMessage returns the row to insert, or nil for the echo of a message that Karwan sent.
+func (c *Change) prepareInboundMessage(inbound channel.InboundMessage) (*model.Message, error) {
 	if inbound.IsEcho {
 		if isOwn, err := c.matchOwnEcho(inbound); isOwn || err != nil {
-			return err
+			return nil, err
 		}
 	}
 	message, err := c.buildInboundMessage(inbound)
 	if err != nil {
-		return err
+		return nil, err
 	}
-	if err := c.applyResponseExemptions(message); err != nil {
-		return err
+	return message, c.applyResponseExemptions(message)
+}
+
+func (c *Change) applyInboundMessage(source model.Channel, inbound channel.InboundMessage, message *model.Message) error {
+	if isRedelivered := message.Sequence == 0; isRedelivered {
+		return c.replacePlaceholder(source, message)
 	}
-	isInserted, err := c.insertMessage(message)
+	err := c.publishMessage(api.RealtimeEventTypeMessageNew, message)
 	if err != nil {
 		return err
-	}
-	if !isInserted {
-		return c.replacePlaceholder(source, message)
 	}
 	switch {
 	case inbound.IsHistory:
@@ -102,7 +123,8 @@ func (c *Change) storeInboundMessage(source model.Channel, inbound channel.Inbou
 		return err
 	}
 	c.updateSummary(message)
-	return c.scheduleDownload(message)
+	c.scheduleDownload(message)
+	return nil
 }
 
 func (c *Change) applyResponseExemptions(message *model.Message) error {
@@ -129,8 +151,9 @@ func (c *Change) applyCustomerMessage(source model.Channel, customer channel.Cus
 			return err
 		}
 	}
-	if err := c.scheduleObservers(message.ID); err != nil || message.Details.IsAutomated {
-		return err
+	c.scheduleObservers(message.ID)
+	if message.Details.IsAutomated {
+		return nil
 	}
 
 	if !message.CreatedAt.Before(api.ToValue(conversation.LastInboundAt)) {

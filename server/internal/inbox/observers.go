@@ -8,7 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"karwan/api"
-	"karwan/internal/channel"
+	"karwan/internal/clock"
 	"karwan/internal/database"
 	"karwan/internal/jobs"
 	"karwan/internal/model"
@@ -27,11 +27,11 @@ type observation struct {
 	observers *[]Observer
 }
 
-func (c *Change) scheduleObservers(messageID uuid.UUID) error {
-	if err := c.addTask(observeJob, messageID); err != nil || len(c.service.SlowObservers) == 0 {
-		return err
+func (c *Change) scheduleObservers(messageID uuid.UUID) {
+	c.addTask(observeJob, messageID)
+	if len(c.service.SlowObservers) > 0 {
+		c.addTask(slowObserveJob, messageID)
 	}
-	return c.addTask(slowObserveJob, messageID)
 }
 
 // observeMessages passes the organization's new customer messages to the observers.
@@ -45,7 +45,7 @@ func (o observation) observeMessages(ctx context.Context, organizationID uuid.UU
 			return errors.Join(err, o.observeSeparately(ctx, tasks))
 		}
 		if len(tasks) < observeBatchSize {
-			channel.Sleep(ctx, observeBatchInterval)
+			clock.Sleep(ctx, observeBatchInterval)
 		}
 	}
 }
@@ -79,21 +79,18 @@ func (o observation) observeBatch(ctx context.Context, tasks []messageTask) erro
 	return o.deleteTasks(ctx, o.jobType, tasks...)
 }
 
-func (s *Service) loadCustomerMessages(ctx context.Context, messageIDs database.UUIDArray) ([]CustomerMessage, error) {
+func (s *Service) loadCustomerMessages(ctx context.Context, messageIDs []uuid.UUID) ([]CustomerMessage, error) {
 	db := s.DB.WithContext(ctx)
 	var messages []model.Message
-	if err := db.Where("id = ANY (?)", messageIDs).Order("sequence").Find(&messages).Error; err != nil {
+	if err := db.Where("id = ANY (?)", database.NewArray(messageIDs)).Order("sequence").Find(&messages).Error; err != nil {
 		return nil, err
 	}
 	var conversations []model.Conversation
 	conversationIDs := api.ToArray(messages, func(message model.Message) uuid.UUID { return message.ConversationID })
-	if err := SelectConversations(db).Where("id = ANY (?)", database.UUIDArray(conversationIDs)).Find(&conversations).Error; err != nil {
+	if err := SelectConversations(db).Where("id = ANY (?)", database.NewArray(conversationIDs)).Find(&conversations).Error; err != nil {
 		return nil, err
 	}
-	conversationsByID := make(map[uuid.UUID]model.Conversation, len(conversations))
-	for _, conversation := range conversations {
-		conversationsByID[conversation.ID] = conversation
-	}
+	conversationsByID := api.ToMap(conversations, func(conversation model.Conversation) uuid.UUID { return conversation.ID })
 	batch := make([]CustomerMessage, 0, len(messages))
 	for _, message := range messages {
 		if conversation, ok := conversationsByID[message.ConversationID]; ok {

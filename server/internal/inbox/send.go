@@ -55,8 +55,7 @@ func (c *Change) QueueMessage(outbound Outbound) (*model.Message, error) {
 	}
 	c.updateSummary(message)
 	c.scheduleDelivery()
-	_, err = c.insertMessage(message)
-	return message, err
+	return message, c.addItem(message)
 }
 
 // IsReplyWindowOpen reports whether author can send free text now.
@@ -125,8 +124,7 @@ func (s *Service) CreateNote(ctx context.Context, actor model.Actor, conversatio
 	return s.addItemOnce(ctx, actor, conversationID, input.ClientID, func(change *Change) (*model.Message, error) {
 		note := change.newItem(api.MessageKindNote)
 		note.UserID, note.ClientID, note.Text = &actor.UserID, &input.ClientID, text
-		_, err := change.insertMessage(note)
-		return note, err
+		return note, change.addItem(note)
 	})
 }
 

@@ -1,7 +1,7 @@
 // Package inbox stores conversations and their timelines, and delivers outbound messages.
 //
-// Every write to a conversation is a Change: one transaction under the conversation's row lock,
-// followed by its events and jobs.
+// Every write to a conversation is a Change: it runs under the conversation's row lock, and its
+// events and jobs follow the commit. Concurrent Changes of different conversations can share a transaction.
 package inbox
 
 import (
@@ -10,6 +10,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"karwan/internal/batch"
 	"karwan/internal/channel"
 	"karwan/internal/infra"
 	"karwan/internal/jobs"
@@ -28,9 +29,11 @@ var (
 
 const recoveryInterval = 5 * time.Second
 
-// What one organization, or for sends one channel, may have running on an instance.
+// What one organization, or for sends and ingest batches one channel, may have running on an instance.
 const (
 	maxConcurrentIngests = 12
+	maxIngestBatches     = 2
+	maxBatchedMessages   = 128
 	maxReplyWorkers      = 6
 	maxObserveWorkers    = 3
 	maxDownloadWorkers   = 4
@@ -74,9 +77,10 @@ type Service struct {
 	channels *channel.Registry
 	media    *media.Store
 	// burstDelay is how long the AI waits for a customer's next message before it replies.
-	burstDelay  time.Duration
-	ingestSlots ratelimit.Semaphores
-	sendSlots   ratelimit.Semaphores
+	burstDelay    time.Duration
+	ingestSlots   ratelimit.Semaphores
+	sendSlots     ratelimit.Semaphores
+	ingestBatches batch.Runner[*ingestion]
 }
 
 // NewService returns the inbox and registers its jobs.
@@ -85,6 +89,7 @@ func NewService(resources infra.Resources, channels *channel.Registry, media *me
 		Resources: resources, channels: channels, media: media, burstDelay: burstDelay,
 		ingestSlots: ratelimit.Semaphores{Size: maxConcurrentIngests}, sendSlots: ratelimit.Semaphores{Size: maxConcurrentSends},
 	}
+	service.ingestBatches = batch.Runner[*ingestion]{MaxWorkers: maxIngestBatches, MaxItems: maxBatchedMessages, Run: service.commitKnownChatMessages}
 	resources.Jobs.Handle(deliveryJob, service.deliverMessages)
 	resources.Jobs.Handle(replyJob, limitWorkers(maxReplyWorkers, service.runDueReplies))
 	resources.Jobs.Handle(observeJob, limitWorkers(maxObserveWorkers, observation{service, observeJob, &service.Observers}.observeMessages))

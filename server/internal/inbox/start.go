@@ -38,7 +38,7 @@ func (s *Service) ChangeContactConversation(ctx context.Context, source model.Ch
 	if !channel.GetCapabilities(source.Type).HasThreads {
 		subject = ""
 	}
-	return s.runChange(ctx, func(tx *gorm.DB) (*model.Conversation, error) {
+	return s.runChange(ctx, source.OrganizationID, func(tx *gorm.DB) (*model.Conversation, error) {
 		contact, err := database.GetByID[model.Contact](tx, "contact", source.OrganizationID, contactID)
 		if err != nil {
 			return nil, err

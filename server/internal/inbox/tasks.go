@@ -2,6 +2,7 @@ package inbox
 
 import (
 	"context"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -17,20 +18,23 @@ const (
 	maxTaskAttempts = 10
 )
 
-// messageTask is a claimed row of message_tasks.
+// messageTask is a row of message_tasks.
 type messageTask struct {
-	MessageID    uuid.UUID
-	AttemptCount int
+	MessageID      uuid.UUID
+	Kind           string
+	OrganizationID uuid.UUID
+	AttemptCount   int
+	DueAt          time.Time
 }
 
 // addTask records work for a message. The job drains all of the organization's tasks of its kind,
 // so a flood of messages needs few jobs.
-func (c *Change) addTask(jobType jobs.Type, messageID uuid.UUID) error {
-	organizationID := c.Conversation.OrganizationID
-	c.AfterCommit(func(ctx context.Context) { c.service.Jobs.EnqueueOnce(ctx, jobType, organizationID) })
-	return c.Tx.Exec(`
-		INSERT INTO message_tasks (message_id, kind, organization_id, attempt_count, due_at) VALUES (?, ?, ?, 0, ?)
-		ON CONFLICT DO NOTHING`, messageID, jobType.Name, organizationID, c.Now).Error
+func (c *Change) addTask(jobType jobs.Type, messageID uuid.UUID) {
+	t := c.transaction
+	t.tasks = append(t.tasks, &messageTask{MessageID: messageID, Kind: jobType.Name, OrganizationID: c.Conversation.OrganizationID, DueAt: c.Now})
+	if !slices.Contains(t.taskJobs, jobType) {
+		t.taskJobs = append(t.taskJobs, jobType)
+	}
 }
 
 func (s *Service) claimTasks(ctx context.Context, jobType jobs.Type, organizationID uuid.UUID, limit int, lease time.Duration) ([]messageTask, error) {
@@ -49,9 +53,10 @@ func (s *Service) claimTasks(ctx context.Context, jobType jobs.Type, organizatio
 }
 
 func (s *Service) deleteTasks(ctx context.Context, jobType jobs.Type, tasks ...messageTask) error {
-	return s.DB.WithContext(ctx).Exec("DELETE FROM message_tasks WHERE kind = ? AND message_id = ANY (?)", jobType.Name, listMessageIDs(tasks)).Error
+	return s.DB.WithContext(ctx).Exec("DELETE FROM message_tasks WHERE kind = ? AND message_id = ANY (?)",
+		jobType.Name, database.NewArray(listMessageIDs(tasks))).Error
 }
 
-func listMessageIDs(tasks []messageTask) database.UUIDArray {
+func listMessageIDs(tasks []messageTask) []uuid.UUID {
 	return api.ToArray(tasks, func(task messageTask) uuid.UUID { return task.MessageID })
 }

@@ -19,9 +19,6 @@ var errDuplicateMessage = errors.New("the message is already stored")
 
 // lockThread returns the locked conversation that inbound belongs to, creating it when it is new.
 func (s *Service) lockThread(tx *gorm.DB, source model.Channel, inbound channel.InboundMessage) (*model.Conversation, error) {
-	if conversation, err := lockKnownChat(tx, source, inbound.Customer); conversation != nil || err != nil {
-		return conversation, err
-	}
 	identity, err := lockIdentity(tx, source, inbound.Customer)
 	if err != nil {
 		return nil, err
@@ -41,15 +38,6 @@ func (s *Service) lockThread(tx *gorm.DB, source model.Channel, inbound channel.
 	}
 	conversation.ContactName = contact.DisplayName
 	return conversation, saveIdentities(tx, conversation, inbound.Customer)
-}
-
-// lockKnownChat is the usual case in one query: every identifier and the profile name are already stored.
-func lockKnownChat(tx *gorm.DB, source model.Channel, customer channel.Customer) (*model.Conversation, error) {
-	return database.FindOne[model.Conversation](SelectConversations(tx).Clauses(database.UpdateLock).Where(`id = (
-		SELECT conversation_id FROM identities
-		WHERE channel_id = ? AND external_id IN ? AND ? IN ('', profile_name)
-		GROUP BY conversation_id HAVING count(*) = ?
-	)`, source.ID, customer.ExternalIDs, customer.ProfileName, len(customer.ExternalIDs)))
 }
 
 func lockExistingThread(tx *gorm.DB, source model.Channel, identity *model.Identity, inbound channel.InboundMessage) (*model.Conversation, error) {

@@ -5,7 +5,8 @@ import (
 	"strings"
 	"time"
 
-	"gorm.io/gorm/clause"
+	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"karwan/api"
 	"karwan/internal/database"
@@ -15,20 +16,12 @@ import (
 
 const maxSnippetLength = 160
 
-// The predicate is a literal, because PostgreSQL cannot match a bound one to a partial index.
-var skipDuplicateExternalID = clause.OnConflict{
-	Columns:     []clause.Column{{Name: "channel_id"}, {Name: "external_id"}},
-	TargetWhere: clause.Where{Exprs: []clause.Expression{clause.Expr{SQL: "external_id IS NOT NULL"}}},
-	DoNothing:   true,
-}
-
 // AddCRMEvent shows crmChange as a line in the timeline. The item's ID is crmChange.ID.
 func (c *Change) AddCRMEvent(crmChange api.CRMChange) error {
 	event := c.newItem(api.MessageKindEvent)
 	event.ID = crmChange.ID
 	event.Details.CRMChange = &crmChange
-	_, err := c.insertMessage(event)
-	return err
+	return c.addItem(event)
 }
 
 // UpdateMessage writes and publishes a timeline item of the locked conversation.
@@ -62,14 +55,36 @@ func (c *Change) getTimelineEnd() time.Time {
 	return getLaterTime(c.Now.Truncate(time.Second), c.Conversation.LastMessageAt)
 }
 
-// insertMessage stores and publishes message, unless its external ID is already stored.
-func (c *Change) insertMessage(message *model.Message) (isInserted bool, err error) {
-	message.SearchText = buildSearchText(message)
-	result := c.Tx.Clauses(skipDuplicateExternalID).Create(message)
-	if result.Error != nil || result.RowsAffected == 0 {
-		return false, result.Error
+// addItem stores and publishes a timeline item that has no external ID.
+func (c *Change) addItem(item *model.Message) error {
+	if err := insertMessages(c.Tx, item); err != nil {
+		return err
 	}
-	return true, c.publishMessage(api.RealtimeEventTypeMessageNew, message)
+	return c.publishMessage(api.RealtimeEventTypeMessageNew, item)
+}
+
+// insertMessages sets the Sequence of each message, except one whose external ID is already stored.
+func insertMessages(tx *gorm.DB, messages ...*model.Message) error {
+	if len(messages) == 0 {
+		return nil
+	}
+	for _, message := range messages {
+		message.SearchText = buildSearchText(message)
+	}
+	insert, err := database.BuildInsert(tx, messages)
+	if err != nil {
+		return err
+	}
+	var inserted []struct {
+		ID       uuid.UUID
+		Sequence int64
+	}
+	err = tx.Raw("? ON CONFLICT (channel_id, external_id) WHERE external_id IS NOT NULL DO NOTHING RETURNING id, sequence", insert).Scan(&inserted).Error
+	messagesByID := api.ToMap(messages, func(message *model.Message) uuid.UUID { return message.ID })
+	for _, row := range inserted {
+		messagesByID[row.ID].Sequence = row.Sequence
+	}
+	return err
 }
 
 func (c *Change) publishMessage(eventType api.RealtimeEventType, message *model.Message) error {

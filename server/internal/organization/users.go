@@ -127,7 +127,7 @@ func (s *Service) unassignConversations(tx *gorm.DB, user model.User) ([]model.C
 	err := tx.Raw(`
 		UPDATE conversations SET assignee_id = NULL, updated_at = ?
 		WHERE organization_id = ? AND assignee_id = ?
-		RETURNING *, (SELECT display_name FROM contacts WHERE contacts.id = contact_id) AS contact_name`,
+		RETURNING `+inbox.ConversationColumns,
 		database.BuildNextUpdateTime(s.Clock.Now()), user.OrganizationID, user.ID).Scan(&conversations).Error
 	return conversations, err
 }

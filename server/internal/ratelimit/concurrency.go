@@ -1,6 +1,7 @@
 package ratelimit
 
 import (
+	"context"
 	"sync"
 
 	"github.com/google/uuid"
@@ -19,4 +20,14 @@ type Semaphores struct {
 func (s *Semaphores) GetSemaphore(id uuid.UUID) *semaphore.Weighted {
 	stored, _ := s.semaphoresByID.LoadOrStore(id, semaphore.NewWeighted(s.Size))
 	return stored.(*semaphore.Weighted)
+}
+
+// Run waits for a slot of the organization or channel with id, and holds it while work runs.
+func (s *Semaphores) Run(ctx context.Context, id uuid.UUID, work func() error) error {
+	slots := s.GetSemaphore(id)
+	if err := slots.Acquire(ctx, 1); err != nil {
+		return err
+	}
+	defer slots.Release(1)
+	return work()
 }

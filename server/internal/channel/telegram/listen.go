@@ -8,6 +8,7 @@ import (
 	"karwan/api"
 	"karwan/internal/channel"
 	"karwan/internal/channel/platformhttp"
+	"karwan/internal/clock"
 )
 
 const (
@@ -65,11 +66,11 @@ func (c *Connector) pollUpdates(ctx context.Context, account channel.Account, of
 	startedAt := time.Now()
 	updates, err := c.getUpdates(ctx, account, offset)
 	for conflictCount := 1; hasErrorCode(err, api.ErrorCodeChannelInUse) && conflictCount < maxConflictCount; conflictCount++ {
-		channel.Sleep(ctx, conflictDelay)
+		clock.Sleep(ctx, conflictDelay)
 		updates, err = c.getUpdates(ctx, account, offset)
 	}
 	if err == nil && len(updates) == 0 {
-		channel.Sleep(ctx, minPollInterval-time.Since(startedAt))
+		clock.Sleep(ctx, minPollInterval-time.Since(startedAt))
 	}
 	return updates, err
 }

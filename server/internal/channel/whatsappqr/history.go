@@ -12,6 +12,7 @@ import (
 	"go.mau.fi/whatsmeow/types/events"
 
 	"karwan/internal/channel"
+	"karwan/internal/clock"
 )
 
 const (
@@ -99,7 +100,7 @@ func (s *session) importConversation(ctx context.Context, converted []channel.Ev
 func (s *session) ingestWithRetry(ctx context.Context, ingest ingestFunc, converted []channel.Event) error {
 	err := s.ingestWhenAccepted(ctx, ingest, converted)
 	for attemptCount := 1; err != nil && attemptCount < maxHistoryAttemptCount; attemptCount++ {
-		channel.Sleep(ctx, historyRetryDelay)
+		clock.Sleep(ctx, historyRetryDelay)
 		err = s.ingestWhenAccepted(ctx, ingest, converted)
 	}
 	return err

@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 
 	"karwan/internal/channel"
+	"karwan/internal/clock"
 	"karwan/internal/model"
 )
 
@@ -62,7 +63,7 @@ func (c *Connector) waitForResult(ctx context.Context, commandID uuid.UUID) (res
 	claimDeadline := time.Now().Add(claimTimeout)
 	var row whatsappCommand
 	for len(row.Result) == 0 {
-		channel.Sleep(ctx, pollInterval)
+		clock.Sleep(ctx, pollInterval)
 		if err := c.DB.WithContext(ctx).Select("is_claimed", "result").Take(&row, "id = ?", commandID).Error; err != nil {
 			return result, err
 		}

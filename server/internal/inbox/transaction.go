@@ -1,0 +1,97 @@
+package inbox
+
+import (
+	"context"
+	"errors"
+	"reflect"
+	"slices"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"karwan/api"
+	"karwan/internal/database"
+	"karwan/internal/jobs"
+	"karwan/internal/model"
+)
+
+// transaction holds the Changes of one organization that are committed together.
+type transaction struct {
+	service *Service
+	tx      *gorm.DB
+	changes []*Change
+
+	tasks       []*messageTask
+	taskJobs    []jobs.Type
+	events      []api.RealtimeEvent
+	afterCommit []func(context.Context)
+}
+
+func (s *Service) runTransaction(ctx context.Context, organizationID uuid.UUID, apply func(*transaction) error) error {
+	t := &transaction{service: s}
+	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		t.tx = tx
+		if err := apply(t); err != nil {
+			return err
+		}
+		return t.writeChanges()
+	})
+	if err != nil {
+		return err
+	}
+	s.Events.Publish(ctx, organizationID, t.events...)
+	for _, jobType := range t.taskJobs {
+		s.Jobs.EnqueueOnce(ctx, jobType, organizationID)
+	}
+	for _, action := range t.afterCommit {
+		action(ctx)
+	}
+	return nil
+}
+
+// startChange starts the Change of a conversation whose row lock the transaction holds.
+func (t *transaction) startChange(locked *model.Conversation) *Change {
+	change := &Change{Tx: t.tx, Conversation: locked, Now: t.service.Clock.Now(), service: t.service, transaction: t, original: *locked}
+	t.changes = append(t.changes, change)
+	return change
+}
+
+func (t *transaction) hasChange(conversationID uuid.UUID) bool {
+	return slices.ContainsFunc(t.changes, func(change *Change) bool { return change.Conversation.ID == conversationID })
+}
+
+// writeChanges writes the changed conversations and the new tasks in one statement.
+func (t *transaction) writeChanges() error {
+	var writes []clause.Expr
+	var errs []error
+	if changed := t.publishChangedConversations(); len(changed) > 0 {
+		update, err := database.BuildUpdate(t.tx, changed)
+		// The planner assumes 100 rows of JSON, for which it would scan a table of a few thousand conversations.
+		ids := api.ToArray(changed, func(conversation *model.Conversation) uuid.UUID { return conversation.ID })
+		writes, errs = append(writes, gorm.Expr("? AND conversations.id = ANY (?)", update, database.NewArray(ids))), append(errs, err)
+	}
+	if len(t.tasks) > 0 {
+		insert, err := database.BuildInsert(t.tx, t.tasks)
+		writes, errs = append(writes, gorm.Expr("? ON CONFLICT DO NOTHING", insert)), append(errs, err)
+	}
+	if err := errors.Join(errs...); err != nil {
+		return err
+	}
+	return database.ExecTogether(t.tx, writes)
+}
+
+// publishChangedConversations gives each conversation that differs from its original a new version, and returns them.
+func (t *transaction) publishChangedConversations() []*model.Conversation {
+	var changed []*model.Conversation
+	for _, change := range t.changes {
+		conversation := change.Conversation
+		if reflect.DeepEqual(&change.original, conversation) {
+			continue
+		}
+		conversation.UpdatedAt = database.GetNextUpdateTime(change.Now, conversation.UpdatedAt)
+		change.Publish(api.RealtimeEvent{Type: api.RealtimeEventTypeConversationUpdated, Conversation: new(PresentConversation(*conversation))})
+		changed = append(changed, conversation)
+	}
+	return changed
+}
