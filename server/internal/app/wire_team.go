@@ -22,9 +22,10 @@ func (a *App) wireTeam() error {
 	followUps := followup.NewService(a.Resources, a.Inbox, a.Notifications)
 
 	a.Inbox.Observers = append(a.Inbox.Observers, a.Notifications.NotifyMessages, followUps.SendAwayMessages)
+	a.Inbox.DraftObservers = append(a.Inbox.DraftObservers, a.Notifications.NotifyDrafts)
 	a.Inbox.Interceptors = append(a.Inbox.Interceptors, a.Notifications.InterceptStartLink)
 	a.Inbox.AssignmentHooks = append(a.Inbox.AssignmentHooks, a.Notifications.NotifyAssignment)
-	a.Assistant.DraftHooks = append(a.Assistant.DraftHooks, a.Notifications.NotifyDraft, followup.SendAwayMessageForDraft)
+	a.Assistant.DraftHooks = append(a.Assistant.DraftHooks, followup.SendAwayMessageForDraft)
 	a.Registry.ErrorHooks = append(a.Registry.ErrorHooks, a.Notifications.NotifyChannelError)
 	return nil
 }

@@ -52,7 +52,8 @@ func (s *Service) DiscardDraft(ctx context.Context, actor model.Actor, draftID u
 		if err := s.knowledge.RecordFeedback(change, draft.EntryID, draft.Question, false); err != nil {
 			return err
 		}
-		return change.LogAIEvent(model.AIEvent{Kind: api.AIEventKindDiscarded, Confidence: &draft.Confidence, Text: draft.Text, UserID: &actor.UserID})
+		change.LogAIEvent(model.AIEvent{Kind: api.AIEventKindDiscarded, Confidence: &draft.Confidence, Text: draft.Text, UserID: &actor.UserID})
+		return nil
 	})
 }
 
@@ -96,9 +97,10 @@ func (s *Service) sendDraft(ctx context.Context, actor model.Actor, draftID uuid
 		if presented, err = change.PresentMessage(message); err != nil {
 			return err
 		}
-		return change.LogAIEvent(model.AIEvent{
+		change.LogAIEvent(model.AIEvent{
 			Kind: api.AIEventKindApproved, Confidence: &draft.Confidence, Text: message.Text, UserID: &actor.UserID, MessageID: &message.ID,
 		})
+		return nil
 	})
 	return presented, err
 }

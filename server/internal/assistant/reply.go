@@ -7,6 +7,7 @@ import (
 	"unicode/utf8"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"karwan/api"
 	"karwan/internal/knowledge"
@@ -101,17 +102,27 @@ func (s *Service) MatchQuestion(ctx context.Context, actor model.Actor, text str
 	}, err
 }
 
-// composeReply only logs a failure of the model, so that the customer's question reaches a person as a draft.
 func (s *Service) composeReply(ctx context.Context, question Question) (Reply, error) {
-	var organization model.Organization
-	if err := s.DB.WithContext(ctx).Select("ai_threshold").Take(&organization, "id = ?", question.OrganizationID).Error; err != nil {
+	threshold, err := loadThreshold(s.DB.WithContext(ctx), question.OrganizationID)
+	if err != nil {
 		return Reply{}, err
 	}
-	reply, err := ComposeReply(ctx, s.replyModel, question, organization.AIThreshold)
+	return s.composeOrFallBack(ctx, question, threshold), ctx.Err()
+}
+
+// composeOrFallBack only logs a failure of the model, so that the customer's question reaches a person as a draft.
+func (s *Service) composeOrFallBack(ctx context.Context, question Question, threshold int) Reply {
+	reply, err := ComposeReply(ctx, s.replyModel, question, threshold)
 	if err != nil && ctx.Err() == nil {
 		s.Logger.Error("reply model failed", "organizationId", question.OrganizationID, "error", err)
 	}
-	return reply, ctx.Err()
+	return reply
+}
+
+func loadThreshold(db *gorm.DB, organizationID uuid.UUID) (int, error) {
+	var organization model.Organization
+	err := db.Select("ai_threshold").Take(&organization, "id = ?", organizationID).Error
+	return organization.AIThreshold, err
 }
 
 func buildDraft(question Question, reply Reply) model.Draft {

@@ -2,45 +2,58 @@ package assistant
 
 import (
 	"context"
+	"slices"
+
+	"github.com/google/uuid"
 
 	"karwan/api"
-	"karwan/internal/apperror"
 	"karwan/internal/inbox"
 	"karwan/internal/model"
 )
 
-// routeReply is the inbox.Replier. The model runs outside the conversation's lock.
-func (s *Service) routeReply(ctx context.Context, claimed model.Conversation) error {
-	question, err := loadQuestion(s.DB.WithContext(ctx), claimed)
+// routedReply is the reply to a conversation as it was when it was claimed.
+type routedReply struct {
+	claimed  model.Conversation
+	question Question
+	reply    Reply
+}
+
+// routeReplies is the inbox.Replier. The model runs outside the conversations' locks.
+func (s *Service) routeReplies(ctx context.Context, claimed []model.Conversation) error {
+	db, organizationID := s.DB.WithContext(ctx), claimed[0].OrganizationID
+	threshold, err := loadThreshold(db, organizationID)
 	if err != nil {
 		return err
 	}
-	reply, err := s.composeReply(ctx, question)
-	if err != nil {
-		return err
-	}
-	_, err = s.inbox.ChangeConversation(ctx, claimed.OrganizationID, claimed.ID, func(change *inbox.Change) error {
-		if !isClaimCurrent(claimed, *change.Conversation) {
-			return nil
-		}
-		change.Conversation.ReplyDueAt = nil
-		if isActive, err := isAIActive(change); err != nil || !isActive {
+	repliesByID := map[uuid.UUID]routedReply{}
+	for _, conversation := range claimed {
+		question, err := loadQuestion(db, conversation)
+		if err != nil {
 			return err
 		}
-		return s.storeReply(change, question, reply)
+		repliesByID[conversation.ID] = routedReply{claimed: conversation, question: question, reply: s.composeOrFallBack(ctx, question, threshold)}
+	}
+	var autoSendChannelIDs []uuid.UUID
+	if err := db.Table("channels").Where("organization_id = ? AND auto_send", organizationID).Pluck("id", &autoSendChannelIDs).Error; err != nil {
+		return err
+	}
+	conversationIDs := api.ToArray(claimed, func(conversation model.Conversation) uuid.UUID { return conversation.ID })
+	return s.inbox.ChangeConversations(ctx, organizationID, conversationIDs, func(change *inbox.Change) error {
+		current, routed := change.Conversation, repliesByID[change.Conversation.ID]
+		if !isClaimCurrent(routed.claimed, *current) {
+			return nil
+		}
+		current.ReplyDueAt = nil
+		if current.Mode != api.ConversationModeAI || !slices.Contains(autoSendChannelIDs, current.ChannelID) {
+			return nil
+		}
+		return s.storeReply(change, routed.question, routed.reply)
 	})
-	return apperror.IgnoreNotFound(err)
 }
 
 // isClaimCurrent is false once the customer has written again, or a person has replied or taken over.
 func isClaimCurrent(claimed, current model.Conversation) bool {
 	return api.ToValue(current.ReplyDueAt).Equal(*claimed.ReplyDueAt) && api.ToValue(current.LastInboundID) == api.ToValue(claimed.LastInboundID)
-}
-
-func isAIActive(change *inbox.Change) (bool, error) {
-	var source model.Channel
-	err := change.Tx.Select("auto_send").Take(&source, "id = ?", change.Conversation.ChannelID).Error
-	return source.AutoSend && change.Conversation.Mode == api.ConversationModeAI, err
 }
 
 func (s *Service) storeReply(change *inbox.Change, question Question, reply Reply) (err error) {
@@ -59,6 +72,7 @@ func (s *Service) storeReply(change *inbox.Change, question Question, reply Repl
 	if err := openDraft(change, &draft); err != nil {
 		return err
 	}
+	change.ScheduleDraftObservers(draft)
 	for _, hook := range s.DraftHooks {
 		if err := hook(change, draft); err != nil {
 			return err
@@ -78,14 +92,16 @@ func sendAutomatically(change *inbox.Change, draft model.Draft) error {
 	if err != nil {
 		return err
 	}
-	return change.LogAIEvent(model.AIEvent{Kind: api.AIEventKindAutoSent, Confidence: &draft.Confidence, Text: draft.Text, MessageID: &message.ID})
+	change.LogAIEvent(model.AIEvent{Kind: api.AIEventKindAutoSent, Confidence: &draft.Confidence, Text: draft.Text, MessageID: &message.ID})
+	return nil
 }
 
 func openDraft(change *inbox.Change, draft *model.Draft) error {
 	if err := change.OpenDraft(draft); err != nil {
 		return err
 	}
-	return change.LogAIEvent(model.AIEvent{Kind: api.AIEventKindDrafted, Confidence: &draft.Confidence, Text: draft.Text})
+	change.LogAIEvent(model.AIEvent{Kind: api.AIEventKindDrafted, Confidence: &draft.Confidence, Text: draft.Text})
+	return nil
 }
 
 func queueAnswer(change *inbox.Change, draft model.Draft, origin api.MessageOrigin) (*model.Message, error) {

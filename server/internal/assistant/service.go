@@ -23,6 +23,6 @@ type Service struct {
 // NewService returns the service and makes it the inbox's Replier.
 func NewService(resources infra.Resources, inboxService *inbox.Service, knowledgeService *knowledge.Service, replyModel ReplyModel) *Service {
 	service := &Service{Resources: resources, inbox: inboxService, knowledge: knowledgeService, replyModel: replyModel}
-	inboxService.Replier = service.routeReply
+	inboxService.Replier = service.routeReplies
 	return service
 }

@@ -67,7 +67,7 @@ func listDeliveries(db *gorm.DB, messages []inbox.CustomerMessage) ([]delivery, 
 	err := db.Raw(`
 		SELECT campaign_recipients.*, channel_id FROM campaign_recipients JOIN campaigns ON campaigns.id = campaign_id
 		WHERE organization_id = ? AND contact_id = ANY (?) AND status IN ('queued', 'sent')
-		ORDER BY queued_at DESC, campaign_recipients.id DESC`, messages[0].Message.OrganizationID, database.NewArray(contactIDs)).Scan(&deliveries).Error
+		ORDER BY queued_at DESC, campaign_recipients.id DESC`, messages[0].Message.OrganizationID, database.BuildUUIDArray(contactIDs)).Scan(&deliveries).Error
 	return deliveries, err
 }
 

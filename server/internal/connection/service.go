@@ -5,6 +5,7 @@ import (
 	"context"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/singleflight"
 	"gorm.io/gorm"
 
 	"karwan/api"
@@ -19,8 +20,9 @@ import (
 // Service manages an organization's channels.
 type Service struct {
 	infra.Resources
-	channels *channel.Registry
-	inbox    *inbox.Service
+	channels       *channel.Registry
+	inbox          *inbox.Service
+	webhookLookups singleflight.Group
 }
 
 // NewService returns the service and registers its periodic job.

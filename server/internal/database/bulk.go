@@ -1,38 +1,40 @@
 package database
 
 import (
+	"database/sql/driver"
 	"encoding/json"
 	"fmt"
 	"reflect"
+	"slices"
 	"strings"
+	"sync"
+
+	"karwan/api"
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 	"gorm.io/gorm/schema"
 )
 
-// encodedRows holds rows as one JSON parameter, so that any number of them shares one prepared statement.
-type encodedRows struct {
-	table   string
-	columns []string
-	json    string
-}
+var schemaCache sync.Map
 
 // BuildInsert returns a statement that inserts rows in order. ON CONFLICT and RETURNING may follow it.
-func BuildInsert[Row any](db *gorm.DB, rows []*Row) (clause.Expr, error) {
-	encoded, err := encodeRows(db, rows, func(field *schema.Field) bool { return field.Creatable && !field.AutoIncrement })
+// The rows are one JSON parameter, so any number of them shares one prepared statement.
+func BuildInsert[Row any](rows []*Row) clause.Expr {
+	table := getSchema[Row]()
+	fields := slices.DeleteFunc(slices.Clone(table.Fields), func(field *schema.Field) bool { return !field.Creatable || field.AutoIncrement })
 	statement := fmt.Sprintf("INSERT INTO %[1]s (%[2]s) SELECT %[2]s FROM jsonb_populate_recordset(NULL::%[1]s, ?)",
-		encoded.table, strings.Join(encoded.columns, ", "))
-	return gorm.Expr(statement, encoded.json), err
+		table.Table, joinColumns(fields, ", "))
+	return gorm.Expr(statement, jsonRows[Row]{rows: rows, fields: fields})
 }
 
-// BuildUpdate returns a statement that writes every updatable column of rows, by their id. AND may follow it.
-func BuildUpdate[Row any](db *gorm.DB, rows []*Row) (clause.Expr, error) {
-	encoded, err := encodeRows(db, rows, func(field *schema.Field) bool { return field.Updatable })
-	statement := fmt.Sprintf(
-		"UPDATE %[1]s SET (%[2]s) = (changed.%[3]s) FROM jsonb_populate_recordset(NULL::%[1]s, ?) AS changed WHERE %[1]s.id = changed.id",
-		encoded.table, strings.Join(encoded.columns, ", "), strings.Join(encoded.columns, ", changed."))
-	return gorm.Expr(statement, encoded.json), err
+// BuildUpdate returns a statement that writes every updatable column of rows, whose locks the caller
+// holds. It has the form of an upsert, which always finds its rows by the primary key: a join with the
+// parameter could be planned as a scan of the table.
+func BuildUpdate[Row any](rows []*Row) clause.Expr {
+	fields := slices.DeleteFunc(slices.Clone(getSchema[Row]().Fields), func(field *schema.Field) bool { return !field.Updatable })
+	statement := fmt.Sprintf("? ON CONFLICT (id) DO UPDATE SET (%s) = (excluded.%s)", joinColumns(fields, ", "), joinColumns(fields, ", excluded."))
+	return gorm.Expr(statement, BuildInsert(rows))
 }
 
 // ExecTogether runs writes in one round trip. None of them sees what another writes.
@@ -47,30 +49,36 @@ func ExecTogether(db *gorm.DB, writes []clause.Expr) error {
 	return db.Exec("WITH "+strings.Join(definitions, ", ")+" SELECT", arguments...).Error
 }
 
-func encodeRows[Row any](db *gorm.DB, rows []*Row, isWritten func(*schema.Field) bool) (encodedRows, error) {
-	parsed := gorm.Statement{DB: db}
-	if err := parsed.Parse(new(Row)); err != nil {
-		return encodedRows{}, err
+// getSchema panics when Row is not a GORM model.
+func getSchema[Row any]() *schema.Schema {
+	table, err := schema.Parse((*Row)(nil), &schemaCache, schema.NamingStrategy{})
+	if err != nil {
+		panic(err)
 	}
-	encoded := encodedRows{table: parsed.Table}
-	objects := make([]map[string]any, len(rows))
-	for index := range objects {
-		objects[index] = make(map[string]any, len(parsed.Schema.Fields))
-	}
-	for _, field := range parsed.Schema.Fields {
-		if isWritten(field) {
-			encoded.columns = append(encoded.columns, field.DBName)
-		} else if !field.PrimaryKey {
-			continue
-		}
-		for index, row := range rows {
+	return table
+}
+
+func joinColumns(fields []*schema.Field, separator string) string {
+	return strings.Join(api.ToArray(fields, func(field *schema.Field) string { return field.DBName }), separator)
+}
+
+// jsonRows is a parameter with an object for each row, keyed by column name.
+type jsonRows[Row any] struct {
+	rows   []*Row
+	fields []*schema.Field
+}
+
+// Value implements driver.Valuer.
+func (j jsonRows[Row]) Value() (driver.Value, error) {
+	objects := make([]map[string]any, len(j.rows))
+	for index, row := range j.rows {
+		objects[index] = make(map[string]any, len(j.fields))
+		for _, field := range j.fields {
 			// PostgreSQL reads a missing key as NULL.
-			if value := field.ReflectValueOf(db.Statement.Context, reflect.ValueOf(row)); value.Kind() != reflect.Pointer || !value.IsNil() {
+			if value := reflect.ValueOf(row).Elem().FieldByIndex(field.StructField.Index); value.Kind() != reflect.Pointer || !value.IsNil() {
 				objects[index][field.DBName] = value.Addr().Interface()
 			}
 		}
 	}
-	content, err := json.Marshal(objects)
-	encoded.json = string(content)
-	return encoded, err
+	return json.Marshal(objects)
 }

@@ -2,6 +2,7 @@
 package database
 
 import (
+	"context"
 	"errors"
 	"fmt"
 
@@ -13,6 +14,11 @@ import (
 
 	"karwan/internal/clock"
 )
+
+func init() {
+	// Scan formats each statement with its values for the logger, even one that discards it.
+	logger.RecorderParamsFilter = func(context.Context, string, ...any) (string, []any) { return "", nil }
+}
 
 // Open connects to databaseURL with a pool of poolSize connections.
 func Open(databaseURL string, poolSize int, clock clock.Clock) (*gorm.DB, error) {

@@ -6,7 +6,6 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgconn"
-	"github.com/jackc/pgx/v5/pgtype"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -17,6 +16,9 @@ const uniqueViolationCode = "23505"
 
 // UpdateLock locks the selected rows. FOR UPDATE would deadlock with concurrent inserts of rows that reference them.
 var UpdateLock = clause.Locking{Strength: "NO KEY UPDATE"}
+
+// UpdateLockOrSkip is UpdateLock, but leaves out the rows that it would have to wait for.
+var UpdateLockOrSkip = clause.Locking{Strength: UpdateLock.Strength, Options: clause.LockingOptionsSkipLocked}
 
 var likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
 
@@ -53,10 +55,4 @@ func IsUniqueViolation(err error) bool {
 // BuildSubstringPattern returns a LIKE pattern that matches text literally, anywhere in a value.
 func BuildSubstringPattern(text string) string {
 	return "%" + likeEscaper.Replace(text) + "%"
-}
-
-// NewArray returns the one parameter of `= ANY (?)`. Use it for a list of varying length on a hot path,
-// where `IN ?` would prepare another statement for each length.
-func NewArray[Element any](elements []Element) pgtype.Array[Element] {
-	return pgtype.Array[Element]{Elements: elements, Dims: []pgtype.ArrayDimension{{Length: int32(len(elements)), LowerBound: 1}}, Valid: true}
 }

@@ -59,7 +59,7 @@ func (s *Service) deliverNextPart(ctx context.Context, queued *model.Message) (i
 	}
 	defer slots.Release(1)
 	var claimed *claim
-	_, err = s.ChangeConversation(ctx, queued.OrganizationID, queued.ConversationID, func(change *Change) error {
+	err = s.changeInBatch(ctx, queued.OrganizationID, queued.ConversationID, func(change *Change) error {
 		claimed, err = change.claimNextMessage()
 		return err
 	})
@@ -123,7 +123,7 @@ func (s *Service) deliverPart(ctx context.Context, claimed *claim) error {
 // recordOutcome outlasts a restart of PostgreSQL, so that a known outcome does not become an unknown one.
 func (s *Service) recordOutcome(ctx context.Context, claimed *claim, record func(*Change, *model.Message) error) error {
 	for attemptCount := 1; ; attemptCount++ {
-		err := apperror.IgnoreNotFound(s.changeMessage(ctx, &claimed.message, record))
+		err := apperror.IgnoreNotFound(s.changeInBatch(ctx, claimed.conversation.OrganizationID, claimed.conversation.ID, applyToMessage(claimed.message.ID, record)))
 		if err == nil || attemptCount == maxRecordAttempts {
 			return err
 		}

@@ -38,11 +38,11 @@ func (c *Change) CloseDraft(state api.DraftState, decidedBy *uuid.UUID) (*model.
 	return &draft, nil
 }
 
-// LogAIEvent adds event to the conversation's AI activity. It sets the event's IDs and time.
-func (c *Change) LogAIEvent(event model.AIEvent) error {
+// LogAIEvent adds event to the conversation's AI activity when the Change commits. It sets the event's IDs and time.
+func (c *Change) LogAIEvent(event model.AIEvent) {
 	event.ID, event.OrganizationID, event.ConversationID = model.NewID(), c.Conversation.OrganizationID, c.Conversation.ID
 	event.At = c.Now
-	return c.Tx.Create(&event).Error
+	c.transaction.aiEvents = append(c.transaction.aiEvents, &event)
 }
 
 // stopAI switches to human mode and cancels the due reply and the pending draft.

@@ -91,10 +91,12 @@ func (t *transaction) lockKnownChats(batch []*ingestion) (map[string]*knownChat,
 	}
 	var chats []*knownChat
 	err := t.tx.Raw(`
-		SELECT `+ConversationColumns+`, external_id, profile_name
-		FROM identities JOIN conversations ON conversations.id = identities.conversation_id
-		WHERE identities.channel_id = ? AND external_id = ANY (?)
-		FOR NO KEY UPDATE OF conversations SKIP LOCKED`, batch[0].source.ID, database.NewArray(externalIDs)).Scan(&chats).Error
+		SELECT chats.* FROM unnest(?) AS requested_id, LATERAL (
+			SELECT `+ConversationColumns+`, external_id, profile_name
+			FROM identities JOIN conversations ON conversations.id = identities.conversation_id
+			WHERE identities.channel_id = ? AND external_id = requested_id
+			FOR NO KEY UPDATE OF conversations SKIP LOCKED
+		) AS chats`, database.BuildTextArray(externalIDs), batch[0].source.ID).Scan(&chats).Error
 	return api.ToMap(chats, func(chat *knownChat) string { return chat.ExternalID }), err
 }
 

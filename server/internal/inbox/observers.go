@@ -1,8 +1,10 @@
 package inbox
 
 import (
+	"cmp"
 	"context"
 	"errors"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -32,6 +34,11 @@ func (c *Change) scheduleObservers(messageID uuid.UUID) {
 	if len(c.service.SlowObservers) > 0 {
 		c.addTask(slowObserveJob, messageID)
 	}
+}
+
+// ScheduleDraftObservers passes the message that the pending draft answers to the DraftObservers.
+func (c *Change) ScheduleDraftObservers(draft model.Draft) {
+	c.addTask(draftObserveJob, draft.InReplyToID)
 }
 
 // observeMessages passes the organization's new customer messages to the observers.
@@ -81,13 +88,14 @@ func (o observation) observeBatch(ctx context.Context, tasks []messageTask) erro
 
 func (s *Service) loadCustomerMessages(ctx context.Context, messageIDs []uuid.UUID) ([]CustomerMessage, error) {
 	db := s.DB.WithContext(ctx)
-	var messages []model.Message
-	if err := db.Where("id = ANY (?)", database.NewArray(messageIDs)).Order("sequence").Find(&messages).Error; err != nil {
+	messages, err := database.FindByIDs[model.Message](db.Table("messages"), messageIDs)
+	if err != nil {
 		return nil, err
 	}
-	var conversations []model.Conversation
-	conversationIDs := api.ToArray(messages, func(message model.Message) uuid.UUID { return message.ConversationID })
-	if err := SelectConversations(db).Where("id = ANY (?)", database.NewArray(conversationIDs)).Find(&conversations).Error; err != nil {
+	slices.SortFunc(messages, func(first, second model.Message) int { return cmp.Compare(first.Sequence, second.Sequence) })
+	conversations, err := database.FindByIDs[model.Conversation](SelectConversations(db),
+		api.ToArray(messages, func(message model.Message) uuid.UUID { return message.ConversationID }))
+	if err != nil {
 		return nil, err
 	}
 	conversationsByID := api.ToMap(conversations, func(conversation model.Conversation) uuid.UUID { return conversation.ID })

@@ -34,6 +34,7 @@ func (s *Service) enqueuePendingWork(ctx context.Context) error {
 		enqueueEach(replyJob, "SELECT DISTINCT organization_id FROM conversations WHERE reply_due_at <= ?", now),
 		enqueueEach(observeJob, selectTaskOrganizations, observeJob.Name, now),
 		enqueueEach(slowObserveJob, selectTaskOrganizations, slowObserveJob.Name, now),
+		enqueueEach(draftObserveJob, selectTaskOrganizations, draftObserveJob.Name, now),
 		enqueueEach(downloadJob, selectTaskOrganizations, downloadJob.Name, now),
 	)
 }

@@ -5,8 +5,10 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm/clause"
 
 	"karwan/api"
+	"karwan/internal/database"
 	"karwan/internal/model"
 )
 
@@ -30,31 +32,37 @@ func (c *Change) routeToAI(source model.Channel) error {
 // runDueReplies passes the organization's conversations to the Replier until none is due.
 func (s *Service) runDueReplies(ctx context.Context, organizationID uuid.UUID) error {
 	for {
-		claimed, err := s.claimReply(ctx, organizationID)
-		if claimed == nil || err != nil {
+		claimed, err := s.claimReplies(ctx, organizationID)
+		if len(claimed) == 0 || err != nil {
 			return err
 		}
-		s.Jobs.EnqueueOnce(ctx, replyJob, organizationID) // The next conversation must not wait for a slow model.
-		if err := s.Replier(ctx, *claimed); err != nil {
+		if len(claimed) == s.ReplyBatchSize {
+			s.Jobs.EnqueueOnce(ctx, replyJob, organizationID) // The next conversations must not wait for these.
+		}
+		if err := s.Replier(ctx, claimed); err != nil {
 			return err
 		}
 	}
 }
 
-// claimReply moves the oldest ReplyDueAt that has passed into the future, or returns nil. Clients
-// never see the column, so no Change is needed.
-func (s *Service) claimReply(ctx context.Context, organizationID uuid.UUID) (*model.Conversation, error) {
-	now := s.Clock.Now()
-	var claimed model.Conversation
-	result := s.DB.WithContext(ctx).Raw(`
-		UPDATE conversations SET reply_due_at = ? WHERE id = (
-			SELECT id FROM conversations WHERE organization_id = ? AND reply_due_at <= ?
-			ORDER BY reply_due_at LIMIT 1 FOR NO KEY UPDATE
-		) RETURNING *`, now.Add(replyLease), organizationID, now).Scan(&claimed)
-	if result.Error != nil || result.RowsAffected == 0 {
-		return nil, result.Error
+// claimReplies moves the oldest values of ReplyDueAt that have passed into the future. Clients never
+// see the column, so no Change is needed.
+func (s *Service) claimReplies(ctx context.Context, organizationID uuid.UUID) ([]model.Conversation, error) {
+	// Waiting for one lock while holding others could deadlock, so a locked conversation is claimed by itself.
+	claimed, err := s.claimDueConversations(ctx, organizationID, s.ReplyBatchSize, database.UpdateLockOrSkip)
+	if len(claimed) > 0 || err != nil {
+		return claimed, err
 	}
-	return &claimed, nil
+	return s.claimDueConversations(ctx, organizationID, 1, database.UpdateLock)
+}
+
+func (s *Service) claimDueConversations(ctx context.Context, organizationID uuid.UUID, limit int, lock clause.Locking) ([]model.Conversation, error) {
+	db, now := s.DB.WithContext(ctx), s.Clock.Now()
+	due := db.Table("conversations").Select("id").Clauses(lock).
+		Where("organization_id = ? AND reply_due_at <= ?", organizationID, now).Order("reply_due_at").Limit(limit)
+	var claimed []model.Conversation
+	err := db.Raw("UPDATE conversations SET reply_due_at = ? WHERE id = ANY (ARRAY(?)) RETURNING *", now.Add(replyLease), due).Scan(&claimed).Error
+	return claimed, err
 }
 
 // isOvertaken reports whether a person took over, or the customer wrote again, while an automatic reply was queued.

@@ -20,11 +20,12 @@ import (
 )
 
 var (
-	replyJob       = jobs.Type{Name: "inbox:reply", Priority: jobs.PriorityLive}
-	deliveryJob    = jobs.Type{Name: "inbox:deliver", Priority: jobs.PriorityDelivery}
-	observeJob     = jobs.Type{Name: "inbox:observe", Priority: jobs.PriorityLive}
-	slowObserveJob = jobs.Type{Name: "inbox:observe_slow", Priority: jobs.PriorityLive}
-	downloadJob    = jobs.Type{Name: "inbox:download", Priority: jobs.PriorityLive}
+	replyJob        = jobs.Type{Name: "inbox:reply", Priority: jobs.PriorityLive}
+	deliveryJob     = jobs.Type{Name: "inbox:deliver", Priority: jobs.PriorityDelivery}
+	observeJob      = jobs.Type{Name: "inbox:observe", Priority: jobs.PriorityLive}
+	slowObserveJob  = jobs.Type{Name: "inbox:observe_slow", Priority: jobs.PriorityLive}
+	draftObserveJob = jobs.Type{Name: "inbox:observe_draft", Priority: jobs.PriorityLive}
+	downloadJob     = jobs.Type{Name: "inbox:download", Priority: jobs.PriorityLive}
 )
 
 const recoveryInterval = 5 * time.Second
@@ -34,6 +35,7 @@ const (
 	maxConcurrentIngests = 12
 	maxIngestBatches     = 2
 	maxBatchedMessages   = 128
+	maxChangeBatches     = 2
 	maxReplyWorkers      = 6
 	maxObserveWorkers    = 3
 	maxDownloadWorkers   = 4
@@ -60,16 +62,21 @@ type AssignmentHook func(change *Change, actor model.Actor) error
 // the message starts no wait and the AI does not answer it.
 type ResponseExemption func(change *Change, message model.Message) (isExempt bool, err error)
 
-// Replier sends or drafts the AI's reply, and clears ReplyDueAt unless that has changed since claimed was read.
-type Replier func(ctx context.Context, claimed model.Conversation) error
+// Replier sends or drafts the AI's reply in each of an organization's conversations, and clears its
+// ReplyDueAt unless that has changed since it was claimed.
+type Replier func(ctx context.Context, claimed []model.Conversation) error
 
 // Service is the inbox. Other packages add their hooks during wiring, before the server starts.
 type Service struct {
 	infra.Resources
-	Replier   Replier
-	Observers []Observer
+	Replier Replier
+	// ReplyBatchSize is the most conversations that one call of Replier gets.
+	ReplyBatchSize int
+	Observers      []Observer
 	// SlowObservers have tasks of their own, so that they cannot delay the Observers.
-	SlowObservers      []Observer
+	SlowObservers []Observer
+	// DraftObservers see the messages for which the AI has drafted a reply by itself.
+	DraftObservers     []Observer
 	Interceptors       []Interceptor
 	ResponseExemptions []ResponseExemption
 	AssignmentHooks    []AssignmentHook
@@ -81,6 +88,7 @@ type Service struct {
 	ingestSlots   ratelimit.Semaphores
 	sendSlots     ratelimit.Semaphores
 	ingestBatches batch.Runner[*ingestion]
+	changeBatches batch.Runner[*batchedChange]
 }
 
 // NewService returns the inbox and registers its jobs.
@@ -90,10 +98,12 @@ func NewService(resources infra.Resources, channels *channel.Registry, media *me
 		ingestSlots: ratelimit.Semaphores{Size: maxConcurrentIngests}, sendSlots: ratelimit.Semaphores{Size: maxConcurrentSends},
 	}
 	service.ingestBatches = batch.Runner[*ingestion]{MaxWorkers: maxIngestBatches, MaxItems: maxBatchedMessages, Run: service.commitKnownChatMessages}
+	service.changeBatches = batch.Runner[*batchedChange]{MaxWorkers: maxChangeBatches, MaxItems: maxConcurrentSends, Run: service.commitChanges}
 	resources.Jobs.Handle(deliveryJob, service.deliverMessages)
 	resources.Jobs.Handle(replyJob, limitWorkers(maxReplyWorkers, service.runDueReplies))
 	resources.Jobs.Handle(observeJob, limitWorkers(maxObserveWorkers, observation{service, observeJob, &service.Observers}.observeMessages))
 	resources.Jobs.Handle(slowObserveJob, limitWorkers(maxObserveWorkers, observation{service, slowObserveJob, &service.SlowObservers}.observeMessages))
+	resources.Jobs.Handle(draftObserveJob, limitWorkers(maxObserveWorkers, observation{service, draftObserveJob, &service.DraftObservers}.observeMessages))
 	resources.Jobs.Handle(downloadJob, limitWorkers(maxDownloadWorkers, service.downloadAttachments))
 	resources.Jobs.HandlePeriodic("inbox:recover", recoveryInterval, service.enqueuePendingWork)
 	resources.Jobs.HandlePeriodic("inbox:apply_early_revisions", recoveryInterval, service.applyEarlyRevisions)

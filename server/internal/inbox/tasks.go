@@ -54,7 +54,7 @@ func (s *Service) claimTasks(ctx context.Context, jobType jobs.Type, organizatio
 
 func (s *Service) deleteTasks(ctx context.Context, jobType jobs.Type, tasks ...messageTask) error {
 	return s.DB.WithContext(ctx).Exec("DELETE FROM message_tasks WHERE kind = ? AND message_id = ANY (?)",
-		jobType.Name, database.NewArray(listMessageIDs(tasks))).Error
+		jobType.Name, database.BuildUUIDArray(listMessageIDs(tasks))).Error
 }
 
 func listMessageIDs(tasks []messageTask) []uuid.UUID {

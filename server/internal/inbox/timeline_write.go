@@ -71,15 +71,12 @@ func insertMessages(tx *gorm.DB, messages ...*model.Message) error {
 	for _, message := range messages {
 		message.SearchText = buildSearchText(message)
 	}
-	insert, err := database.BuildInsert(tx, messages)
-	if err != nil {
-		return err
-	}
 	var inserted []struct {
 		ID       uuid.UUID
 		Sequence int64
 	}
-	err = tx.Raw("? ON CONFLICT (channel_id, external_id) WHERE external_id IS NOT NULL DO NOTHING RETURNING id, sequence", insert).Scan(&inserted).Error
+	err := tx.Raw("? ON CONFLICT (channel_id, external_id) WHERE external_id IS NOT NULL DO NOTHING RETURNING id, sequence",
+		database.BuildInsert(messages)).Scan(&inserted).Error
 	messagesByID := api.ToMap(messages, func(message *model.Message) uuid.UUID { return message.ID })
 	for _, row := range inserted {
 		messagesByID[row.ID].Sequence = row.Sequence

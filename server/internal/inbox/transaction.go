@@ -2,7 +2,6 @@ package inbox
 
 import (
 	"context"
-	"errors"
 	"reflect"
 	"slices"
 
@@ -24,6 +23,7 @@ type transaction struct {
 
 	tasks       []*messageTask
 	taskJobs    []jobs.Type
+	aiEvents    []*model.AIEvent
 	events      []api.RealtimeEvent
 	afterCommit []func(context.Context)
 }
@@ -61,22 +61,17 @@ func (t *transaction) hasChange(conversationID uuid.UUID) bool {
 	return slices.ContainsFunc(t.changes, func(change *Change) bool { return change.Conversation.ID == conversationID })
 }
 
-// writeChanges writes the changed conversations and the new tasks in one statement.
+// writeChanges writes the changed conversations, the new tasks and the AI events in one statement.
 func (t *transaction) writeChanges() error {
 	var writes []clause.Expr
-	var errs []error
 	if changed := t.publishChangedConversations(); len(changed) > 0 {
-		update, err := database.BuildUpdate(t.tx, changed)
-		// The planner assumes 100 rows of JSON, for which it would scan a table of a few thousand conversations.
-		ids := api.ToArray(changed, func(conversation *model.Conversation) uuid.UUID { return conversation.ID })
-		writes, errs = append(writes, gorm.Expr("? AND conversations.id = ANY (?)", update, database.NewArray(ids))), append(errs, err)
+		writes = append(writes, database.BuildUpdate(changed))
 	}
 	if len(t.tasks) > 0 {
-		insert, err := database.BuildInsert(t.tx, t.tasks)
-		writes, errs = append(writes, gorm.Expr("? ON CONFLICT DO NOTHING", insert)), append(errs, err)
+		writes = append(writes, gorm.Expr("? ON CONFLICT DO NOTHING", database.BuildInsert(t.tasks)))
 	}
-	if err := errors.Join(errs...); err != nil {
-		return err
+	if len(t.aiEvents) > 0 {
+		writes = append(writes, database.BuildInsert(t.aiEvents))
 	}
 	return database.ExecTogether(t.tx, writes)
 }

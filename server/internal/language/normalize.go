@@ -4,6 +4,7 @@ package language
 import (
 	"strings"
 	"unicode"
+	"unicode/utf8"
 
 	"github.com/rivo/uniseg"
 	"golang.org/x/text/unicode/norm"
@@ -77,7 +78,7 @@ func CollapseSpaces(text string) string {
 
 // TruncateText returns at most maxRunes runes of text, and never splits a grapheme cluster.
 func TruncateText(text string, maxRunes int) string {
-	if len(text) <= maxRunes {
+	if utf8.RuneCountInString(text) <= maxRunes {
 		return text
 	}
 	runeCount := 0

@@ -80,42 +80,39 @@ func (t team) selectRecipients(matches func(member) bool) []uuid.UUID {
 	return recipientIDs
 }
 
-// pushKey is equal for users who get the same notifications in the same language.
-type pushKey struct {
-	locale api.Locale
-	// mask has one byte per notification, which is 1 when the user is a recipient.
-	mask string
-}
-
-func buildPushKey(user member, notifications []notification) pushKey {
-	mask := make([]byte, len(notifications))
-	for index := range notifications {
-		if slices.Contains(notifications[index].RecipientIDs, user.ID) {
-			mask[index] = 1
-		}
-	}
-	return pushKey{locale: user.Locale, mask: string(mask)}
-}
-
-// pushNotifications sends one Push per pushKey, so that a large team costs no more than a small one.
-func (s *Service) pushNotifications(ctx context.Context, recipients team, notifications []notification) {
-	pushes := map[pushKey]Push{}
-	for _, user := range recipients.members {
-		key := buildPushKey(user, notifications)
-		pushes[key] = Push{
-			OrganizationID: recipients.organizationID,
-			UserIDs:        append(pushes[key].UserIDs, user.ID),
-			DeviceTokens:   append(pushes[key].DeviceTokens, user.DeviceTokens...),
-		}
-	}
-	for key, push := range pushes {
-		for index, row := range notifications {
-			if key.mask[index] == 1 {
-				push.Notifications = append(push.Notifications, row.toAPI(key.locale))
-			}
-		}
-		if len(push.Notifications) > 0 {
+// pushNotifications sends one Push per set of recipients and language, so that a large team costs no more than a small one.
+func (s *Service) pushNotifications(ctx context.Context, users team, notifications []notification) {
+	for _, group := range groupByRecipients(notifications) {
+		for locale, push := range users.addressPushes(group[0].RecipientIDs) {
+			push.Notifications = api.ToArray(group, func(row notification) api.Notification { return row.toAPI(locale) })
 			s.sender.SendPush(ctx, push)
 		}
 	}
+}
+
+func groupByRecipients(notifications []notification) [][]notification {
+	var groups [][]notification
+	for _, row := range notifications {
+		index := slices.IndexFunc(groups, func(group []notification) bool { return slices.Equal(group[0].RecipientIDs, row.RecipientIDs) })
+		if index < 0 {
+			index, groups = len(groups), append(groups, nil)
+		}
+		groups[index] = append(groups[index], row)
+	}
+	return groups
+}
+
+// addressPushes returns an empty Push for each language of the recipients.
+func (t team) addressPushes(recipientIDs []uuid.UUID) map[api.Locale]Push {
+	pushes := map[api.Locale]Push{}
+	for _, user := range t.members {
+		if slices.Contains(recipientIDs, user.ID) {
+			pushes[user.Locale] = Push{
+				OrganizationID: t.organizationID,
+				UserIDs:        append(pushes[user.Locale].UserIDs, user.ID),
+				DeviceTokens:   append(pushes[user.Locale].DeviceTokens, user.DeviceTokens...),
+			}
+		}
+	}
+	return pushes
 }

@@ -7,7 +7,6 @@ import (
 	"github.com/google/uuid"
 
 	"karwan/api"
-	"karwan/internal/database"
 	"karwan/internal/inbox"
 	"karwan/internal/model"
 )
@@ -22,32 +21,30 @@ func (s *Service) NotifyMessages(ctx context.Context, messages []inbox.CustomerM
 	})
 }
 
-// NotifyDraft tells the managers of a pending draft, except those who are told of its message.
-func (s *Service) NotifyDraft(change *inbox.Change, draft model.Draft) error {
+// NotifyDrafts is the inbox.Observer that tells the managers and the assignee of each pending draft,
+// except those who are told of its message.
+func (s *Service) NotifyDrafts(ctx context.Context, messages []inbox.CustomerMessage) error {
 	// Everybody is told of a message in an unassigned conversation.
-	if change.Conversation.AssigneeID == nil {
+	messages = slices.DeleteFunc(slices.Clone(messages), func(received inbox.CustomerMessage) bool {
+		conversation := received.Conversation
+		return conversation.AssigneeID == nil || conversation.PendingDraftID == nil || api.ToValue(conversation.LastInboundID) != received.Message.ID
+	})
+	if len(messages) == 0 {
 		return nil
 	}
-	message, err := database.GetByID[model.Message](change.Tx, "message", draft.OrganizationID, draft.InReplyToID)
+	// The messages' own task may not have run yet. Running it here settles who is told of them.
+	if err := s.NotifyMessages(ctx, messages); err != nil {
+		return err
+	}
+	notifiedIDsByMessageID, err := loadRecipientIDs(s.DB.WithContext(ctx),
+		api.ToArray(messages, func(received inbox.CustomerMessage) uuid.UUID { return received.Message.ID }))
 	if err != nil {
 		return err
 	}
-	// The observer may not have run yet. Storing its notification here settles who is told of the message.
-	err = s.notifyInChange(change, func(users team) notification {
-		return buildMessageNotification(users, *change.Conversation, *message)
-	})
-	if err != nil {
-		return err
-	}
-	var notifiedIDs []uuid.UUID
-	if err := change.Tx.Raw("SELECT unnest(recipient_ids) FROM notifications WHERE id = ?", message.ID).Scan(&notifiedIDs).Error; err != nil {
-		return err
-	}
-	return s.notifyInChange(change, func(users team) notification {
-		recipientIDs := users.selectRecipients(func(user member) bool {
-			return (user.isManager() || change.Conversation.IsAssignedTo(user.ID)) && !slices.Contains(notifiedIDs, user.ID)
+	return s.notifyTeam(ctx, messages[0].Message.OrganizationID, func(users team) []notification {
+		return api.ToArray(messages, func(received inbox.CustomerMessage) notification {
+			return buildDraftNotification(users, received, notifiedIDsByMessageID[received.Message.ID])
 		})
-		return buildNotification(api.NotificationKindDraft, *change.Conversation, recipientIDs).attachMessage(*message)
 	})
 }
 
@@ -136,6 +133,16 @@ func buildMessageNotification(users team, conversation model.Conversation, messa
 	})
 	built := buildNotification(api.NotificationKindMessage, conversation, recipientIDs).attachMessage(message)
 	built.ID = message.ID
+	return built
+}
+
+// buildDraftNotification gives the notification the draft's ID, so that it is stored and pushed once.
+func buildDraftNotification(users team, received inbox.CustomerMessage, notifiedIDs []uuid.UUID) notification {
+	recipientIDs := users.selectRecipients(func(user member) bool {
+		return (user.isManager() || received.Conversation.IsAssignedTo(user.ID)) && !slices.Contains(notifiedIDs, user.ID)
+	})
+	built := buildNotification(api.NotificationKindDraft, received.Conversation, recipientIDs).attachMessage(received.Message)
+	built.ID = *received.Conversation.PendingDraftID
 	return built
 }
 

@@ -66,6 +66,17 @@ func (s *Service) insertNotifications(db *gorm.DB, organizationID uuid.UUID, not
 	return slices.DeleteFunc(notifications, func(row notification) bool { return !slices.Contains(insertedIDs, row.ID) }), err
 }
 
+// loadRecipientIDs returns the recipients of each stored notification among notificationIDs.
+func loadRecipientIDs(db *gorm.DB, notificationIDs []uuid.UUID) (map[uuid.UUID][]uuid.UUID, error) {
+	rows, err := database.FindByIDs[struct{ ID, RecipientID uuid.UUID }](
+		db.Table("notifications").Select("id, unnest(recipient_ids) AS recipient_id"), notificationIDs)
+	recipientIDsByID := map[uuid.UUID][]uuid.UUID{}
+	for _, row := range rows {
+		recipientIDsByID[row.ID] = append(recipientIDsByID[row.ID], row.RecipientID)
+	}
+	return recipientIDsByID, err
+}
+
 // selectUnacknowledged starts a query for the notifications that have not reached the user's phone.
 func selectUnacknowledged(db *gorm.DB, organizationID, userID uuid.UUID) *gorm.DB {
 	return db.Table("notifications").

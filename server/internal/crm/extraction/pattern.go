@@ -76,7 +76,7 @@ func (m matcher) hasMatch(patterns []pattern) bool {
 // matchPattern matches elements at exactly the token index, with backtracking.
 func (m matcher) matchPattern(elements pattern, index int) *match {
 	if len(elements) == 0 {
-		return &match{end: index, values: map[string]string{}}
+		return &match{end: index}
 	}
 	found := m.matchElement(&elements[0], elements[1:], index)
 	if found == nil && elements[0].isOptional {
@@ -133,6 +133,9 @@ func (m matcher) matchSlot(slot slot, rest pattern, start int) *match {
 		}
 		for _, words := range m.listStems(slot, m.tokens[start:end]) {
 			if slot.validate(m.vocabulary, candidate{words: words, next: getToken(m.tokens, end), hasSuffix: len(slot.suffixes) > 0}) {
+				if found.values == nil {
+					found.values = map[string]string{}
+				}
 				found.values[slot.name] = m.formatValue(slot, words)
 				return found
 			}

@@ -1,0 +1,34 @@
+package database
+
+import (
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgtype"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+)
+
+// BuildUUIDArray returns ids as one parameter, for `= ANY (?)` or `unnest(?)`. Use it on a hot path,
+// where `IN ?` would prepare another statement for each length.
+func BuildUUIDArray(ids []uuid.UUID) clause.Expr {
+	return buildArray("uuid[]", ids)
+}
+
+// BuildTextArray is BuildUUIDArray for texts.
+func BuildTextArray(texts []string) clause.Expr {
+	return buildArray("text[]", texts)
+}
+
+// buildArray hides the length in a subquery. PostgreSQL plans a statement anew on each call when it sees a short array.
+func buildArray[Element any](arrayType string, elements []Element) clause.Expr {
+	dimensions := []pgtype.ArrayDimension{{Length: int32(len(elements)), LowerBound: 1}}
+	return gorm.Expr("(SELECT ?::"+arrayType+")::"+arrayType, pgtype.Array[Element]{Elements: elements, Dims: dimensions, Valid: true})
+}
+
+// FindByIDs returns the rows of query that have one of ids. It looks each one up by itself, so that
+// a plan that was cached while the table was small never scans it.
+func FindByIDs[Row any](query *gorm.DB, ids []uuid.UUID) ([]Row, error) {
+	rows := make([]Row, 0, len(ids))
+	err := query.Session(&gorm.Session{NewDB: true}).Raw("SELECT found.* FROM unnest(?) AS requested_id, LATERAL (?) AS found",
+		BuildUUIDArray(ids), gorm.Expr("? OFFSET 0", query.Where("id = requested_id"))).Find(&rows).Error
+	return rows, err
+}
