@@ -54,14 +54,14 @@ func (s *lockSession) unlock(ctx context.Context, channelID uuid.UUID) error {
 	return err
 }
 
-// waitForChange returns nil when any instance has changed a channel, or after timeout.
-func (s *lockSession) waitForChange(ctx context.Context, timeout time.Duration) error {
+// waitForChange returns when any instance has changed a channel, or after timeout.
+func (s *lockSession) waitForChange(ctx context.Context, timeout time.Duration) (isChanged bool, err error) {
 	waitContext, cancel := context.WithTimeout(ctx, timeout)
 	defer cancel()
 	if _, err := s.connection.WaitForNotification(waitContext); !pgconn.Timeout(err) {
-		return err
+		return err == nil, err
 	}
-	return ctx.Err()
+	return false, ctx.Err()
 }
 
 func (s *lockSession) close() {

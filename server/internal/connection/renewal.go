@@ -41,9 +41,14 @@ func (s *Service) renewChannel(ctx context.Context, renewer channel.CredentialRe
 		}
 		return err
 	}
-	// The condition keeps what an admin entered, or deleted, during the call.
-	return s.DB.WithContext(ctx).Model(&row).Where("credentials_updated_at = ?", row.CredentialsUpdatedAt).
-		Updates(map[string]any{"encrypted_credentials": encrypted, "credentials_updated_at": s.Clock.Now()}).Error
+	_, err = s.changeChannel(ctx, row.OrganizationID, row.ID, func(current *model.Channel) error {
+		// The condition keeps what an admin entered, or deleted, during the call.
+		if current.CredentialsUpdatedAt.Equal(row.CredentialsUpdatedAt) {
+			current.EncryptedCredentials, current.CredentialsUpdatedAt = encrypted, s.Clock.Now()
+		}
+		return nil
+	})
+	return err
 }
 
 func (s *Service) fetchRenewedCredentials(ctx context.Context, renewer channel.CredentialRenewer, row model.Channel) (encrypted []byte, err error) {

@@ -3,9 +3,9 @@ package connection
 
 import (
 	"context"
+	"sync"
 
 	"github.com/google/uuid"
-	"golang.org/x/sync/singleflight"
 	"gorm.io/gorm"
 
 	"karwan/api"
@@ -20,9 +20,10 @@ import (
 // Service manages an organization's channels.
 type Service struct {
 	infra.Resources
-	channels       *channel.Registry
-	inbox          *inbox.Service
-	webhookLookups singleflight.Group
+	channels *channel.Registry
+	inbox    *inbox.Service
+	// channelLookups maps a webhook address to its *channelLookup.
+	channelLookups sync.Map
 }
 
 // NewService returns the service and registers its periodic job.
@@ -89,7 +90,7 @@ func (s *Service) changeChannel(ctx context.Context, organizationID, channelID u
 	})
 }
 
-// writeChannel runs write in a transaction, and then tells the supervisors and the team's apps.
+// writeChannel runs write in a transaction, and then tells every instance and the team's apps.
 func (s *Service) writeChannel(ctx context.Context, write func(*gorm.DB) (*model.Channel, error)) (model.Channel, error) {
 	var row *model.Channel
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
@@ -98,6 +99,7 @@ func (s *Service) writeChannel(ctx context.Context, write func(*gorm.DB) (*model
 		}
 		return tx.Exec("NOTIFY " + changeTopic).Error
 	})
+	s.channelLookups.Clear()
 	if database.IsUniqueViolation(err) {
 		err = apperror.New(api.ErrorCodeChannelAlreadyConnected, "another channel is already connected to this account")
 	}

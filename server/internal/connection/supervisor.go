@@ -46,6 +46,7 @@ func (s *Service) RunListeners(ctx context.Context, databaseURL string) error {
 // superviseListeners returns when the session fails. Its locks may then have a new owner, so every listener is stopped.
 func (s *Service) superviseListeners(ctx context.Context, databaseURL string) error {
 	locks, err := openLockSession(ctx, databaseURL)
+	s.channelLookups.Clear() // No change was announced while there was no session.
 	if err != nil {
 		return err
 	}
@@ -56,8 +57,12 @@ func (s *Service) superviseListeners(ctx context.Context, databaseURL string) er
 		if err := supervisor.reconcileListeners(ctx); err != nil {
 			return err
 		}
-		if err := locks.waitForChange(ctx, reconcileInterval); err != nil {
+		isChanged, err := locks.waitForChange(ctx, reconcileInterval)
+		if err != nil {
 			return err
+		}
+		if isChanged {
+			s.channelLookups.Clear()
 		}
 	}
 }

@@ -17,11 +17,8 @@ import (
 	"karwan/internal/model"
 )
 
-const (
-	// customerFetchTimeout covers all the profiles of one webhook, which Messenger expects answered within 5 s.
-	customerFetchTimeout = 3 * time.Second
-	channelLookupTimeout = 10 * time.Second
-)
+// customerFetchTimeout covers all the profiles of one webhook, which Messenger expects answered within 5 s.
+const customerFetchTimeout = 3 * time.Second
 
 // CheckVerifyToken returns a forbidden error unless token is the channel's verify token.
 func (s *Service) CheckVerifyToken(channelID uuid.UUID, token string) error {
@@ -37,7 +34,7 @@ func (s *Service) CheckVerifyToken(channelID uuid.UUID, token string) error {
 // A Meta app has one webhook address for all its numbers or pages, so body is offered to each of the
 // organization's channels of that type. Each checks the signature with its own secret.
 func (s *Service) ReceiveWebhook(ctx context.Context, channelID uuid.UUID, header http.Header, body []byte) error {
-	rows, err := s.listWebhookChannels(ctx, channelID)
+	rows, err := s.listWebhookChannels(channelID)
 	if err != nil {
 		return err
 	}
@@ -56,21 +53,6 @@ func (s *Service) ReceiveWebhook(ctx context.Context, channelID uuid.UUID, heade
 		return errors.Join(refusals...)
 	}
 	return errors.Join(failures...)
-}
-
-// listWebhookChannels lets concurrent webhooks to one address share a query.
-func (s *Service) listWebhookChannels(ctx context.Context, channelID uuid.UUID) ([]model.Channel, error) {
-	shared, err, _ := s.webhookLookups.Do(channelID.String(), func() (any, error) {
-		// The caller that runs the query must not cancel it for the others.
-		ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), channelLookupTimeout)
-		defer cancel()
-		var rows []model.Channel
-		err := s.DB.WithContext(ctx).Raw(`
-			SELECT sibling.* FROM channels AS addressed JOIN channels AS sibling USING (organization_id, type)
-			WHERE addressed.id = ? AND sibling.status <> 'disconnected'`, channelID).Scan(&rows).Error
-		return rows, err
-	})
-	return shared.([]model.Channel), err
 }
 
 func (s *Service) parseWebhook(ctx context.Context, row model.Channel, header http.Header, body []byte) (channel.Account, []channel.Event, error) {

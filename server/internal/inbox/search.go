@@ -155,8 +155,8 @@ func (s *search) addConversations(conversationIDs []uuid.UUID) error {
 	if len(conversationIDs) == 0 {
 		return nil
 	}
-	var conversations []model.Conversation
-	if err := SelectConversations(s.tx).Where("id IN ?", conversationIDs).Find(&conversations).Error; err != nil {
+	conversations, err := database.FindByIDs[model.Conversation](SelectConversations(s.tx), conversationIDs)
+	if err != nil {
 		return err
 	}
 	slices.SortFunc(conversations, func(first, second model.Conversation) int {

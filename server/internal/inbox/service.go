@@ -6,6 +6,7 @@ package inbox
 
 import (
 	"context"
+	"sync/atomic"
 	"time"
 
 	"github.com/google/uuid"
@@ -34,7 +35,7 @@ const recoveryInterval = 5 * time.Second
 const (
 	maxConcurrentIngests = 12
 	maxIngestBatches     = 2
-	maxBatchedMessages   = 128
+	maxBatchedMessages   = 64
 	maxChangeBatches     = 2
 	maxReplyWorkers      = 6
 	maxObserveWorkers    = 3
@@ -89,6 +90,8 @@ type Service struct {
 	sendSlots     ratelimit.Semaphores
 	ingestBatches batch.Runner[*ingestion]
 	changeBatches batch.Runner[*batchedChange]
+	// lastSeenSequence is the newest message's at the last run of mergeSearchIndexes.
+	lastSeenSequence atomic.Int64
 }
 
 // NewService returns the inbox and registers its jobs.
@@ -107,6 +110,7 @@ func NewService(resources infra.Resources, channels *channel.Registry, media *me
 	resources.Jobs.Handle(downloadJob, limitWorkers(maxDownloadWorkers, service.downloadAttachments))
 	resources.Jobs.HandlePeriodic("inbox:recover", recoveryInterval, service.enqueuePendingWork)
 	resources.Jobs.HandlePeriodic("inbox:apply_early_revisions", recoveryInterval, service.applyEarlyRevisions)
+	resources.Jobs.HandlePeriodic("inbox:merge_search_indexes", searchIndexInterval, service.mergeSearchIndexes)
 	resources.Jobs.HandlePeriodic("inbox:delete_early_events", time.Hour, service.deleteExpiredEarlyEvents)
 	return service
 }

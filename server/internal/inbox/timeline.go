@@ -12,6 +12,17 @@ import (
 	"karwan/internal/model"
 )
 
+// timelineColumns are the columns that presentMessage reads.
+const timelineColumns = `id, sequence, conversation_id, kind, direction, author, origin, user_id, client_id, external_id, content_type, text,
+	attachments, NULLIF(details, '{}') AS details, reactions, reply_to_id, status, failure_code,
+	edited_at, deleted_at, removed, created_at, updated_at`
+
+// timelineRow is a message with the type of its conversation's channel.
+type timelineRow struct {
+	model.Message
+	ChannelType api.ChannelType
+}
+
 // timelineKey is the sort key of a message.
 type timelineKey struct {
 	CreatedAt time.Time `json:"createdAt"`
@@ -21,17 +32,15 @@ type timelineKey struct {
 // ListMessages returns a page of a conversation's timeline, newest first.
 func (s *Service) ListMessages(ctx context.Context, actor model.Actor, conversationID uuid.UUID, parameters api.ListMessagesParams) (api.MessageList, error) {
 	db := s.DB.WithContext(ctx)
-	conversation, err := database.GetByID[model.Conversation](db.Select("channel_type"), "conversation", actor.OrganizationID, conversationID)
-	if err != nil {
-		return api.MessageList{}, err
-	}
 	page := database.NewPage(parameters.Cursor, parameters.Limit)
 	after, err := database.DecodeCursor[timelineKey](page)
 	if err != nil {
 		return api.MessageList{}, err
 	}
 
-	query := db.Where("conversation_id = ?", conversationID).Order("created_at DESC, sequence DESC")
+	query := db.Table("messages").Select(timelineColumns+", (SELECT channel_type FROM conversations WHERE id = ?)", conversationID).
+		Where("conversation_id = ? AND (SELECT organization_id FROM conversations WHERE id = ?) = ?", conversationID, conversationID, actor.OrganizationID).
+		Order("created_at DESC, sequence DESC")
 	if parameters.Since == nil {
 		query = query.Where("NOT removed")
 	} else {
@@ -40,13 +49,17 @@ func (s *Service) ListMessages(ctx context.Context, actor model.Actor, conversat
 	if after != nil {
 		query = query.Where("(created_at, sequence) < (?, ?)", after.CreatedAt, after.Sequence)
 	}
-	messages, cursor, err := database.FindPage(query, page, func(message model.Message) timelineKey {
-		return timelineKey{CreatedAt: message.CreatedAt, Sequence: message.Sequence}
+	rows, cursor, err := database.FindPage(query, page, func(row timelineRow) timelineKey {
+		return timelineKey{CreatedAt: row.CreatedAt, Sequence: row.Sequence}
 	})
 	if err != nil {
 		return api.MessageList{}, err
 	}
-	items, err := s.presentMessages(db, conversation.ChannelType, messages)
+	if len(rows) == 0 {
+		_, err := getConversation(db, actor.OrganizationID, conversationID)
+		return api.MessageList{Items: []api.Message{}, NextCursor: cursor}, err
+	}
+	items, err := s.presentMessages(db, rows[0].ChannelType, api.ToArray(rows, func(row timelineRow) model.Message { return row.Message }))
 	return api.MessageList{Items: items, NextCursor: cursor}, err
 }
 

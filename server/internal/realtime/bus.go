@@ -27,22 +27,26 @@ type audience struct {
 
 // header is the first line of a Redis message. Each further line is a frame, which a hub forwards without parsing it.
 type header struct {
-	Audience   audience `json:"audience"`
-	Disconnect bool     `json:"disconnect,omitempty"`
+	BusID      uuid.UUID `json:"busId"`
+	Audience   audience  `json:"audience"`
+	Disconnect bool      `json:"disconnect,omitempty"`
 }
 
 // Bus publishes events. Publish after the commit: a failure is only logged, because clients catch
 // up from PostgreSQL.
 type Bus struct {
+	id     uuid.UUID
 	redis  redis.UniversalClient
 	topic  string
 	clock  clock.Clock
 	logger *slog.Logger
+	// localHub gets this instance's messages directly, without the round trip through Redis.
+	localHub *Hub
 }
 
-// NewBus returns a bus whose events stay inside namespace.
+// NewBus returns a bus whose events stay inside namespace. NewHub must follow.
 func NewBus(client redis.UniversalClient, namespace string, clock clock.Clock, logger *slog.Logger) *Bus {
-	return &Bus{redis: client, topic: namespace + ":events", clock: clock, logger: logger}
+	return &Bus{id: uuid.New(), redis: client, topic: namespace + ":events", clock: clock, logger: logger}
 }
 
 // Publish sends events, in order, to every socket of the organization. It sets their At field.
@@ -75,6 +79,7 @@ func (b *Bus) DisconnectSession(ctx context.Context, organizationID, sessionID u
 func (b *Bus) send(ctx context.Context, first header, events ...api.RealtimeEvent) {
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), publishTimeout)
 	defer cancel()
+	first.BusID = b.id
 	var payload bytes.Buffer
 	encoder := json.NewEncoder(&payload)
 	err := encoder.Encode(first)
@@ -82,6 +87,8 @@ func (b *Bus) send(ctx context.Context, first header, events ...api.RealtimeEven
 		err = errors.Join(err, encoder.Encode(event))
 	}
 	if err == nil {
+		_, frames, _ := bytes.Cut(payload.Bytes(), []byte("\n"))
+		b.localHub.dispatchFrames(first, frames)
 		err = b.redis.Publish(ctx, b.topic, payload.Bytes()).Err()
 	}
 	if err != nil {

@@ -6,6 +6,7 @@ import (
 	"encoding/json"
 	"fmt"
 	"slices"
+	"strings"
 	"sync"
 
 	"github.com/google/uuid"
@@ -32,7 +33,8 @@ func NewHub(ctx context.Context, bus *Bus) (*Hub, error) {
 	if _, err := subscription.Receive(ctx); err != nil {
 		return nil, fmt.Errorf("subscribe to %s: %w", bus.topic, err)
 	}
-	return &Hub{bus: bus, subscription: subscription, socketsByOrganization: map[uuid.UUID]map[*socket]struct{}{}}, nil
+	bus.localHub = &Hub{bus: bus, subscription: subscription, socketsByOrganization: map[uuid.UUID]map[*socket]struct{}{}}
+	return bus.localHub, nil
 }
 
 // Run forwards events until ctx is cancelled, then closes every socket.
@@ -46,7 +48,7 @@ func (h *Hub) Run(ctx context.Context) error {
 		case received := <-messages:
 			switch received := received.(type) {
 			case *redis.Message:
-				h.dispatch(received.Payload)
+				h.receiveMessage(received.Payload)
 			case *redis.Subscription:
 				// Redis reconnected, so events were lost. A closed socket makes its client catch up.
 				h.closeSockets(websocket.CloseServiceRestart)
@@ -66,21 +68,26 @@ func (h *Hub) CountSockets() int {
 	return socketCount
 }
 
-func (h *Hub) dispatch(payload string) {
-	lines := bytes.Split(bytes.TrimSpace([]byte(payload)), []byte("\n"))
+func (h *Hub) receiveMessage(payload string) {
+	firstLine, frames, _ := strings.Cut(payload, "\n")
 	var message header
-	if err := json.Unmarshal(lines[0], &message); err != nil {
+	if err := json.Unmarshal([]byte(firstLine), &message); err != nil {
 		h.bus.logger.Error("event is not valid JSON", "error", err)
-		return
+	} else if message.BusID != h.bus.id {
+		h.dispatchFrames(message, []byte(frames))
 	}
+}
+
+// dispatchFrames sends each line of frames to the sockets of message's audience.
+func (h *Hub) dispatchFrames(message header, frames []byte) {
 	h.mutex.RLock()
 	defer h.mutex.RUnlock()
 	for socket := range h.socketsByOrganization[message.Audience.OrganizationID] {
 		if !message.Audience.includes(socket.actor) {
 			continue
 		}
-		for _, frame := range lines[1:] {
-			socket.enqueueFrame(frame)
+		for line := range bytes.Lines(frames) {
+			socket.enqueueFrame(bytes.TrimSpace(line))
 		}
 		if message.Disconnect {
 			socket.requestClose(CloseUnauthorized)
