@@ -5,6 +5,7 @@ import (
 	"strings"
 	"time"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"karwan/api"
@@ -29,24 +30,48 @@ var (
 
 // loadQuestion reads the unanswered messages of a conversation that has a LastInboundID.
 func loadQuestion(db *gorm.DB, conversation model.Conversation) (Question, error) {
-	var messages []model.Message
-	// A message that arrived late can be older than all the recent ones.
-	err := db.Raw(`
-		SELECT * FROM messages WHERE organization_id = ? AND id = ANY (ARRAY (
-			SELECT id FROM messages WHERE conversation_id = ? AND kind = 'message' AND NOT removed AND created_at >= ?
-			ORDER BY created_at DESC, sequence DESC LIMIT ?
-		) || ?::uuid) ORDER BY created_at, sequence`,
-		conversation.OrganizationID, conversation.ID, api.ToValue(conversation.LastInboundAt).Add(-contextPeriod),
-		recentMessageCount, conversation.LastInboundID).Scan(&messages).Error
+	questions, err := loadQuestions(db, []model.Conversation{conversation})
+	return questions[conversation.ID], err
+}
+
+// loadQuestions is loadQuestion for several conversations, by their ID.
+func loadQuestions(db *gorm.DB, conversations []model.Conversation) (map[uuid.UUID]Question, error) {
+	messagesByConversationID, err := loadRecentMessages(db, conversations)
 	if err != nil {
-		return Question{}, err
+		return nil, err
 	}
-	question := buildQuestion(conversation, messages)
-	if conversation.AdID != nil && !question.HasExternalSubject && slices.ContainsFunc(messages, isFromAd) {
-		question.HasExternalSubject = true
-		question.Ad, err = database.GetByID[model.Ad](db, "ad", conversation.OrganizationID, *conversation.AdID)
+	questions := map[uuid.UUID]Question{}
+	for _, conversation := range conversations {
+		messages := messagesByConversationID[conversation.ID]
+		question := buildQuestion(conversation, messages)
+		if conversation.AdID != nil && !question.HasExternalSubject && slices.ContainsFunc(messages, isFromAd) {
+			question.HasExternalSubject = true
+			if question.Ad, err = database.GetByID[model.Ad](db, "ad", conversation.OrganizationID, *conversation.AdID); err != nil {
+				return nil, err
+			}
+		}
+		questions[conversation.ID] = question
 	}
-	return question, err
+	return questions, nil
+}
+
+func loadRecentMessages(db *gorm.DB, conversations []model.Conversation) (map[uuid.UUID][]model.Message, error) {
+	// The last inbound message is added by its ID: one that arrived late can be older than all the recent ones.
+	messages, err := database.FindForEachID[model.Message](db.Raw(`
+		SELECT recent.* FROM conversations, unnest(ARRAY (
+			(SELECT id FROM messages
+			WHERE conversation_id = conversations.id AND kind = 'message' AND NOT removed
+				AND created_at >= last_inbound_at - make_interval(secs => ?)
+			ORDER BY created_at DESC, sequence DESC LIMIT ?)
+			UNION SELECT last_inbound_id
+		)) AS recent_id, LATERAL (SELECT * FROM messages WHERE id = recent_id OFFSET 0) AS recent
+		WHERE conversations.id = ? ORDER BY recent.created_at, sequence`, contextPeriod.Seconds(), recentMessageCount, database.RequestedID),
+		api.ToArray(conversations, func(conversation model.Conversation) uuid.UUID { return conversation.ID }))
+	messagesByConversationID := map[uuid.UUID][]model.Message{}
+	for _, message := range messages {
+		messagesByConversationID[message.ConversationID] = append(messagesByConversationID[message.ConversationID], message)
+	}
+	return messagesByConversationID, err
 }
 
 func buildQuestion(conversation model.Conversation, messages []model.Message) Question {

@@ -25,12 +25,13 @@ func (s *Service) routeReplies(ctx context.Context, claimed []model.Conversation
 	if err != nil {
 		return err
 	}
+	questionsByID, err := loadQuestions(db, claimed)
+	if err != nil {
+		return err
+	}
 	repliesByID := map[uuid.UUID]routedReply{}
 	for _, conversation := range claimed {
-		question, err := loadQuestion(db, conversation)
-		if err != nil {
-			return err
-		}
+		question := questionsByID[conversation.ID]
 		repliesByID[conversation.ID] = routedReply{claimed: conversation, question: question, reply: s.composeOrFallBack(ctx, question, threshold)}
 	}
 	var autoSendChannelIDs []uuid.UUID

@@ -31,7 +31,7 @@ func (s *Service) ImportContacts(ctx context.Context, actor model.Actor, content
 
 	err = s.runTransaction(ctx, actor.OrganizationID, func(t *transaction) error {
 		// Two uploads of one file must not both find its contacts missing.
-		if err := database.LockKey(t.tx, "contact-import:"+t.organizationID.String()); err != nil {
+		if err := database.LockKeys(t.tx, "contact-import:"+t.organizationID.String()); err != nil {
 			return err
 		}
 		isStored, err := t.findStoredKeys(importedRows)

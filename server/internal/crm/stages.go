@@ -108,7 +108,7 @@ func (s *Service) DeleteStage(ctx context.Context, actor model.Actor, stageID uu
 // changePipeline runs apply while no other transaction changes a stage or puts a deal in one.
 func (s *Service) changePipeline(ctx context.Context, actor model.Actor, apply func(*transaction, pipeline) error) error {
 	return s.runTransaction(ctx, actor.OrganizationID, func(t *transaction) error {
-		if err := database.LockKey(t.tx, t.getPipelineLockKey()); err != nil {
+		if err := database.LockKeys(t.tx, t.getPipelineLockKey()); err != nil {
 			return err
 		}
 		stages, err := loadPipeline(t.tx, t.organizationID)

@@ -7,6 +7,9 @@ import (
 	"gorm.io/gorm/clause"
 )
 
+// RequestedID stands for each of the IDs in the query of FindForEachID.
+var RequestedID = gorm.Expr("requested_id")
+
 // BuildUUIDArray returns ids as one parameter, for `= ANY (?)` or `unnest(?)`. Use it on a hot path,
 // where `IN ?` would prepare another statement for each length.
 func BuildUUIDArray(ids []uuid.UUID) clause.Expr {
@@ -24,11 +27,16 @@ func buildArray[Element any](arrayType string, elements []Element) clause.Expr {
 	return gorm.Expr("(SELECT ?::"+arrayType+")::"+arrayType, pgtype.Array[Element]{Elements: elements, Dims: dimensions, Valid: true})
 }
 
-// FindByIDs returns the rows of query that have one of ids. It looks each one up by itself, so that
-// a plan that was cached while the table was small never scans it.
+// FindByIDs returns the rows of query that have one of ids.
 func FindByIDs[Row any](query *gorm.DB, ids []uuid.UUID) ([]Row, error) {
+	return FindForEachID[Row](query.Where("id = ?", RequestedID), ids)
+}
+
+// FindForEachID runs query with each of ids as its RequestedID, in one statement, and returns all their rows.
+func FindForEachID[Row any](query *gorm.DB, ids []uuid.UUID) ([]Row, error) {
 	rows := make([]Row, 0, len(ids))
-	err := query.Session(&gorm.Session{NewDB: true}).Raw("SELECT found.* FROM unnest(?) AS requested_id, LATERAL (?) AS found",
-		BuildUUIDArray(ids), gorm.Expr("? OFFSET 0", query.Where("id = requested_id"))).Find(&rows).Error
+	// OFFSET 0 keeps the look-ups separate. As a join, planned while the table was small, they would scan it.
+	err := query.Session(&gorm.Session{NewDB: true}).
+		Raw("SELECT found.* FROM unnest(?) AS ?, LATERAL (? OFFSET 0) AS found", BuildUUIDArray(ids), RequestedID, query).Find(&rows).Error
 	return rows, err
 }

@@ -37,6 +37,14 @@ func BuildUpdate[Row any](rows []*Row) clause.Expr {
 	return gorm.Expr(statement, BuildInsert(rows))
 }
 
+// UpdateRows runs BuildUpdate's statement.
+func UpdateRows[Row any](tx *gorm.DB, rows []*Row) error {
+	if len(rows) == 0 {
+		return nil
+	}
+	return tx.Exec("?", BuildUpdate(rows)).Error
+}
+
 // ExecTogether runs writes in one round trip. None of them sees what another writes.
 func ExecTogether(db *gorm.DB, writes []clause.Expr) error {
 	if len(writes) == 0 {

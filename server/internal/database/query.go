@@ -2,6 +2,7 @@ package database
 
 import (
 	"errors"
+	"slices"
 	"strings"
 
 	"github.com/google/uuid"
@@ -41,9 +42,10 @@ func GetByID[Row any](db *gorm.DB, resource string, organizationID, id uuid.UUID
 	return row, err
 }
 
-// LockKey takes an advisory lock on key until the transaction ends.
-func LockKey(tx *gorm.DB, key string) error {
-	return tx.Exec("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", key).Error
+// LockKeys takes an advisory lock on each key, in sorted order, until the transaction ends.
+func LockKeys(tx *gorm.DB, keys ...string) error {
+	sorted := slices.Sorted(slices.Values(keys))
+	return tx.Exec("SELECT pg_advisory_xact_lock(hashtextextended(key, 0)) FROM unnest(?) AS key", BuildTextArray(sorted)).Error
 }
 
 // IsUniqueViolation reports whether err is a violation of a unique index.

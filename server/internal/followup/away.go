@@ -85,7 +85,7 @@ func (p closedPeriod) queueAwayMessage(change *inbox.Change, locale api.Locale) 
 	if conversation.WaitingSince == nil || isActiveChat || !change.IsReplyWindowOpen(api.MessageAuthorAI) {
 		return nil
 	}
-	if err := database.LockKey(change.Tx, "away:"+conversation.ContactID.String()); err != nil {
+	if err := database.LockKeys(change.Tx, "away:"+conversation.ContactID.String()); err != nil {
 		return err
 	}
 	var eligibleIDs []uuid.UUID

@@ -65,19 +65,14 @@ func (c *Change) AfterCommit(action func(context.Context)) {
 }
 
 func (s *Service) changeMessage(ctx context.Context, unlocked *model.Message, apply func(*Change, *model.Message) error) error {
-	_, err := s.ChangeConversation(ctx, unlocked.OrganizationID, unlocked.ConversationID, applyToMessage(unlocked.ID, apply))
-	return err
-}
-
-// applyToMessage returns the body of a Change that passes apply the message as it is under the lock.
-func applyToMessage(messageID uuid.UUID, apply func(*Change, *model.Message) error) func(*Change) error {
-	return func(change *Change) error {
-		message, err := getMessage(change.Tx, change.Conversation.OrganizationID, messageID)
+	_, err := s.ChangeConversation(ctx, unlocked.OrganizationID, unlocked.ConversationID, func(change *Change) error {
+		message, err := getMessage(change.Tx, unlocked.OrganizationID, unlocked.ID)
 		if err != nil {
 			return err
 		}
 		return apply(change, message)
-	}
+	})
+	return err
 }
 
 func (s *Service) runChange(ctx context.Context, organizationID uuid.UUID, lock func(*gorm.DB) (*model.Conversation, error), apply func(*Change) error) (api.Conversation, error) {

@@ -8,80 +8,104 @@ import (
 
 	"karwan/api"
 	"karwan/internal/apperror"
+	"karwan/internal/batch"
 	"karwan/internal/database"
 	"karwan/internal/model"
 )
 
-// batchedChange is a Change that waits to share a transaction.
-type batchedChange struct {
+// batchedChange is a request for a Change that can share a transaction.
+type batchedChange[Value any] struct {
 	organizationID uuid.UUID
 	conversationID uuid.UUID
-	apply          func(*Change) error
-	isCommitted    bool
+	// value carries the request's input or its result.
+	value Value
+	// change is set once the conversation is locked.
+	change      *Change
+	isCommitted bool
+}
+
+// changeBatcher runs Changes of one kind together, so that they share their statements and their commit.
+type changeBatcher[Value any] struct {
+	service *Service
+	// apply gets Changes of different conversations. It runs again for one that was rolled back with another.
+	apply  func(*transaction, []*batchedChange[Value]) error
+	runner batch.Runner[*batchedChange[Value]]
+}
+
+func newChangeBatcher[Value any](service *Service, apply func(*transaction, []*batchedChange[Value]) error) *changeBatcher[Value] {
+	batcher := &changeBatcher[Value]{service: service, apply: apply}
+	batcher.runner = batch.Runner[*batchedChange[Value]]{MaxWorkers: maxConcurrentBatches, MaxItems: maxBatchedItems, Run: batcher.commitBatch}
+	return batcher
 }
 
 // ChangeConversations runs apply in a Change of each conversation that still exists, in one
-// transaction where it can. apply runs again for a Change that was rolled back with another's.
+// transaction where it can. apply runs again for a Change that was rolled back with another.
 func (s *Service) ChangeConversations(ctx context.Context, organizationID uuid.UUID, conversationIDs []uuid.UUID, apply func(*Change) error) error {
-	batch := api.ToArray(conversationIDs, func(conversationID uuid.UUID) *batchedChange {
-		return &batchedChange{organizationID: organizationID, conversationID: conversationID, apply: apply}
+	type request = batchedChange[struct{}]
+	batcher := newChangeBatcher(s, func(_ *transaction, locked []*request) error {
+		for _, requested := range locked {
+			if err := apply(requested.change); err != nil {
+				return err
+			}
+		}
+		return nil
 	})
-	s.commitChanges(ctx, batch)
+	requests := api.ToArray(conversationIDs, func(id uuid.UUID) *request { return &request{organizationID: organizationID, conversationID: id} })
+	batcher.commitBatch(ctx, requests)
 	var errs []error
-	for _, pending := range batch {
-		errs = append(errs, apperror.IgnoreNotFound(s.ensureCommitted(ctx, pending)))
+	for _, requested := range requests {
+		errs = append(errs, apperror.IgnoreNotFound(batcher.ensureCommitted(ctx, requested)))
 	}
 	return errors.Join(errs...)
 }
 
-// changeInBatch is ChangeConversation in a transaction that the organization's concurrent calls share.
-// apply runs again when that is rolled back.
-func (s *Service) changeInBatch(ctx context.Context, organizationID, conversationID uuid.UUID, apply func(*Change) error) error {
-	pending := &batchedChange{organizationID: organizationID, conversationID: conversationID, apply: apply}
-	if err := s.changeBatches.Submit(ctx, organizationID, pending); err != nil {
-		return err
+// commitChange commits a Change together with the organization's concurrent ones, and returns its value.
+func (b *changeBatcher[Value]) commitChange(ctx context.Context, organizationID, conversationID uuid.UUID, value Value) (Value, error) {
+	requested := &batchedChange[Value]{organizationID: organizationID, conversationID: conversationID, value: value}
+	err := b.runner.Submit(ctx, organizationID, requested)
+	if err == nil {
+		err = b.ensureCommitted(ctx, requested)
 	}
-	return s.ensureCommitted(ctx, pending)
+	return requested.value, err
 }
 
-// ensureCommitted gives a Change that its batch left out, or whose batch failed, a transaction of its own.
-func (s *Service) ensureCommitted(ctx context.Context, pending *batchedChange) error {
-	if pending.isCommitted {
-		return nil
-	}
-	_, err := s.ChangeConversation(ctx, pending.organizationID, pending.conversationID, pending.apply)
-	return err
-}
-
-// commitChanges runs the first Change of each conversation that no other transaction has locked.
-func (s *Service) commitChanges(ctx context.Context, batch []*batchedChange) {
-	organizationID := batch[0].organizationID
-	var accepted []*batchedChange
-	err := s.runTransaction(ctx, organizationID, func(t *transaction) error {
+// commitBatch commits the first request of each conversation that no other transaction has locked.
+func (b *changeBatcher[Value]) commitBatch(ctx context.Context, requests []*batchedChange[Value]) {
+	organizationID := requests[0].organizationID
+	conversationIDs := api.ToArray(requests, func(requested *batchedChange[Value]) uuid.UUID { return requested.conversationID })
+	var accepted []*batchedChange[Value]
+	err := b.service.runTransaction(ctx, organizationID, func(t *transaction) error {
 		locked, err := database.FindByIDs[*model.Conversation](
-			SelectConversations(t.tx).Clauses(database.UpdateLockOrSkip).Where("organization_id = ?", organizationID),
-			api.ToArray(batch, func(pending *batchedChange) uuid.UUID { return pending.conversationID }))
-		if err != nil {
+			SelectConversations(t.tx).Clauses(database.UpdateLockOrSkip).Where("organization_id = ?", organizationID), conversationIDs)
+		if len(locked) == 0 || err != nil {
 			return err
 		}
 		conversationsByID := api.ToMap(locked, func(conversation *model.Conversation) uuid.UUID { return conversation.ID })
-		for _, pending := range batch {
-			conversation := conversationsByID[pending.conversationID]
-			if conversation == nil || t.hasChange(conversation.ID) {
-				continue
+		for _, requested := range requests {
+			if conversation := conversationsByID[requested.conversationID]; conversation != nil && t.findChange(conversation.ID) == nil {
+				requested.change = t.startChange(conversation)
+				accepted = append(accepted, requested)
 			}
-			if err := pending.apply(t.startChange(conversation)); err != nil {
-				return err
-			}
-			accepted = append(accepted, pending)
 		}
-		return nil
+		return b.apply(t, accepted)
 	})
 	if err != nil {
-		s.Logger.Warn("a batch of changes failed", "organizationId", organizationID, "error", err)
+		b.service.Logger.Warn("a batch of changes failed", "organizationId", organizationID, "error", err)
 		return
 	}
-	for _, pending := range accepted {
-		pending.isCommitted = true
+	for _, requested := range accepted {
+		requested.isCommitted = true
 	}
+}
+
+// ensureCommitted gives a request that its batch left out, or whose batch failed, a transaction of its own.
+func (b *changeBatcher[Value]) ensureCommitted(ctx context.Context, requested *batchedChange[Value]) error {
+	if requested.isCommitted {
+		return nil
+	}
+	_, err := b.service.ChangeConversation(ctx, requested.organizationID, requested.conversationID, func(change *Change) error {
+		requested.change = change
+		return b.apply(change.transaction, []*batchedChange[Value]{requested})
+	})
+	return err
 }

@@ -58,29 +58,46 @@ func (s *Service) deliverNextPart(ctx context.Context, queued *model.Message) (i
 		return false, nil
 	}
 	defer slots.Release(1)
-	var claimed *claim
-	err = s.changeInBatch(ctx, queued.OrganizationID, queued.ConversationID, func(change *Change) error {
-		claimed, err = change.claimNextMessage()
-		return err
-	})
+	claimed, err := s.claimBatcher.commitChange(ctx, queued.OrganizationID, queued.ConversationID, nil)
 	if claimed == nil || err != nil {
 		return false, err
 	}
 	return true, s.deliverPart(ctx, claimed)
 }
 
-func selectQueuedMessages(db *gorm.DB, conversationID uuid.UUID) *gorm.DB {
-	return db.Where("conversation_id = ? AND is_queued", conversationID).Order("created_at, sequence")
+// selectQueuedMessages takes a UUID or database.RequestedID.
+func selectQueuedMessages(db *gorm.DB, conversationID any) *gorm.DB {
+	return db.Table("messages").Where("conversation_id = ? AND is_queued", conversationID).Order("created_at, sequence")
 }
 
-// claimNextMessage returns nil when the first queued message is in flight or not yet due. The claim
-// is committed before the platform is called, so a crash mid-call cannot send a message twice.
-func (c *Change) claimNextMessage() (*claim, error) {
-	for {
-		message, err := database.FindOne[model.Message](selectQueuedMessages(c.Tx, c.Conversation.ID))
-		if message == nil || err != nil {
-			return nil, err
+// claimMessages sets the value of each request to its conversation's claim, or to nil. A claim is
+// committed before the platform is called, so a crash mid-call cannot send a message twice.
+func (t *transaction) claimMessages(requests []*batchedChange[*claim]) error {
+	firstQueued, err := database.FindForEachID[*model.Message](selectQueuedMessages(t.tx, database.RequestedID).Limit(1),
+		api.ToArray(requests, func(requested *batchedChange[*claim]) uuid.UUID { return requested.conversationID }))
+	if err != nil {
+		return err
+	}
+	firstByConversationID := api.ToMap(firstQueued, func(message *model.Message) uuid.UUID { return message.ConversationID })
+	var claimed []*model.Message
+	for _, requested := range requests {
+		message, err := requested.change.findSendableMessage(firstByConversationID[requested.conversationID])
+		if err != nil {
+			return err
 		}
+		requested.value = nil
+		if message != nil {
+			message.SendStartedAt = &requested.change.Now
+			requested.value, claimed = &claim{conversation: *requested.change.Conversation, message: *message}, append(claimed, message)
+		}
+	}
+	return database.UpdateRows(t.tx, claimed)
+}
+
+// findSendableMessage starts at the conversation's first queued message, and settles each that can no
+// longer be sent. It returns nil at one that is in flight or not yet due.
+func (c *Change) findSendableMessage(message *model.Message) (_ *model.Message, err error) {
+	for message != nil && err == nil {
 		switch {
 		case message.SendStartedAt != nil && c.Now.Sub(*message.SendStartedAt) < claimTimeout:
 			return nil, nil
@@ -91,82 +108,47 @@ func (c *Change) claimNextMessage() (*claim, error) {
 		case c.Now.Before(api.ToValue(message.NextAttemptAt)):
 			return nil, nil
 		default:
-			err = c.Tx.Model(message).Update("send_started_at", c.Now).Error
-			return &claim{conversation: *c.Conversation, message: *message}, err
+			return message, nil
 		}
-		if err != nil {
-			return nil, err
+		if err == nil {
+			message, err = database.FindOne[model.Message](selectQueuedMessages(c.Tx, c.Conversation.ID))
 		}
 	}
+	return nil, err
 }
 
 func (s *Service) deliverPart(ctx context.Context, claimed *claim) error {
 	// A shutdown must not abandon a call whose outcome would then be unknown.
 	ctx = context.WithoutCancel(ctx)
-	partIndex := claimed.message.SentPartCount
 	source, externalID, failure := s.sendPart(ctx, claimed)
 	if failure == nil {
-		return s.recordOutcome(ctx, claimed, func(change *Change, message *model.Message) error {
-			return change.recordSentPart(message, partIndex, sanitizeExternalID(externalID))
+		part := newMessagePart(&claimed.message, sanitizeExternalID(externalID))
+		return recordOutcome(func() error {
+			_, err := s.sentPartBatcher.commitChange(ctx, claimed.conversation.OrganizationID, claimed.conversation.ID, part)
+			return err
 		})
 	}
 	s.Logger.Warn("send failed", "messageId", claimed.message.ID, "code", failure.Code, "error", failure)
-	err := s.recordOutcome(ctx, claimed, func(change *Change, message *model.Message) error {
-		if message.Status != api.MessageStatusQueued || message.SentPartCount != partIndex {
-			return nil // An echo or a receipt has already settled this part.
-		}
-		return change.recordSendFailure(message, failure)
+	err := recordOutcome(func() error {
+		return s.changeMessage(ctx, &claimed.message, func(change *Change, message *model.Message) error {
+			if message.Status != api.MessageStatusQueued || message.SentPartCount != claimed.message.SentPartCount {
+				return nil // An echo or a receipt has already settled this part.
+			}
+			return change.recordSendFailure(message, failure)
+		})
 	})
 	return errors.Join(err, s.channels.ReportError(ctx, source, failure))
 }
 
 // recordOutcome outlasts a restart of PostgreSQL, so that a known outcome does not become an unknown one.
-func (s *Service) recordOutcome(ctx context.Context, claimed *claim, record func(*Change, *model.Message) error) error {
+func recordOutcome(record func() error) error {
 	for attemptCount := 1; ; attemptCount++ {
-		err := apperror.IgnoreNotFound(s.changeInBatch(ctx, claimed.conversation.OrganizationID, claimed.conversation.ID, applyToMessage(claimed.message.ID, record)))
+		err := apperror.IgnoreNotFound(record())
 		if err == nil || attemptCount == maxRecordAttempts {
 			return err
 		}
 		time.Sleep(recordRetryDelay)
 	}
-}
-
-// recordSentPart stores the external ID of a part, whether the send call, an echo or a receipt brought it first.
-func (c *Change) recordSentPart(message *model.Message, partIndex int, externalID string) error {
-	if err := lockExternalID(c.Tx, message.ChannelID, externalID); err != nil {
-		return err
-	}
-	err := c.Tx.Exec(`
-		INSERT INTO message_parts (channel_id, external_id, message_id, part_index, sent_at) VALUES (?, ?, ?, ?, ?)
-		ON CONFLICT DO NOTHING`, message.ChannelID, externalID, message.ID, partIndex, c.getSendTime(message)).Error
-	if err != nil || message.SentPartCount != partIndex {
-		return err
-	}
-
-	wasFailed := message.Status == api.MessageStatusFailed
-	resetDelivery(message, api.MessageStatusSent)
-	if message.SentPartCount++; message.SentPartCount < len(splitMessage(c.Conversation.ChannelType, message)) {
-		message.Status = api.MessageStatusQueued
-	}
-	if partIndex == 0 {
-		message.ExternalID = &externalID
-	}
-	if err := c.UpdateMessage(message); err != nil {
-		return err
-	}
-	if err := c.applyEarlyReceipts(message, externalID); err != nil || !wasFailed {
-		return err
-	}
-	c.scheduleDelivery()
-	return c.recomputeWaits(message.CreatedAt)
-}
-
-// getSendTime returns a time that is not after the platform's own, so that a watermark receipt covers the part.
-func (c *Change) getSendTime(message *model.Message) time.Time {
-	if message.SendStartedAt == nil {
-		return message.CreatedAt
-	}
-	return message.SendStartedAt.Truncate(time.Millisecond)
 }
 
 func (c *Change) recordSendFailure(message *model.Message, failure *channel.Error) error {

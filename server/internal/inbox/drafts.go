@@ -8,7 +8,7 @@ import (
 )
 
 // OpenDraft stores draft as the conversation's pending one, superseding any other. It sets the
-// draft's IDs, state and creation time.
+// draft's IDs, state and creation time. The row is written at the commit, so only a later Change can close it.
 func (c *Change) OpenDraft(draft *model.Draft) error {
 	if _, err := c.CloseDraft(api.DraftStateSuperseded, nil); err != nil {
 		return err
@@ -17,7 +17,8 @@ func (c *Change) OpenDraft(draft *model.Draft) error {
 	draft.State, draft.CreatedAt = api.DraftStatePending, c.Now
 	c.Conversation.PendingDraftID = &draft.ID
 	c.Publish(api.RealtimeEvent{Type: api.RealtimeEventTypeDraftPending, Draft: new(draft.ToAPI())})
-	return c.Tx.Create(draft).Error
+	c.transaction.drafts = append(c.transaction.drafts, draft)
+	return nil
 }
 
 // CloseDraft moves the pending draft to state and returns it, or nil when none is pending.

@@ -37,7 +37,7 @@ func (c *Change) matchOwnEcho(echo channel.InboundMessage) (isOwn bool, err erro
 		}
 		parts := splitMessage(c.Conversation.ChannelType, &candidate)
 		if candidate.SentPartCount < len(parts) && isSameContent(parts[candidate.SentPartCount], echo) {
-			return true, c.recordSentPart(&candidate, candidate.SentPartCount, echo.ExternalID)
+			return true, c.recordNextPart(&candidate, echo.ExternalID)
 		}
 	}
 	return false, nil

@@ -19,10 +19,9 @@ var returnDisplayName = clause.Returning{Columns: []clause.Column{{Name: "displa
 // lockIdentity serializes concurrent first messages of one customer. It returns the stored identity
 // of the customer's first known identifier, or nil.
 func lockIdentity(tx *gorm.DB, source model.Channel, customer channel.Customer) (*model.Identity, error) {
-	for _, externalID := range slices.Sorted(slices.Values(customer.ExternalIDs)) {
-		if err := database.LockKey(tx, "identity:"+source.OrganizationID.String()+":"+externalID); err != nil {
-			return nil, err
-		}
+	lockKeys := api.ToArray(customer.ExternalIDs, func(externalID string) string { return "identity:" + source.OrganizationID.String() + ":" + externalID })
+	if err := database.LockKeys(tx, lockKeys...); err != nil {
+		return nil, err
 	}
 	for _, externalID := range customer.ExternalIDs {
 		identity, err := database.FindOne[model.Identity](tx.Where("channel_id = ? AND external_id = ?", source.ID, externalID))

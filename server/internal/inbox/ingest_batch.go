@@ -63,7 +63,7 @@ func (s *Service) commitKnownChatMessages(ctx context.Context, batch []*ingestio
 			return err
 		}
 		for _, received := range batch {
-			if conversation := findKnownChat(chatsByExternalID, received.inbound.Customer); conversation != nil && !t.hasChange(conversation.ID) {
+			if conversation := findKnownChat(chatsByExternalID, received.inbound.Customer); conversation != nil && t.findChange(conversation.ID) == nil {
 				received.change = t.startChange(conversation)
 				accepted = append(accepted, received)
 			}

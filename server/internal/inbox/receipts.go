@@ -59,7 +59,7 @@ func (s *Service) ingestReceipt(ctx context.Context, source model.Channel, recei
 // findMessageOrStoreReceipt returns the receipt's message, or stores the receipt until that external ID is known.
 func (s *Service) findMessageOrStoreReceipt(ctx context.Context, receipt earlyReceipt) (message *model.Message, err error) {
 	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := lockExternalID(tx, receipt.ChannelID, receipt.ExternalID); err != nil {
+		if err := database.LockKeys(tx, buildExternalIDLockKey(receipt.ChannelID, receipt.ExternalID)); err != nil {
 			return err
 		}
 		if message, err = findByExternalID(tx, receipt.ChannelID, receipt.ExternalID); message != nil || err != nil {
@@ -70,9 +70,10 @@ func (s *Service) findMessageOrStoreReceipt(ctx context.Context, receipt earlyRe
 	return message, err
 }
 
-// lockExternalID orders a receipt and the storing of its external ID, so that one of the two sees the other.
-func lockExternalID(tx *gorm.DB, channelID uuid.UUID, externalID string) error {
-	return database.LockKey(tx, "receipt:"+channelID.String()+":"+externalID)
+// buildExternalIDLockKey names the lock that orders a receipt and the storing of its external ID, so
+// that one of the two sees the other.
+func buildExternalIDLockKey(channelID uuid.UUID, externalID string) string {
+	return "receipt:" + channelID.String() + ":" + externalID
 }
 
 // recordPartByKey lets a receipt that returns our key prove that a send with an unknown outcome succeeded.
@@ -85,24 +86,9 @@ func (s *Service) recordPartByKey(ctx context.Context, source model.Channel, key
 		if message.ChannelID != source.ID || message.Direction != api.MessageDirectionOut || buildPartKey(message) != key {
 			return nil
 		}
-		return change.recordSentPart(message, message.SentPartCount, externalID)
+		return change.recordNextPart(message, externalID)
 	})
 	return apperror.IgnoreNotFound(err)
-}
-
-func (c *Change) applyEarlyReceipts(message *model.Message, externalID string) error {
-	var receipts []earlyReceipt
-	err := c.Tx.Raw("DELETE FROM early_receipts WHERE channel_id = ? AND external_id = ? RETURNING *",
-		message.ChannelID, externalID).Scan(&receipts).Error
-	if err != nil {
-		return err
-	}
-	for _, receipt := range receipts {
-		if err := c.applyReceipt(message, receipt); err != nil {
-			return err
-		}
-	}
-	return nil
 }
 
 // applyReceipt only ever raises a status. A message whose later parts are still queued stays queued.

@@ -34,9 +34,8 @@ const recoveryInterval = 5 * time.Second
 // What one organization, or for sends and ingest batches one channel, may have running on an instance.
 const (
 	maxConcurrentIngests = 12
-	maxIngestBatches     = 2
-	maxBatchedMessages   = 64
-	maxChangeBatches     = 2
+	maxConcurrentBatches = 2
+	maxBatchedItems      = 64
 	maxReplyWorkers      = 6
 	maxObserveWorkers    = 3
 	maxDownloadWorkers   = 4
@@ -85,11 +84,12 @@ type Service struct {
 	channels *channel.Registry
 	media    *media.Store
 	// burstDelay is how long the AI waits for a customer's next message before it replies.
-	burstDelay    time.Duration
-	ingestSlots   ratelimit.Semaphores
-	sendSlots     ratelimit.Semaphores
-	ingestBatches batch.Runner[*ingestion]
-	changeBatches batch.Runner[*batchedChange]
+	burstDelay      time.Duration
+	ingestSlots     ratelimit.Semaphores
+	sendSlots       ratelimit.Semaphores
+	ingestBatches   batch.Runner[*ingestion]
+	claimBatcher    *changeBatcher[*claim]
+	sentPartBatcher *changeBatcher[messagePart]
 	// lastSeenSequence is the newest message's at the last run of mergeSearchIndexes.
 	lastSeenSequence atomic.Int64
 }
@@ -100,8 +100,9 @@ func NewService(resources infra.Resources, channels *channel.Registry, media *me
 		Resources: resources, channels: channels, media: media, burstDelay: burstDelay,
 		ingestSlots: ratelimit.Semaphores{Size: maxConcurrentIngests}, sendSlots: ratelimit.Semaphores{Size: maxConcurrentSends},
 	}
-	service.ingestBatches = batch.Runner[*ingestion]{MaxWorkers: maxIngestBatches, MaxItems: maxBatchedMessages, Run: service.commitKnownChatMessages}
-	service.changeBatches = batch.Runner[*batchedChange]{MaxWorkers: maxChangeBatches, MaxItems: maxConcurrentSends, Run: service.commitChanges}
+	service.ingestBatches = batch.Runner[*ingestion]{MaxWorkers: maxConcurrentBatches, MaxItems: maxBatchedItems, Run: service.commitKnownChatMessages}
+	service.claimBatcher = newChangeBatcher(service, (*transaction).claimMessages)
+	service.sentPartBatcher = newChangeBatcher(service, (*transaction).recordSendResults)
 	resources.Jobs.Handle(deliveryJob, service.deliverMessages)
 	resources.Jobs.Handle(replyJob, limitWorkers(maxReplyWorkers, service.runDueReplies))
 	resources.Jobs.Handle(observeJob, limitWorkers(maxObserveWorkers, observation{service, observeJob, &service.Observers}.observeMessages))

@@ -26,12 +26,19 @@ func (c *Change) AddCRMEvent(crmChange api.CRMChange) error {
 
 // UpdateMessage writes and publishes a timeline item of the locked conversation.
 func (c *Change) UpdateMessage(message *model.Message) error {
-	message.SearchText = buildSearchText(message)
-	message.UpdatedAt = database.GetNextUpdateTime(c.Now, message.UpdatedAt)
-	if err := c.Tx.Select("*").Updates(message).Error; err != nil {
-		return err
+	return c.transaction.updateMessages(message)
+}
+
+func (t *transaction) updateMessages(messages ...*model.Message) error {
+	for _, message := range messages {
+		change := t.findChange(message.ConversationID)
+		message.SearchText = buildSearchText(message)
+		message.UpdatedAt = database.GetNextUpdateTime(change.Now, message.UpdatedAt)
+		if err := change.publishMessage(api.RealtimeEventTypeMessageUpdated, message); err != nil {
+			return err
+		}
 	}
-	return c.publishMessage(api.RealtimeEventTypeMessageUpdated, message)
+	return database.UpdateRows(t.tx, messages)
 }
 
 // newItem returns an unsaved item at the end of the timeline.

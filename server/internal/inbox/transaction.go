@@ -3,7 +3,6 @@ package inbox
 import (
 	"context"
 	"reflect"
-	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -23,6 +22,7 @@ type transaction struct {
 
 	tasks       []*messageTask
 	taskJobs    []jobs.Type
+	drafts      []*model.Draft
 	aiEvents    []*model.AIEvent
 	events      []api.RealtimeEvent
 	afterCommit []func(context.Context)
@@ -57,11 +57,17 @@ func (t *transaction) startChange(locked *model.Conversation) *Change {
 	return change
 }
 
-func (t *transaction) hasChange(conversationID uuid.UUID) bool {
-	return slices.ContainsFunc(t.changes, func(change *Change) bool { return change.Conversation.ID == conversationID })
+// findChange returns nil when the transaction has no Change of the conversation.
+func (t *transaction) findChange(conversationID uuid.UUID) *Change {
+	for _, change := range t.changes {
+		if change.Conversation.ID == conversationID {
+			return change
+		}
+	}
+	return nil
 }
 
-// writeChanges writes the changed conversations, the new tasks and the AI events in one statement.
+// writeChanges writes the changed conversations, and the new tasks, drafts and AI events, in one statement.
 func (t *transaction) writeChanges() error {
 	var writes []clause.Expr
 	if changed := t.publishChangedConversations(); len(changed) > 0 {
@@ -69,6 +75,9 @@ func (t *transaction) writeChanges() error {
 	}
 	if len(t.tasks) > 0 {
 		writes = append(writes, gorm.Expr("? ON CONFLICT DO NOTHING", database.BuildInsert(t.tasks)))
+	}
+	if len(t.drafts) > 0 {
+		writes = append(writes, database.BuildInsert(t.drafts))
 	}
 	if len(t.aiEvents) > 0 {
 		writes = append(writes, database.BuildInsert(t.aiEvents))

@@ -23,7 +23,7 @@ const (
 // Deliveries mostly wait for platforms, so their pool is large. Its short polling interval is the
 // latency of a send, and costs a few percent of a core.
 var workerConfigs = map[Priority]asynq.Config{
-	PriorityDelivery: {Concurrency: 512, TaskCheckInterval: 10 * time.Millisecond, DelayedTaskCheckInterval: 250 * time.Millisecond},
+	PriorityDelivery: {Concurrency: 512, TaskCheckInterval: 6 * time.Millisecond, DelayedTaskCheckInterval: 250 * time.Millisecond},
 	PriorityLive:     {Concurrency: 128, TaskCheckInterval: 30 * time.Millisecond, DelayedTaskCheckInterval: 40 * time.Millisecond},
 	PriorityBulk:     {Concurrency: 4, TaskCheckInterval: 200 * time.Millisecond, DelayedTaskCheckInterval: 500 * time.Millisecond},
 }

@@ -99,7 +99,7 @@ func requireRemainingAdmin(tx *gorm.DB, changed model.User) error {
 		return nil
 	}
 	// Without the lock, two admins who demote each other would each see the other remain.
-	if err := database.LockKey(tx, "admins:"+changed.OrganizationID.String()); err != nil {
+	if err := database.LockKeys(tx, "admins:"+changed.OrganizationID.String()); err != nil {
 		return err
 	}
 	admin, err := database.FindOne[model.User](
