@@ -5,36 +5,37 @@ import (
 	"encoding/json"
 	"fmt"
 	"reflect"
-	"slices"
 	"strings"
 	"sync"
-
-	"karwan/api"
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 	"gorm.io/gorm/schema"
+
+	"karwan/api"
 )
 
-var schemaCache sync.Map
+// bulkTable holds what the bulk statements of one GORM model need.
+type bulkTable struct {
+	insertSQL string
+	updateSQL string
+	// jsonRowType points to a copy of the model's struct whose JSON keys are the column names.
+	jsonRowType reflect.Type
+}
+
+var bulkTablesByType sync.Map
 
 // BuildInsert returns a statement that inserts rows in order. ON CONFLICT and RETURNING may follow it.
 // The rows are one JSON parameter, so any number of them shares one prepared statement.
 func BuildInsert[Row any](rows []*Row) clause.Expr {
-	table := getSchema[Row]()
-	fields := slices.DeleteFunc(slices.Clone(table.Fields), func(field *schema.Field) bool { return !field.Creatable || field.AutoIncrement })
-	statement := fmt.Sprintf("INSERT INTO %[1]s (%[2]s) SELECT %[2]s FROM jsonb_populate_recordset(NULL::%[1]s, ?)",
-		table.Table, joinColumns(fields, ", "))
-	return gorm.Expr(statement, jsonRows[Row]{rows: rows, fields: fields})
+	return gorm.Expr(getBulkTable[Row]().insertSQL, jsonRows[Row]{rows})
 }
 
-// BuildUpdate returns a statement that writes every updatable column of rows, whose locks the caller
-// holds. It has the form of an upsert, which always finds its rows by the primary key: a join with the
-// parameter could be planned as a scan of the table.
+// BuildUpdate returns a statement that writes every updatable column of rows, which the caller's locks
+// keep from being deleted. It has the form of an upsert, which always finds its rows by the primary
+// key: a join with the parameter could be planned as a scan of the table.
 func BuildUpdate[Row any](rows []*Row) clause.Expr {
-	fields := slices.DeleteFunc(slices.Clone(getSchema[Row]().Fields), func(field *schema.Field) bool { return !field.Updatable })
-	statement := fmt.Sprintf("? ON CONFLICT (id) DO UPDATE SET (%s) = (excluded.%s)", joinColumns(fields, ", "), joinColumns(fields, ", excluded."))
-	return gorm.Expr(statement, BuildInsert(rows))
+	return gorm.Expr(getBulkTable[Row]().updateSQL, jsonRows[Row]{rows})
 }
 
 // UpdateRows runs BuildUpdate's statement.
@@ -57,36 +58,50 @@ func ExecTogether(db *gorm.DB, writes []clause.Expr) error {
 	return db.Exec("WITH "+strings.Join(definitions, ", ")+" SELECT", arguments...).Error
 }
 
-// getSchema panics when Row is not a GORM model.
-func getSchema[Row any]() *schema.Schema {
-	table, err := schema.Parse((*Row)(nil), &schemaCache, schema.NamingStrategy{})
-	if err != nil {
-		panic(err)
+// getBulkTable panics when Row is not a GORM model.
+func getBulkTable[Row any]() bulkTable {
+	stored, ok := bulkTablesByType.Load(reflect.TypeFor[Row]())
+	if !ok {
+		model, err := schema.Parse(new(Row), &sync.Map{}, schema.NamingStrategy{})
+		if err != nil {
+			panic(err)
+		}
+		stored, _ = bulkTablesByType.LoadOrStore(model.ModelType, newBulkTable(model))
 	}
-	return table
+	return stored.(bulkTable)
 }
 
-func joinColumns(fields []*schema.Field, separator string) string {
-	return strings.Join(api.ToArray(fields, func(field *schema.Field) string { return field.DBName }), separator)
+func newBulkTable(model *schema.Schema) bulkTable {
+	var columns, assignments []string
+	var jsonFields []reflect.StructField
+	for _, field := range model.Fields {
+		if field.Creatable && !field.AutoIncrement {
+			columns = append(columns, field.DBName)
+		}
+		if field.Updatable {
+			assignments = append(assignments, field.DBName+" = excluded."+field.DBName)
+		}
+		jsonKey := field.DBName
+		if field.FieldType.Kind() == reflect.Pointer {
+			jsonKey += ",omitempty" // PostgreSQL reads a missing key as NULL.
+		}
+		jsonFields = append(jsonFields, reflect.StructField{Name: field.Name, Type: field.FieldType, Tag: reflect.StructTag(`json:"` + jsonKey + `"`)})
+	}
+	insertSQL := fmt.Sprintf("INSERT INTO %[1]s (%[2]s) SELECT %[2]s FROM jsonb_populate_recordset(NULL::%[1]s, ?)", model.Table, strings.Join(columns, ", "))
+	return bulkTable{
+		insertSQL:   insertSQL,
+		updateSQL:   insertSQL + " ON CONFLICT (id) DO UPDATE SET " + strings.Join(assignments, ", "),
+		jsonRowType: reflect.PointerTo(reflect.StructOf(jsonFields)),
+	}
 }
 
-// jsonRows is a parameter with an object for each row, keyed by column name.
+// jsonRows is a parameter with a JSON object for each row.
 type jsonRows[Row any] struct {
-	rows   []*Row
-	fields []*schema.Field
+	rows []*Row
 }
 
 // Value implements driver.Valuer.
 func (j jsonRows[Row]) Value() (driver.Value, error) {
-	objects := make([]map[string]any, len(j.rows))
-	for index, row := range j.rows {
-		objects[index] = make(map[string]any, len(j.fields))
-		for _, field := range j.fields {
-			// PostgreSQL reads a missing key as NULL.
-			if value := reflect.ValueOf(row).Elem().FieldByIndex(field.StructField.Index); value.Kind() != reflect.Pointer || !value.IsNil() {
-				objects[index][field.DBName] = value.Addr().Interface()
-			}
-		}
-	}
-	return json.Marshal(objects)
+	jsonRowType := getBulkTable[Row]().jsonRowType
+	return json.Marshal(api.ToArray(j.rows, func(row *Row) any { return reflect.ValueOf(row).Convert(jsonRowType).Interface() }))
 }

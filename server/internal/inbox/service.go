@@ -34,7 +34,7 @@ const recoveryInterval = 5 * time.Second
 // What one organization, or for sends and ingest batches one channel, may have running on an instance.
 const (
 	maxConcurrentIngests = 12
-	maxConcurrentBatches = 2
+	maxConcurrentBatches = 3
 	maxBatchedItems      = 64
 	maxReplyWorkers      = 6
 	maxObserveWorkers    = 3

@@ -214,3 +214,22 @@ func TestRouting_GivesModelNoNoteAndNoAnsweredMessage(t *testing.T) {
 	require.Equal(t, "In blue?", question.Text)
 	require.NotContains(t, fmt.Sprint(question), "floor")
 }
+
+func TestRouting_GivesEachCustomerOfABatchTheirOwnReply(t *testing.T) {
+	shop := startShop(t, api.ChannelTypeTelegram, func(settings *testserver.Settings) { settings.Options.BurstDelay = new(time.Minute) })
+	for question, answer := range map[string]string{hoursQuestion: hoursAnswer, deliveryQuestion: deliveryAnswer} {
+		entry := api.KnowledgeEntryInput{Title: question, Questions: []string{question}, Answers: api.LocalizedText{"en": answer}}
+		shop.Manager.Post("/knowledge", entry).RequireSuccess()
+	}
+	hours := shop.ReceiveText(shop.channel, "Dara", hoursQuestion)
+	unknown := shop.ReceiveText(shop.channel, "Nino", "Do you repair pianos?")
+	delivery := shop.ReceiveText(shop.channel, "Omar", deliveryQuestion)
+
+	shop.Clock.Advance(time.Minute)
+	shop.RunPeriodicJobs()
+	shop.WaitForIdle()
+
+	require.Equal(t, hoursAnswer, shop.getLastMessage(hours).Text)
+	require.Equal(t, deliveryAnswer, shop.getLastMessage(delivery).Text)
+	require.Equal(t, []api.AIEventKind{api.AIEventKindDrafted}, shop.listEventKinds(unknown))
+}

@@ -6,10 +6,12 @@ import (
 	"encoding/json"
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 
 	"karwan/api"
+	"karwan/internal/model"
 	"karwan/test/standin"
 	"karwan/test/standin/messenger"
 	"karwan/test/standin/meta"
@@ -113,10 +115,22 @@ func TestWebhook_IsAcknowledgedOnlyOnceStored(t *testing.T) {
 
 func TestWebhook_OfADisconnectedChannelIsNotFound(t *testing.T) {
 	f := startConnectedFixture(t, api.ChannelTypeInstagram)
+	f.receiveQuestion()
 
 	f.Admin.Post(f.buildChannelPath("/disconnect"), nil).RequireSuccess()
 
 	require.ErrorContains(t, f.platform.(metaPlatform).PostWebhook(t.Context(), f.captureTexts(shilan)), "status 404")
+}
+
+func TestWebhook_IsNotFoundAfterADisconnectOnAnotherInstance(t *testing.T) {
+	f := startConnectedFixture(t, api.ChannelTypeInstagram)
+	f.Clock.Freeze(time.Now()) // No cached channel expires.
+	f.receiveQuestion()
+
+	_, err := f.StartOtherInstance().Connections.DisconnectChannel(t.Context(), model.Actor{OrganizationID: f.channel.OrgID}, f.channel.ID)
+
+	require.NoError(t, err)
+	f.WaitUntil("the address is unknown", func() bool { return f.postSignedBody("any secret", []byte("{}")) == http.StatusNotFound })
 }
 
 func TestWebhookVerification_RefusesAWrongToken(t *testing.T) {

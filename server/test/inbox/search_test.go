@@ -73,3 +73,13 @@ func TestSearch_StaysInsideTheOrganization(t *testing.T) {
 
 	require.Empty(t, chat.CreateTeam("other.example").Admin.ListConversations("q=morning"))
 }
+
+func TestSearchIndex_IsMergedInTheBackground(t *testing.T) {
+	chat := startChat(t, api.ChannelTypeTelegram)
+
+	chat.RunPeriodicJobs()
+
+	var pendingPageCount int
+	require.NoError(t, chat.DB.Raw("SELECT gin_clean_pending_list('messages_search')").Scan(&pendingPageCount).Error)
+	require.Zero(t, pendingPageCount)
+}

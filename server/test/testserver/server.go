@@ -83,6 +83,13 @@ func (s *Server) Restart(whileStopped ...func()) {
 	s.startApp()
 }
 
+// StartOtherInstance runs a second instance, with no address, on the same PostgreSQL and Redis.
+func (s *Server) StartOtherInstance() *app.App {
+	instance, stop := s.startInstance()
+	s.t.Cleanup(stop)
+	return instance
+}
+
 // RunPeriodicJobs runs every periodic job once, as a test does after it advances the clock.
 func (s *Server) RunPeriodicJobs() {
 	s.t.Helper()
@@ -121,17 +128,21 @@ func (s *Server) createDefaultSettings() Settings {
 }
 
 func (s *Server) startApp() {
+	s.App, s.stopApp = s.startInstance()
+	s.DB = s.App.Resources.DB
+	s.router.Store(s.App.Router)
+}
+
+func (s *Server) startInstance() (_ *app.App, stop func()) {
 	settings, err := config.Load(maps.Clone(s.Settings.Environment))
 	require.NoError(s.t, err)
 	instance, err := app.New(context.Background(), settings, s.Settings.Options)
 	require.NoError(s.t, err)
-	s.App, s.DB = instance, instance.Resources.DB
-	s.router.Store(instance.Router)
 
 	ctx, cancel := context.WithCancel(context.Background())
 	result := make(chan error, 1)
 	go func() { result <- instance.Run(ctx) }()
-	s.stopApp = func() {
+	return instance, func() {
 		cancel()
 		require.NoError(s.t, <-result)
 		require.NoError(s.t, instance.Close())
