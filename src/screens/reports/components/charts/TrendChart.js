@@ -10,17 +10,21 @@ import { findNearestPoint, getMiddleValue, layOutPoints } from './geometry';
 import { TrendPlot } from './TrendPlot';
 
 const PLOT_SIZE = { height: 96, inset: 6 };
+// The characters that fit under the plot at 360 points. Three Sorani dates can exceed them.
+const MAX_AXIS_LENGTH = 42;
 const STEPS_BY_ACTION = { increment: 1, decrement: -1 };
 const ACCESSIBILITY_ACTIONS = Object.keys(STEPS_BY_ACTION).map((name) => ({ name }));
 
 function DateAxis({ days }) {
   const { formatDate } = useFormat();
   const labelledDays = new Set([days[0], days[Math.floor((days.length - 1) / 2)], days.at(-1)]);
+  const labels = [...labelledDays].map(({ date }) => formatDate(date));
+  const fitsOneLine = labels.join('').length <= MAX_AXIS_LENGTH;
   return (
     <View aria-hidden style={styles.labels}>
-      {[...labelledDays].map(({ date }) => (
-        <Text key={date} variant="caption" color="textMuted" style={styles.label}>
-          {formatDate(date)}
+      {(fitsOneLine ? labels : [labels[0], labels.at(-1)]).map((label) => (
+        <Text key={label} variant="caption" color="textMuted" style={styles.label}>
+          {label}
         </Text>
       ))}
     </View>
