@@ -85,12 +85,14 @@ func (s *Service) newConversation(source model.Channel, contactID uuid.UUID, cus
 }
 
 // selectByExternalIDs starts a query for the messages that have, or have a part with, one of externalIDs.
+// A message can be listed twice. OFFSET 0 keeps the planner from joining the parts to a scan of messages.
 func selectByExternalIDs(db *gorm.DB, channelID uuid.UUID, externalIDs ...string) *gorm.DB {
-	return db.Model(&model.Message{}).Where(`id IN (
-		SELECT id FROM messages WHERE channel_id = ? AND external_id IN ?
+	return db.Table(`(
+		SELECT * FROM messages WHERE channel_id = ? AND external_id IN ?
 		UNION ALL
-		SELECT message_id FROM message_parts WHERE channel_id = ? AND external_id IN ?
-	)`, channelID, externalIDs, channelID, externalIDs)
+		SELECT whole.* FROM message_parts, LATERAL (SELECT * FROM messages WHERE id = message_id OFFSET 0) whole
+		WHERE message_parts.channel_id = ? AND message_parts.external_id IN ?
+	) AS messages`, channelID, externalIDs, channelID, externalIDs)
 }
 
 func findByExternalID(db *gorm.DB, channelID uuid.UUID, externalID string) (*model.Message, error) {
