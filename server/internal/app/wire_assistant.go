@@ -9,8 +9,6 @@ import (
 	"karwan/internal/llm"
 )
 
-const builtinReplyBatchSize = 25
-
 // AssistantOptions replaces parts of the assistant wiring.
 type AssistantOptions struct {
 	ReplyModel      assistant.ReplyModel
@@ -24,10 +22,6 @@ func (a *App) wireAssistant() error {
 		return err
 	}
 	a.Assistant = assistant.NewService(a.Resources, a.Inbox, a.Knowledge, replyModel)
-	a.Inbox.ReplyBatchSize = 1 // In a batch, each reply would wait for all of the LLM's calls.
-	if _, isBuiltin := replyModel.(assistant.BuiltinModel); isBuiltin {
-		a.Inbox.ReplyBatchSize = builtinReplyBatchSize
-	}
 	return nil
 }
 

@@ -23,6 +23,11 @@ type Service struct {
 // NewService returns the service and makes it the inbox's Replier.
 func NewService(resources infra.Resources, inboxService *inbox.Service, knowledgeService *knowledge.Service, replyModel ReplyModel) *Service {
 	service := &Service{Resources: resources, inbox: inboxService, knowledge: knowledgeService, replyModel: replyModel}
-	inboxService.Replier = service.routeReplies
+	// In a batch, each reply would wait for all the calls to a slow model.
+	replier := inbox.Replier{RouteReplies: service.routeReplies, BatchSize: 1, MaxWorkers: 6}
+	if _, isBuiltin := replyModel.(BuiltinModel); isBuiltin {
+		replier.BatchSize, replier.MaxWorkers = 25, 2
+	}
+	inboxService.SetReplier(replier)
 	return service
 }

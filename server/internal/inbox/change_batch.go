@@ -34,7 +34,7 @@ type changeBatcher[Value any] struct {
 
 func newChangeBatcher[Value any](service *Service, apply func(*transaction, []*batchedChange[Value]) error) *changeBatcher[Value] {
 	batcher := &changeBatcher[Value]{service: service, apply: apply}
-	batcher.runner = batch.Runner[*batchedChange[Value]]{MaxWorkers: maxConcurrentBatches, MaxItems: maxBatchedItems, Run: batcher.commitBatch}
+	batcher.runner = batch.Runner[*batchedChange[Value]]{MaxWorkers: maxChangeBatches, MaxItems: maxBatchedItems, Run: batcher.commitBatch}
 	return batcher
 }
 

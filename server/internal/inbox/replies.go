@@ -15,6 +15,23 @@ import (
 // replyLease is how long a Replier may take before another worker is given its conversation.
 const replyLease = time.Minute
 
+// Replier writes the AI's replies.
+type Replier struct {
+	// RouteReplies sends or drafts a reply in each of an organization's conversations, and clears its
+	// ReplyDueAt unless that has changed since it was claimed.
+	RouteReplies func(ctx context.Context, claimed []model.Conversation) error
+	// BatchSize is the most conversations of one call, and MaxWorkers the most concurrent calls per organization.
+	BatchSize  int
+	MaxWorkers int64
+}
+
+// SetReplier registers the job that runs replier. Call it during wiring.
+func (s *Service) SetReplier(replier Replier) {
+	s.Jobs.Handle(replyJob, limitWorkers(replier.MaxWorkers, func(ctx context.Context, organizationID uuid.UUID) error {
+		return s.runDueReplies(ctx, organizationID, replier)
+	}))
+}
+
 // routeToAI supersedes the pending draft, and schedules a reply in ai mode with auto-send on.
 func (c *Change) routeToAI(source model.Channel) error {
 	if c.Conversation.Mode == api.ConversationModeAI && source.AutoSend {
@@ -29,17 +46,17 @@ func (c *Change) routeToAI(source model.Channel) error {
 	return err
 }
 
-// runDueReplies passes the organization's conversations to the Replier until none is due.
-func (s *Service) runDueReplies(ctx context.Context, organizationID uuid.UUID) error {
+// runDueReplies passes the organization's conversations to replier until none is due.
+func (s *Service) runDueReplies(ctx context.Context, organizationID uuid.UUID, replier Replier) error {
 	for {
-		claimed, err := s.claimReplies(ctx, organizationID)
+		claimed, err := s.claimReplies(ctx, organizationID, replier.BatchSize)
 		if len(claimed) == 0 || err != nil {
 			return err
 		}
-		if len(claimed) == s.ReplyBatchSize {
+		if len(claimed) == replier.BatchSize {
 			s.Jobs.EnqueueOnce(ctx, replyJob, organizationID) // The next conversations must not wait for these.
 		}
-		if err := s.Replier(ctx, claimed); err != nil {
+		if err := replier.RouteReplies(ctx, claimed); err != nil {
 			return err
 		}
 	}
@@ -47,9 +64,9 @@ func (s *Service) runDueReplies(ctx context.Context, organizationID uuid.UUID) e
 
 // claimReplies moves the oldest values of ReplyDueAt that have passed into the future. Clients never
 // see the column, so no Change is needed.
-func (s *Service) claimReplies(ctx context.Context, organizationID uuid.UUID) ([]model.Conversation, error) {
+func (s *Service) claimReplies(ctx context.Context, organizationID uuid.UUID, limit int) ([]model.Conversation, error) {
 	// Waiting for one lock while holding others could deadlock, so a locked conversation is claimed by itself.
-	claimed, err := s.claimDueConversations(ctx, organizationID, s.ReplyBatchSize, database.UpdateLockOrSkip)
+	claimed, err := s.claimDueConversations(ctx, organizationID, limit, database.UpdateLockOrSkip)
 	if len(claimed) > 0 || err != nil {
 		return claimed, err
 	}

@@ -31,16 +31,23 @@ var (
 
 const recoveryInterval = 5 * time.Second
 
-// What one organization, or for sends and ingest batches one channel, may have running on an instance.
+// What one organization may have running on an instance. Low limits leave connections and cores to the
+// others, and cost the organization little, because its waiting work forms larger batches.
 const (
-	maxConcurrentIngests = 12
-	maxConcurrentBatches = 3
-	maxBatchedItems      = 64
-	maxReplyWorkers      = 6
-	maxObserveWorkers    = 3
-	maxDownloadWorkers   = 4
-	maxConcurrentSends   = 32
+	maxConcurrentIngests  = 4
+	maxChangeBatches      = 1
+	maxObserveWorkers     = 1
+	maxSlowObserveWorkers = 3
+	maxDownloadWorkers    = 4
 )
+
+// What one channel may have running on an instance.
+const (
+	maxIngestBatches   = 3
+	maxConcurrentSends = 32
+)
+
+const maxBatchedItems = 64
 
 // CustomerMessage is a received message with the current state of its conversation.
 type CustomerMessage struct {
@@ -62,17 +69,10 @@ type AssignmentHook func(change *Change, actor model.Actor) error
 // the message starts no wait and the AI does not answer it.
 type ResponseExemption func(change *Change, message model.Message) (isExempt bool, err error)
 
-// Replier sends or drafts the AI's reply in each of an organization's conversations, and clears its
-// ReplyDueAt unless that has changed since it was claimed.
-type Replier func(ctx context.Context, claimed []model.Conversation) error
-
 // Service is the inbox. Other packages add their hooks during wiring, before the server starts.
 type Service struct {
 	infra.Resources
-	Replier Replier
-	// ReplyBatchSize is the most conversations that one call of Replier gets.
-	ReplyBatchSize int
-	Observers      []Observer
+	Observers []Observer
 	// SlowObservers have tasks of their own, so that they cannot delay the Observers.
 	SlowObservers []Observer
 	// DraftObservers see the messages for which the AI has drafted a reply by itself.
@@ -100,13 +100,12 @@ func NewService(resources infra.Resources, channels *channel.Registry, media *me
 		Resources: resources, channels: channels, media: media, burstDelay: burstDelay,
 		ingestSlots: ratelimit.Semaphores{Size: maxConcurrentIngests}, sendSlots: ratelimit.Semaphores{Size: maxConcurrentSends},
 	}
-	service.ingestBatches = batch.Runner[*ingestion]{MaxWorkers: maxConcurrentBatches, MaxItems: maxBatchedItems, Run: service.commitKnownChatMessages}
+	service.ingestBatches = batch.Runner[*ingestion]{MaxWorkers: maxIngestBatches, MaxItems: maxBatchedItems, Run: service.commitKnownChatMessages}
 	service.claimBatcher = newChangeBatcher(service, (*transaction).claimMessages)
 	service.sentPartBatcher = newChangeBatcher(service, (*transaction).recordSendResults)
 	resources.Jobs.Handle(deliveryJob, service.deliverMessages)
-	resources.Jobs.Handle(replyJob, limitWorkers(maxReplyWorkers, service.runDueReplies))
 	resources.Jobs.Handle(observeJob, limitWorkers(maxObserveWorkers, observation{service, observeJob, &service.Observers}.observeMessages))
-	resources.Jobs.Handle(slowObserveJob, limitWorkers(maxObserveWorkers, observation{service, slowObserveJob, &service.SlowObservers}.observeMessages))
+	resources.Jobs.Handle(slowObserveJob, limitWorkers(maxSlowObserveWorkers, observation{service, slowObserveJob, &service.SlowObservers}.observeMessages))
 	resources.Jobs.Handle(draftObserveJob, limitWorkers(maxObserveWorkers, observation{service, draftObserveJob, &service.DraftObservers}.observeMessages))
 	resources.Jobs.Handle(downloadJob, limitWorkers(maxDownloadWorkers, service.downloadAttachments))
 	resources.Jobs.HandlePeriodic("inbox:recover", recoveryInterval, service.enqueuePendingWork)
@@ -116,15 +115,16 @@ func NewService(resources infra.Resources, channels *channel.Registry, media *me
 	return service
 }
 
-// limitWorkers drops a job when maxWorkers already drain that organization's work, since they will reach it too.
+// limitWorkers lets maxWorkers drain an organization's work, and one more job wait for the work that
+// they miss as they finish. It drops any further job.
 func limitWorkers(maxWorkers int64, drain jobs.Handler) jobs.Handler {
-	workers := &ratelimit.Semaphores{Size: maxWorkers}
+	admitted, workers := &ratelimit.Semaphores{Size: maxWorkers + 1}, &ratelimit.Semaphores{Size: maxWorkers}
 	return func(ctx context.Context, organizationID uuid.UUID) error {
-		slots := workers.GetSemaphore(organizationID)
+		slots := admitted.GetSemaphore(organizationID)
 		if !slots.TryAcquire(1) {
 			return nil
 		}
 		defer slots.Release(1)
-		return drain(ctx, organizationID)
+		return workers.Run(ctx, organizationID, func() error { return drain(ctx, organizationID) })
 	}
 }
