@@ -9,11 +9,15 @@ import (
 	"github.com/google/uuid"
 )
 
-// runTimeout replaces the callers' deadlines, since one caller's cancellation must not fail the others.
-const runTimeout = 30 * time.Second
+const (
+	// runTimeout replaces the callers' deadlines, since one caller's cancellation must not fail the others.
+	runTimeout = 30 * time.Second
+	// largeGroupSize is the size from which a group is worth a transaction beside the running one.
+	largeGroupSize = 8
+)
 
-// Runner passes to Run the items that were submitted under one key while that key's workers were
-// busy. It has no timer: an item that finds a free worker runs at once, in its caller's goroutine.
+// Runner passes to Run the items that were submitted under one key while an earlier call was
+// running. It has no timer: an item that finds its key idle runs at once, in its caller's goroutine.
 type Runner[Item any] struct {
 	// MaxWorkers and MaxItems are the concurrent calls of Run, and the items waiting or running, per key.
 	MaxWorkers int
@@ -24,16 +28,19 @@ type Runner[Item any] struct {
 }
 
 type queue[Item any] struct {
-	workerSlots chan struct{}
-	itemSlots   chan struct{}
+	// Only a large group may take one of extraWorkerSlots.
+	firstWorkerSlot  chan struct{}
+	extraWorkerSlots chan struct{}
+	itemSlots        chan struct{}
 
 	mutex   sync.Mutex
 	pending *group[Item]
 }
 
 type group[Item any] struct {
-	items []Item
-	done  chan struct{}
+	items       []Item
+	becameLarge chan struct{}
+	done        chan struct{}
 }
 
 // Submit returns when Run has returned for item. It fails only when ctx ends before item is admitted.
@@ -52,8 +59,8 @@ func (r *Runner[Item]) Submit(ctx context.Context, key uuid.UUID, item Item) err
 	}
 
 	defer close(joined.done)
-	queue.workerSlots <- struct{}{}
-	defer func() { <-queue.workerSlots }()
+	workerSlots := queue.acquireWorker(joined)
+	defer func() { <-workerSlots }()
 	queue.closePending()
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), runTimeout)
 	defer cancel()
@@ -65,7 +72,9 @@ func (r *Runner[Item]) getQueue(key uuid.UUID) *queue[Item] {
 	stored, ok := r.queuesByKey.Load(key)
 	if !ok {
 		stored, _ = r.queuesByKey.LoadOrStore(key, &queue[Item]{
-			workerSlots: make(chan struct{}, r.MaxWorkers), itemSlots: make(chan struct{}, r.MaxItems),
+			firstWorkerSlot:  make(chan struct{}, 1),
+			extraWorkerSlots: make(chan struct{}, r.MaxWorkers-1),
+			itemSlots:        make(chan struct{}, r.MaxItems),
 		})
 	}
 	return stored.(*queue[Item])
@@ -75,10 +84,28 @@ func (q *queue[Item]) joinPending(item Item) (joined *group[Item], isFirst bool)
 	q.mutex.Lock()
 	defer q.mutex.Unlock()
 	if q.pending == nil {
-		q.pending = &group[Item]{done: make(chan struct{})}
+		q.pending = &group[Item]{becameLarge: make(chan struct{}), done: make(chan struct{})}
 	}
 	q.pending.items = append(q.pending.items, item)
+	if len(q.pending.items) == largeGroupSize {
+		close(q.pending.becameLarge)
+	}
 	return q.pending, len(q.pending.items) == 1
+}
+
+// acquireWorker returns the channel in which it took a slot.
+func (q *queue[Item]) acquireWorker(waiting *group[Item]) chan struct{} {
+	select {
+	case q.firstWorkerSlot <- struct{}{}:
+		return q.firstWorkerSlot
+	case <-waiting.becameLarge:
+	}
+	select {
+	case q.firstWorkerSlot <- struct{}{}:
+		return q.firstWorkerSlot
+	case q.extraWorkerSlots <- struct{}{}:
+		return q.extraWorkerSlots
+	}
 }
 
 // closePending makes the next item start a new group.

@@ -75,6 +75,21 @@ func TestSubmit_ReturnsOnlyAfterItsGroupHasRun(t *testing.T) {
 	})
 }
 
+func TestSubmit_RunsOnlyALargeGroupBesideAnother(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		runner := newTestRunner(1 + largeGroupSize)
+		runner.MaxWorkers = 2
+
+		for range 1 + largeGroupSize {
+			runner.startSubmit(t.Context(), firstKey, "a")
+		}
+
+		require.Len(t, runner.calls, 2)
+		require.Len(t, runner.finishNextCall(), 1)
+		require.Len(t, runner.finishNextCall(), largeGroupSize)
+	})
+}
+
 func TestSubmit_DoesNotWaitForAnotherKey(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
 		runner := newTestRunner(1)
