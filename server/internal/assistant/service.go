@@ -26,7 +26,7 @@ func NewService(resources infra.Resources, inboxService *inbox.Service, knowledg
 	// In a batch, each reply would wait for all the calls to a slow model.
 	replier := inbox.Replier{RouteReplies: service.routeReplies, BatchSize: 1, MaxWorkers: 6}
 	if _, isBuiltin := replyModel.(BuiltinModel); isBuiltin {
-		replier.BatchSize, replier.MaxWorkers = 25, 2
+		replier.BatchSize, replier.MaxWorkers = 25, 3
 	}
 	inboxService.SetReplier(replier)
 	return service

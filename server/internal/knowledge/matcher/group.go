@@ -6,12 +6,14 @@ const minGroupSimilarity = 0.55
 // whose first text it resembles most.
 func GroupTexts(texts []string) [][]int {
 	index := termIndex{columnsByTerm: map[termID]int32{}}
-	for _, text := range texts {
-		index.addEntryTerms(countTerms(splitTopicWords(text)))
+	vectors := make([]vector, len(texts))
+	for textIndex, text := range texts {
+		vectors[textIndex] = countTerms(splitTopicWords(text))
+		index.addEntryTerms(vectors[textIndex])
 	}
 	var groups [][]int
-	for textIndex, text := range texts {
-		row := index.buildRow(countTerms(splitTopicWords(text)))
+	for textIndex, terms := range vectors {
+		row := index.buildRow(terms)
 		bestGroup, bestSimilarity := len(groups), float32(minGroupSimilarity)
 		for group, similarity := range index.computeSimilarities(row) {
 			if similarity > bestSimilarity {
