@@ -52,11 +52,12 @@ func (s *Service) extractMessages(ctx context.Context, country string, messages 
 	defer cancel()
 	extracted := make([]extractedMessage, len(messages))
 	var group errgroup.Group
-	group.SetLimit(maxConcurrentExtractions)
-	for index, received := range messages {
-		group.Go(func() error {
-			result, err := s.extractor.ExtractDetails(ctx, extraction.Input{Text: received.Message.Text, Country: country})
-			extracted[index] = extractedMessage{CustomerMessage: received, Result: result}
+	for firstIndex := range min(maxConcurrentExtractions, len(messages)) {
+		group.Go(func() (err error) {
+			for index := firstIndex; index < len(messages) && err == nil; index += maxConcurrentExtractions {
+				extracted[index].CustomerMessage = messages[index]
+				extracted[index].Result, err = s.extractor.ExtractDetails(ctx, extraction.Input{Text: messages[index].Message.Text, Country: country})
+			}
 			return err
 		})
 	}
