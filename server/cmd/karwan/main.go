@@ -7,7 +7,6 @@ import (
 	"log/slog"
 	"os"
 	"os/signal"
-	"runtime/debug"
 	"syscall"
 )
 
@@ -19,9 +18,6 @@ Commands:
   serve                 Serve the API and run the background jobs
 
 Settings come from the environment; see docs/configuration.md.`
-
-// defaultGCPercent saves about 10 MB under load, for a few percent of CPU.
-const defaultGCPercent = 50
 
 var commands = map[string]func(ctx context.Context, arguments []string) error{
 	"migrate":             runMigrate,
@@ -35,7 +31,7 @@ func main() {
 		os.Exit(2)
 	}
 	if os.Getenv("GOGC") == "" {
-		debug.SetGCPercent(defaultGCPercent)
+		tuneGC()
 	}
 	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, nil)))
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)

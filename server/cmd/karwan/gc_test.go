@@ -1,0 +1,15 @@
+package main
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/require"
+)
+
+func TestComputeGCPercent_LetsASmallHeapReachTheMinimumGoal(t *testing.T) {
+	require.Equal(t, 100, computeGCPercent(11<<20, 2<<20))
+}
+
+func TestComputeGCPercent_KeepsTheMinimumForALargeHeap(t *testing.T) {
+	require.Equal(t, minGCPercent, computeGCPercent(500<<20, 2<<20))
+}
