@@ -57,8 +57,8 @@ func isRateLimited(change *inbox.Change) (bool, error) {
 	}
 	var replyCount int
 	err := change.Tx.Raw(`
-		SELECT count(*) FROM conversations JOIN ai_events ON ai_events.conversation_id = conversations.id
-		WHERE contact_id = ? AND channel_type = ? AND kind = 'auto_sent' AND at > ?`,
+		SELECT count(*) FROM conversations JOIN messages ON messages.conversation_id = conversations.id
+		WHERE contact_id = ? AND channel_type = ? AND origin = 'automatic' AND NOT removed AND messages.created_at > ?`,
 		conversation.ContactID, conversation.ChannelType, change.Now.Add(-limit.period)).Scan(&replyCount).Error
 	return replyCount >= limit.count, err
 }

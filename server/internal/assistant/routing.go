@@ -18,7 +18,7 @@ type routedReply struct {
 	reply    Reply
 }
 
-// routeReplies is the inbox.Replier. The model runs outside the conversations' locks.
+// routeReplies is the inbox.Replier's RouteReplies. The model runs outside the conversations' locks.
 func (s *Service) routeReplies(ctx context.Context, claimed []model.Conversation) error {
 	db, organizationID := s.DB.WithContext(ctx), claimed[0].OrganizationID
 	threshold, err := loadThreshold(db, organizationID)

@@ -9,6 +9,13 @@ import (
 	"karwan/internal/model"
 )
 
+// The limits of one organization on an instance.
+const (
+	maxConcurrentModelCalls = 6
+	maxBuiltinBatches       = 3
+	builtinBatchSize        = 25
+)
+
 // Service routes replies. Other packages add their hooks during wiring, before the server starts.
 type Service struct {
 	infra.Resources
@@ -24,9 +31,9 @@ type Service struct {
 func NewService(resources infra.Resources, inboxService *inbox.Service, knowledgeService *knowledge.Service, replyModel ReplyModel) *Service {
 	service := &Service{Resources: resources, inbox: inboxService, knowledge: knowledgeService, replyModel: replyModel}
 	// In a batch, each reply would wait for all the calls to a slow model.
-	replier := inbox.Replier{RouteReplies: service.routeReplies, BatchSize: 1, MaxWorkers: 6}
+	replier := inbox.Replier{RouteReplies: service.routeReplies, BatchSize: 1, MaxWorkers: maxConcurrentModelCalls}
 	if _, isBuiltin := replyModel.(BuiltinModel); isBuiltin {
-		replier.BatchSize, replier.MaxWorkers = 25, 3
+		replier.BatchSize, replier.MaxWorkers = builtinBatchSize, maxBuiltinBatches
 	}
 	inboxService.SetReplier(replier)
 	return service

@@ -58,6 +58,9 @@ func (s *Service) ingestReceipt(ctx context.Context, source model.Channel, recei
 
 // findMessageOrStoreReceipt returns the receipt's message, or stores the receipt until that external ID is known.
 func (s *Service) findMessageOrStoreReceipt(ctx context.Context, receipt earlyReceipt) (message *model.Message, err error) {
+	if message, err = findByExternalID(s.DB.WithContext(ctx), receipt.ChannelID, receipt.ExternalID); message != nil || err != nil {
+		return message, err // Only an early receipt needs the lock.
+	}
 	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := database.LockKeys(tx, buildExternalIDLockKey(receipt.ChannelID, receipt.ExternalID)); err != nil {
 			return err

@@ -168,3 +168,18 @@ func TestAds_DeletingEntryUnlinksAd(t *testing.T) {
 
 	require.True(t, testserver.Decode[api.AdList](shop.Manager.Get("/ads")).Items[0].EntryID.IsNull())
 }
+
+func TestGuards_CountRepliesOfTheirOwnBatchTowardTheMailLimit(t *testing.T) {
+	shop := startShop(t, api.ChannelTypeEmail, func(settings *testserver.Settings) { settings.Options.BurstDelay = new(time.Minute) })
+	entry := api.KnowledgeEntryInput{Title: "Hours", Questions: []string{hoursQuestion}, Answers: api.LocalizedText{"en": hoursAnswer}}
+	shop.Manager.Post("/knowledge", entry).RequireSuccess()
+	for range 8 {
+		shop.ReceiveText(shop.channel, "responder@example.com", hoursQuestion)
+	}
+
+	shop.Clock.Advance(time.Minute)
+	shop.RunPeriodicJobs()
+	shop.WaitForIdle()
+
+	require.Len(t, shop.Connector.ListSent(), 5)
+}

@@ -70,7 +70,10 @@ func (s *simulation) writeNote() {
 
 func (s *simulation) logAIEvent() {
 	kind := pickItem(s.random, api.AIEventKindAutoSent, api.AIEventKindDrafted, api.AIEventKindApproved, api.AIEventKindDiscarded, api.AIEventKindCRMUpdate)
-	s.changeConversation(s.pickRecentConversation().ID, func(change *inbox.Change) error { return change.LogAIEvent(model.AIEvent{Kind: kind}) })
+	s.changeConversation(s.pickRecentConversation().ID, func(change *inbox.Change) error {
+		change.LogAIEvent(model.AIEvent{Kind: kind})
+		return nil
+	})
 }
 
 // changeDeal moves, closes or reopens the deal of a recent conversation, or creates it.
