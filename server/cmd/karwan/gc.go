@@ -9,6 +9,8 @@ import (
 const (
 	// minGCPercent saves about 10 MB under load, for a few percent of CPU.
 	minGCPercent = 50
+	// maxGCPercent also bounds the runtime's minimum heap, which is 4 MB times the percentage.
+	maxGCPercent = 200
 	// minHeapGoalBytes is about the heap's size under load. Collecting a smaller heap would save no
 	// memory at the peak, and would slow more requests.
 	minHeapGoalBytes = 24 << 20
@@ -26,5 +28,6 @@ func tuneGC() {
 
 // computeGCPercent inverts the runtime's formula: goal = live + (live + roots) * percent / 100.
 func computeGCPercent(liveBytes, rootBytes int64) int {
-	return int(max(minGCPercent, 100*(minHeapGoalBytes-liveBytes)/(liveBytes+rootBytes)))
+	percent := int(100 * (minHeapGoalBytes - liveBytes) / (liveBytes + rootBytes))
+	return min(max(percent, minGCPercent), maxGCPercent)
 }

@@ -13,3 +13,7 @@ func TestComputeGCPercent_LetsASmallHeapReachTheMinimumGoal(t *testing.T) {
 func TestComputeGCPercent_KeepsTheMinimumForALargeHeap(t *testing.T) {
 	require.Equal(t, minGCPercent, computeGCPercent(500<<20, 2<<20))
 }
+
+func TestComputeGCPercent_KeepsTheMaximumBeforeTheFirstCollection(t *testing.T) {
+	require.Equal(t, maxGCPercent, computeGCPercent(0, 1<<20))
+}

@@ -51,7 +51,7 @@ func isRateLimited(change *inbox.Change) (bool, error) {
 	conversation, limit := change.Conversation, chatReplyLimit
 	if conversation.ChannelType == api.ChannelTypeEmail {
 		limit = mailReplyLimit
-		if err := database.LockKeys(change.Tx, "automatic-replies:"+conversation.ContactID.String()); err != nil {
+		if err := change.LockContactReplies(); err != nil {
 			return false, err
 		}
 	}

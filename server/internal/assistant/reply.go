@@ -107,11 +107,11 @@ func (s *Service) composeReply(ctx context.Context, question Question) (Reply, e
 	if err != nil {
 		return Reply{}, err
 	}
-	return s.composeOrFallBack(ctx, question, threshold), ctx.Err()
+	return s.composeReplyWithFallback(ctx, question, threshold), ctx.Err()
 }
 
-// composeOrFallBack only logs a failure of the model, so that the customer's question reaches a person as a draft.
-func (s *Service) composeOrFallBack(ctx context.Context, question Question, threshold int) Reply {
+// composeReplyWithFallback only logs a failure of the model, so that the customer's question reaches a person as a draft.
+func (s *Service) composeReplyWithFallback(ctx context.Context, question Question, threshold int) Reply {
 	reply, err := ComposeReply(ctx, s.replyModel, question, threshold)
 	if err != nil && ctx.Err() == nil {
 		s.Logger.Error("reply model failed", "organizationId", question.OrganizationID, "error", err)

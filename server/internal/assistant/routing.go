@@ -32,7 +32,7 @@ func (s *Service) routeReplies(ctx context.Context, claimed []model.Conversation
 	repliesByID := map[uuid.UUID]routedReply{}
 	for _, conversation := range claimed {
 		question := questionsByID[conversation.ID]
-		repliesByID[conversation.ID] = routedReply{claimed: conversation, question: question, reply: s.composeOrFallBack(ctx, question, threshold)}
+		repliesByID[conversation.ID] = routedReply{claimed: conversation, question: question, reply: s.composeReplyWithFallback(ctx, question, threshold)}
 	}
 	var autoSendChannelIDs []uuid.UUID
 	if err := db.Table("channels").Where("organization_id = ? AND auto_send", organizationID).Pluck("id", &autoSendChannelIDs).Error; err != nil {

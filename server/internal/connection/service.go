@@ -3,7 +3,6 @@ package connection
 
 import (
 	"context"
-	"sync"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -20,10 +19,9 @@ import (
 // Service manages an organization's channels.
 type Service struct {
 	infra.Resources
-	channels *channel.Registry
-	inbox    *inbox.Service
-	// channelLookups maps a webhook address to its *channelLookup.
-	channelLookups sync.Map
+	channels        *channel.Registry
+	inbox           *inbox.Service
+	webhookChannels channelCache
 }
 
 // NewService returns the service and registers its periodic job.
@@ -99,7 +97,7 @@ func (s *Service) writeChannel(ctx context.Context, write func(*gorm.DB) (*model
 		}
 		return tx.Exec("NOTIFY " + changeTopic).Error
 	})
-	s.channelLookups.Clear()
+	s.webhookChannels.clearLookups()
 	if database.IsUniqueViolation(err) {
 		err = apperror.New(api.ErrorCodeChannelAlreadyConnected, "another channel is already connected to this account")
 	}

@@ -46,7 +46,7 @@ func (s *Service) RunListeners(ctx context.Context, databaseURL string) error {
 // superviseListeners returns when the session fails. Its locks may then have a new owner, so every listener is stopped.
 func (s *Service) superviseListeners(ctx context.Context, databaseURL string) error {
 	locks, err := openLockSession(ctx, databaseURL)
-	s.channelLookups.Clear() // No change was announced while there was no session.
+	s.webhookChannels.clearLookups() // No change was announced while there was no session.
 	if err != nil {
 		return err
 	}
@@ -57,12 +57,14 @@ func (s *Service) superviseListeners(ctx context.Context, databaseURL string) er
 		if err := supervisor.reconcileListeners(ctx); err != nil {
 			return err
 		}
+		s.webhookChannels.isEnabled.Store(true)
 		isChanged, err := locks.waitForChange(ctx, reconcileInterval)
+		s.webhookChannels.isEnabled.Store(false)
 		if err != nil {
 			return err
 		}
 		if isChanged {
-			s.channelLookups.Clear()
+			s.webhookChannels.clearLookups()
 		}
 	}
 }

@@ -34,7 +34,7 @@ func (s *Service) CheckVerifyToken(channelID uuid.UUID, token string) error {
 // A Meta app has one webhook address for all its numbers or pages, so body is offered to each of the
 // organization's channels of that type. Each checks the signature with its own secret.
 func (s *Service) ReceiveWebhook(ctx context.Context, channelID uuid.UUID, header http.Header, body []byte) error {
-	rows, err := s.listWebhookChannels(channelID)
+	rows, err := s.webhookChannels.getChannels(channelID, s.queryWebhookChannels)
 	if err != nil {
 		return err
 	}

@@ -3,6 +3,7 @@ package connection
 import (
 	"context"
 	"sync"
+	"sync/atomic"
 	"time"
 
 	"github.com/google/uuid"
@@ -10,36 +11,39 @@ import (
 	"karwan/internal/model"
 )
 
-const (
-	// A change on any instance drops every lookup at once. channelLookupTTL covers a notification that never arrives.
-	channelLookupTTL     = 30 * time.Second
-	channelLookupTimeout = 10 * time.Second
-)
+const channelLookupTimeout = 10 * time.Second
 
-// channelLookup is one query for the channels of a webhook address, which concurrent and later webhooks share.
+// channelCache holds the channels of each webhook address until any channel changes.
+type channelCache struct {
+	// isEnabled is true only while the supervisor waits for notifications, and so clears the cache without delay.
+	isEnabled   atomic.Bool
+	lookupsByID sync.Map
+}
+
+// channelLookup is one query, which concurrent and later webhooks share.
 type channelLookup struct {
-	expiresAt   time.Time
 	getChannels func() ([]model.Channel, error)
 }
 
-// listWebhookChannels returns the organization's channels that have the type of channelID and are not disconnected.
-func (s *Service) listWebhookChannels(channelID uuid.UUID) ([]model.Channel, error) {
-	// A lookup is stored before its query starts, so dropping it also drops a result that a change overtook.
-	stored, ok := s.channelLookups.Load(channelID)
-	if !ok || s.Clock.Now().After(stored.(*channelLookup).expiresAt) {
-		stored = &channelLookup{
-			expiresAt:   s.Clock.Now().Add(channelLookupTTL),
-			getChannels: sync.OnceValues(func() ([]model.Channel, error) { return s.queryWebhookChannels(channelID) }),
-		}
-		s.channelLookups.Store(channelID, stored)
+func (c *channelCache) clearLookups() {
+	c.lookupsByID.Clear()
+}
+
+func (c *channelCache) getChannels(channelID uuid.UUID, query func(uuid.UUID) ([]model.Channel, error)) ([]model.Channel, error) {
+	if !c.isEnabled.Load() {
+		return query(channelID)
 	}
+	// A lookup is stored before its query starts, so clearing also drops a result that a change overtook.
+	stored, _ := c.lookupsByID.LoadOrStore(channelID, &channelLookup{sync.OnceValues(func() ([]model.Channel, error) { return query(channelID) })})
 	rows, err := stored.(*channelLookup).getChannels()
 	if len(rows) == 0 || err != nil {
-		s.channelLookups.CompareAndDelete(channelID, stored) // Invented addresses must not fill the map.
+		c.lookupsByID.CompareAndDelete(channelID, stored) // Unknown channel IDs must not fill the map.
 	}
 	return rows, err
 }
 
+// queryWebhookChannels returns the organization's channels that have the type of channelID and are not
+// disconnected. It ignores the request's context, because other requests may wait for its result.
 func (s *Service) queryWebhookChannels(channelID uuid.UUID) ([]model.Channel, error) {
 	ctx, cancel := context.WithTimeout(context.Background(), channelLookupTimeout)
 	defer cancel()

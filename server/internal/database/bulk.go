@@ -46,8 +46,8 @@ func UpdateRows[Row any](tx *gorm.DB, rows []*Row) error {
 	return tx.Exec("?", BuildUpdate(rows)).Error
 }
 
-// ExecTogether runs writes in one round trip. None of them sees what another writes.
-func ExecTogether(db *gorm.DB, writes []clause.Expr) error {
+// ExecWrites runs writes in one round trip. None of them sees what another writes.
+func ExecWrites(db *gorm.DB, writes []clause.Expr) error {
 	if len(writes) == 0 {
 		return nil
 	}
@@ -72,11 +72,14 @@ func getBulkTable[Row any]() bulkTable {
 }
 
 func newBulkTable(model *schema.Schema) bulkTable {
-	var columns, assignments []string
+	var newRowColumns, storedRowColumns, assignments []string
 	var jsonFields []reflect.StructField
 	for _, field := range model.Fields {
 		if field.Creatable && !field.AutoIncrement {
-			columns = append(columns, field.DBName)
+			newRowColumns = append(newRowColumns, field.DBName)
+		}
+		if field.Creatable {
+			storedRowColumns = append(storedRowColumns, field.DBName)
 		}
 		if field.Updatable {
 			assignments = append(assignments, field.DBName+" = excluded."+field.DBName)
@@ -87,10 +90,12 @@ func newBulkTable(model *schema.Schema) bulkTable {
 		}
 		jsonFields = append(jsonFields, reflect.StructField{Name: field.Name, Type: field.FieldType, Tag: reflect.StructTag(`json:"` + jsonKey + `"`)})
 	}
-	insertSQL := fmt.Sprintf("INSERT INTO %[1]s (%[2]s) SELECT %[2]s FROM jsonb_populate_recordset(NULL::%[1]s, ?)", model.Table, strings.Join(columns, ", "))
+	buildInsertSQL := func(columns []string) string {
+		return fmt.Sprintf("INSERT INTO %[1]s (%[2]s) SELECT %[2]s FROM jsonb_populate_recordset(NULL::%[1]s, ?)", model.Table, strings.Join(columns, ", "))
+	}
 	return bulkTable{
-		insertSQL:   insertSQL,
-		updateSQL:   insertSQL + " ON CONFLICT (id) DO UPDATE SET " + strings.Join(assignments, ", "),
+		insertSQL:   buildInsertSQL(newRowColumns),
+		updateSQL:   buildInsertSQL(storedRowColumns) + " ON CONFLICT (id) DO UPDATE SET " + strings.Join(assignments, ", "),
 		jsonRowType: reflect.PointerTo(reflect.StructOf(jsonFields)),
 	}
 }

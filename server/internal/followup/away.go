@@ -12,7 +12,6 @@ import (
 
 	"karwan/api"
 	"karwan/internal/apperror"
-	"karwan/internal/database"
 	"karwan/internal/inbox"
 	"karwan/internal/language"
 	"karwan/internal/model"
@@ -85,7 +84,7 @@ func (p closedPeriod) queueAwayMessage(change *inbox.Change, locale api.Locale) 
 	if conversation.WaitingSince == nil || isActiveChat || !change.IsReplyWindowOpen(api.MessageAuthorAI) {
 		return nil
 	}
-	if err := database.LockKeys(change.Tx, "away:"+conversation.ContactID.String()); err != nil {
+	if err := change.LockContactReplies(); err != nil {
 		return err
 	}
 	var eligibleIDs []uuid.UUID

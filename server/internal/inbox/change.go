@@ -64,6 +64,11 @@ func (c *Change) AfterCommit(action func(context.Context)) {
 	c.transaction.afterCommit = append(c.transaction.afterCommit, action)
 }
 
+// LockContactReplies serializes the Changes that decide on an automatic message by all of the contact's conversations.
+func (c *Change) LockContactReplies() error {
+	return database.LockKeys(c.Tx, "automatic-replies:"+c.Conversation.ContactID.String())
+}
+
 func (s *Service) changeMessage(ctx context.Context, unlocked *model.Message, apply func(*Change, *model.Message) error) error {
 	_, err := s.ChangeConversation(ctx, unlocked.OrganizationID, unlocked.ConversationID, func(change *Change) error {
 		message, err := getMessage(change.Tx, unlocked.OrganizationID, unlocked.ID)

@@ -1,8 +1,10 @@
 package inbox
 
 import (
+	"bytes"
 	"context"
 	"errors"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -43,6 +45,10 @@ func newChangeBatcher[Value any](service *Service, apply func(*transaction, []*b
 func (s *Service) ChangeConversations(ctx context.Context, organizationID uuid.UUID, conversationIDs []uuid.UUID, apply func(*Change) error) error {
 	type request = batchedChange[struct{}]
 	batcher := newChangeBatcher(s, func(_ *transaction, locked []*request) error {
+		// Concurrent batches must call LockContactReplies in the same order.
+		slices.SortFunc(locked, func(first, second *request) int {
+			return bytes.Compare(first.change.Conversation.ContactID[:], second.change.Conversation.ContactID[:])
+		})
 		for _, requested := range locked {
 			if err := apply(requested.change); err != nil {
 				return err

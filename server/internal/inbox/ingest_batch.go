@@ -5,10 +5,9 @@ import (
 	"errors"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm/clause"
 
-	"karwan/api"
 	"karwan/internal/channel"
-	"karwan/internal/database"
 	"karwan/internal/model"
 )
 
@@ -19,13 +18,6 @@ type ingestion struct {
 	// change is set once the message's conversation is locked.
 	change      *Change
 	isCommitted bool
-}
-
-// knownChat is a conversation with one of its customer's stored identities.
-type knownChat struct {
-	model.Conversation
-	ExternalID  string
-	ProfileName string
 }
 
 // commitMessage stores a message in a transaction that it shares with the channel's concurrent
@@ -56,9 +48,14 @@ func (s *Service) commitMessage(ctx context.Context, source model.Channel, inbou
 // only the first message of each conversation.
 func (s *Service) commitKnownChatMessages(ctx context.Context, batch []*ingestion) {
 	source := batch[0].source
+	var externalIDs []string
+	for _, received := range batch {
+		externalIDs = append(externalIDs, received.inbound.Customer.ExternalIDs...)
+	}
 	var accepted []*ingestion
 	err := s.runIngestTransaction(ctx, source.OrganizationID, func(t *transaction) error {
-		chatsByExternalID, err := t.lockKnownChats(batch)
+		// A batch that waited for a locked conversation would delay its other messages, and could deadlock.
+		chatsByExternalID, err := lockKnownChats(t.tx, source.ID, externalIDs, clause.LockingOptionsSkipLocked)
 		if err != nil {
 			return err
 		}
@@ -81,33 +78,4 @@ func (s *Service) commitKnownChatMessages(ctx context.Context, batch []*ingestio
 
 func (s *Service) runIngestTransaction(ctx context.Context, organizationID uuid.UUID, apply func(*transaction) error) error {
 	return s.ingestSlots.Run(ctx, organizationID, func() error { return s.runTransaction(ctx, organizationID, apply) })
-}
-
-// lockKnownChats skips a conversation that is locked, so that a batch neither waits for one nor deadlocks.
-func (t *transaction) lockKnownChats(batch []*ingestion) (map[string]*knownChat, error) {
-	var externalIDs []string
-	for _, received := range batch {
-		externalIDs = append(externalIDs, received.inbound.Customer.ExternalIDs...)
-	}
-	var chats []*knownChat
-	err := t.tx.Raw(`
-		SELECT chats.* FROM unnest(?) AS requested_id, LATERAL (
-			SELECT `+ConversationColumns+`, external_id, profile_name
-			FROM identities JOIN conversations ON conversations.id = identities.conversation_id
-			WHERE identities.channel_id = ? AND external_id = requested_id
-			FOR NO KEY UPDATE OF conversations SKIP LOCKED
-		) AS chats`, database.BuildTextArray(externalIDs), batch[0].source.ID).Scan(&chats).Error
-	return api.ToMap(chats, func(chat *knownChat) string { return chat.ExternalID }), err
-}
-
-// findKnownChat returns nil unless every identifier of customer is stored for one conversation, with its profile name.
-func findKnownChat(chatsByExternalID map[string]*knownChat, customer channel.Customer) *model.Conversation {
-	first := chatsByExternalID[customer.ExternalIDs[0]]
-	for _, externalID := range customer.ExternalIDs {
-		chat := chatsByExternalID[externalID]
-		if chat == nil || chat.ID != first.ID || (customer.ProfileName != "" && customer.ProfileName != chat.ProfileName) {
-			return nil
-		}
-	}
-	return &first.Conversation
 }

@@ -38,9 +38,7 @@ func (c *Change) routeToAI(source model.Channel) error {
 		// Each message of a burst moves the reply back, so that one reply covers them all.
 		dueAt := c.Now.Add(c.service.burstDelay)
 		c.Conversation.ReplyDueAt = &dueAt
-		c.AfterCommit(func(ctx context.Context) {
-			c.service.Jobs.EnqueueIn(ctx, replyJob, source.OrganizationID, dueAt.Sub(c.service.Clock.Now()))
-		})
+		c.transaction.replyDueAt = dueAt
 	}
 	_, err := c.CloseDraft(api.DraftStateSuperseded, nil)
 	return err

@@ -7,9 +7,9 @@ import (
 
 const (
 	searchIndexInterval = 5 * time.Second
-	// maxMergedMessages is the most messages per interval at which a merge ends soon. It continues for as
+	// maxMessagesPerMergeInterval is the highest rate at which a merge ends soon. It continues for as
 	// long as new ones arrive, so during a flood the insert that fills the list merges it more cheaply.
-	maxMergedMessages = 250
+	maxMessagesPerMergeInterval = 250
 )
 
 // mergeSearchIndexes moves the pending lists of the trigram indexes into their trees, so that no
@@ -18,7 +18,7 @@ func (s *Service) mergeSearchIndexes(ctx context.Context) error {
 	db := s.DB.WithContext(ctx)
 	var sequence int64
 	err := db.Raw("SELECT COALESCE(last_value, 0) FROM pg_sequences WHERE sequencename = 'messages_sequence_seq'").Scan(&sequence).Error
-	if err != nil || sequence-s.lastSeenSequence.Swap(sequence) > maxMergedMessages {
+	if err != nil || sequence-s.lastSeenSequence.Swap(sequence) > maxMessagesPerMergeInterval {
 		return err
 	}
 	return db.Exec(`

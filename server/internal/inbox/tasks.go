@@ -6,6 +6,8 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"karwan/api"
 	"karwan/internal/database"
@@ -37,6 +39,11 @@ func (c *Change) addTask(jobType jobs.Type, messageID uuid.UUID) {
 	}
 }
 
+// buildTaskInsert starts a task that already exists over, so that a worker that has read the older state does not delete it.
+func buildTaskInsert(tasks []*messageTask) clause.Expr {
+	return gorm.Expr("? ON CONFLICT (message_id, kind) DO UPDATE SET attempt_count = 0, due_at = excluded.due_at", database.BuildInsert(tasks))
+}
+
 func (s *Service) claimTasks(ctx context.Context, jobType jobs.Type, organizationID uuid.UUID, limit int, lease time.Duration) ([]messageTask, error) {
 	now := s.Clock.Now()
 	var tasks []messageTask
@@ -53,7 +60,7 @@ func (s *Service) claimTasks(ctx context.Context, jobType jobs.Type, organizatio
 }
 
 func (s *Service) deleteTasks(ctx context.Context, jobType jobs.Type, tasks ...messageTask) error {
-	return s.DB.WithContext(ctx).Exec("DELETE FROM message_tasks WHERE kind = ? AND message_id = ANY (?)",
+	return s.DB.WithContext(ctx).Exec("DELETE FROM message_tasks WHERE kind = ? AND message_id = ANY (?) AND attempt_count > 0",
 		jobType.Name, database.BuildUUIDArray(listMessageIDs(tasks))).Error
 }
 

@@ -19,6 +19,10 @@ var errDuplicateMessage = errors.New("the message is already stored")
 
 // lockThread returns the locked conversation that inbound belongs to, creating it when it is new.
 func (s *Service) lockThread(tx *gorm.DB, source model.Channel, inbound channel.InboundMessage) (*model.Conversation, error) {
+	chatsByExternalID, err := lockKnownChats(tx, source.ID, inbound.Customer.ExternalIDs, "")
+	if conversation := findKnownChat(chatsByExternalID, inbound.Customer); conversation != nil || err != nil {
+		return conversation, err
+	}
 	identity, err := lockIdentity(tx, source, inbound.Customer)
 	if err != nil {
 		return nil, err

@@ -3,6 +3,7 @@ package inbox
 import (
 	"context"
 	"reflect"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -26,6 +27,8 @@ type transaction struct {
 	aiEvents    []*model.AIEvent
 	events      []api.RealtimeEvent
 	afterCommit []func(context.Context)
+	// replyDueAt is the time of the last reply that was scheduled. One job serves the earlier ones too.
+	replyDueAt time.Time
 }
 
 func (s *Service) runTransaction(ctx context.Context, organizationID uuid.UUID, apply func(*transaction) error) error {
@@ -43,6 +46,9 @@ func (s *Service) runTransaction(ctx context.Context, organizationID uuid.UUID, 
 	s.Events.Publish(ctx, organizationID, t.events...)
 	for _, jobType := range t.taskJobs {
 		s.Jobs.EnqueueOnce(ctx, jobType, organizationID)
+	}
+	if !t.replyDueAt.IsZero() {
+		s.Jobs.EnqueueIn(ctx, replyJob, organizationID, t.replyDueAt.Sub(s.Clock.Now()))
 	}
 	for _, action := range t.afterCommit {
 		action(ctx)
@@ -70,11 +76,11 @@ func (t *transaction) findChange(conversationID uuid.UUID) *Change {
 // writeChanges writes the changed conversations, and the new tasks, drafts and AI events, in one statement.
 func (t *transaction) writeChanges() error {
 	var writes []clause.Expr
-	if changed := t.publishChangedConversations(); len(changed) > 0 {
+	if changed := t.prepareConversationUpdates(); len(changed) > 0 {
 		writes = append(writes, database.BuildUpdate(changed))
 	}
 	if len(t.tasks) > 0 {
-		writes = append(writes, gorm.Expr("? ON CONFLICT DO NOTHING", database.BuildInsert(t.tasks)))
+		writes = append(writes, buildTaskInsert(t.tasks))
 	}
 	if len(t.drafts) > 0 {
 		writes = append(writes, database.BuildInsert(t.drafts))
@@ -82,11 +88,11 @@ func (t *transaction) writeChanges() error {
 	if len(t.aiEvents) > 0 {
 		writes = append(writes, database.BuildInsert(t.aiEvents))
 	}
-	return database.ExecTogether(t.tx, writes)
+	return database.ExecWrites(t.tx, writes)
 }
 
-// publishChangedConversations gives each conversation that differs from its original a new version, and returns them.
-func (t *transaction) publishChangedConversations() []*model.Conversation {
+// prepareConversationUpdates publishes a new version of each conversation that differs from its original, and returns them.
+func (t *transaction) prepareConversationUpdates() []*model.Conversation {
 	var changed []*model.Conversation
 	for _, change := range t.changes {
 		conversation := change.Conversation

@@ -187,3 +187,34 @@ func TestIngest_StartsAChatAnsweredInTheLastWeekInHumanMode(t *testing.T) {
 	require.Equal(t, api.ConversationModeHuman, importAnswer("Dara", 6).Mode)
 	require.Equal(t, api.ConversationModeAI, importAnswer("Lana", 8).Mode)
 }
+
+func TestIngest_KeepsTextThatHasAMeaningInJSONOrSQL(t *testing.T) {
+	const text = `"}]', \u0000 \\ ? @id $1 {NULL} <b>&amp; ` + "\u2028\t\x1f 👩‍👩‍👧"
+	server := testserver.Start(t)
+	source := server.CreateChannel(api.ChannelTypeTelegram, false)
+	server.ReceiveText(source, text, text)
+
+	conversation := server.ReceiveText(source, text, text)
+
+	require.Equal(t, []string{text, text}, listTexts(server.Agent.ListMessages(conversation.ID)))
+}
+
+func TestIngest_DuringAnErasureStartsANewConversation(t *testing.T) {
+	chat := startChat(t, api.ChannelTypeTelegram)
+	erasure := chat.DB.Begin()
+	require.NoError(t, erasure.Exec("DELETE FROM contacts").Error)
+	result := make(chan error)
+
+	go func() {
+		result <- chat.App.Inbox.IngestEvents(t.Context(), chat.channel, chat.NewInboundText(customerID, "Hello again"))
+	}()
+	chat.WaitUntil("the message waits for the erasure", func() (isWaiting bool) {
+		require.NoError(t, chat.DB.Raw("SELECT EXISTS (SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock')").
+			Scan(&isWaiting).Error)
+		return isWaiting
+	})
+	require.NoError(t, erasure.Commit().Error)
+
+	require.NoError(t, <-result)
+	require.Equal(t, []string{"Hello again"}, listTexts(chat.Agent.ListMessages(chat.Agent.ListConversations("")[0].ID)))
+}
