@@ -3,22 +3,20 @@ package assistant
 import (
 	"slices"
 	"strings"
-	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"karwan/api"
 	"karwan/internal/database"
+	"karwan/internal/inbox"
 	"karwan/internal/language"
 	"karwan/internal/model"
 )
 
 const (
 	recentMessageCount = 20
-	// contextPeriod is how long before the customer's last message an earlier one still belongs to the question.
-	contextPeriod = 24 * time.Hour
-	maxTurnLength = 500
+	maxTurnLength      = 500
 )
 
 var (
@@ -65,7 +63,7 @@ func loadRecentMessages(db *gorm.DB, conversations []model.Conversation) (map[uu
 			ORDER BY created_at DESC, sequence DESC LIMIT ?)
 			UNION SELECT last_inbound_id
 		)) AS recent_id, LATERAL (SELECT * FROM messages WHERE id = recent_id OFFSET 0) AS recent
-		WHERE conversations.id = ? ORDER BY recent.created_at, sequence`, contextPeriod.Seconds(), recentMessageCount, database.RequestedID),
+		WHERE conversations.id = ? ORDER BY recent.created_at, sequence`, inbox.QuestionPeriod.Seconds(), recentMessageCount, database.RequestedID),
 		api.ToArray(conversations, func(conversation model.Conversation) uuid.UUID { return conversation.ID }))
 	messagesByConversationID := map[uuid.UUID][]model.Message{}
 	for _, message := range messages {

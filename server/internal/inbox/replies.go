@@ -12,8 +12,12 @@ import (
 	"karwan/internal/model"
 )
 
-// replyLease is how long a Replier may take before another worker is given its conversation.
-const replyLease = time.Minute
+const (
+	// QuestionPeriod is how long before the customer's last message an earlier one still belongs to the question.
+	QuestionPeriod = 24 * time.Hour
+	// replyLease is how long a Replier may take before another worker is given its conversation.
+	replyLease = time.Minute
+)
 
 // Replier writes the AI's replies.
 type Replier struct {
@@ -89,9 +93,10 @@ func (c *Change) isOvertaken(message *model.Message) bool {
 		api.ToValue(c.Conversation.LastInboundID) != api.ToValue(message.Details.Answer).InReplyToID
 }
 
-// removeOvertakenReplies runs before the next reply is written, so that it also covers their questions.
+// removeOvertakenReplies runs before the next reply is written, so that it also covers their
+// questions. A reply that is too old for that is removed when its delivery starts.
 func (c *Change) removeOvertakenReplies() error {
-	if c.Conversation.LastAuthor != api.MessageAuthorAI {
+	if c.Conversation.LastAuthor != api.MessageAuthorAI || c.Now.Sub(c.Conversation.LastMessageAt) > QuestionPeriod {
 		return nil
 	}
 	var unclaimed []model.Message

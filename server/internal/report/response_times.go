@@ -11,15 +11,16 @@ import (
 
 // selectSamples has one row for each wait that started in the period and that a response has ended.
 const selectSamples = `
-	SELECT conversation_id, author, user_id, waiting_since, date_part('epoch', created_at - waiting_since) AS seconds
+	SELECT conversation_id, author, user_id, waiting_since, created_at, date_part('epoch', created_at - waiting_since) AS seconds
 	FROM messages WHERE organization_id = @organizationID AND waiting_since >= @start AND waiting_since < @end `
 
 const medianColumns = `percentile_cont(0.5) WITHIN GROUP (ORDER BY seconds) AS median_seconds, count(*) AS sample_count`
 
+// A conversation's waits never overlap, so the one that started first also ended first.
 const withFirstSamples = `
 	WITH first_samples AS (
-		SELECT DISTINCT ON (conversation_id) waiting_since, seconds FROM (` + selectSamples + `) AS samples
-		ORDER BY conversation_id, waiting_since, seconds
+		SELECT min(waiting_since) AS waiting_since, date_part('epoch', min(created_at) - min(waiting_since)) AS seconds
+		FROM (` + selectSamples + `) AS samples GROUP BY conversation_id
 	) `
 
 // medianRow is the median of a group of samples. A query sets the field that it groups by.
