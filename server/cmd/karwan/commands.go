@@ -7,6 +7,7 @@ import (
 	"flag"
 	"fmt"
 	"os"
+	"runtime"
 
 	"github.com/caarlos0/env/v11"
 	"golang.org/x/sync/errgroup"
@@ -65,6 +66,9 @@ func runServe(ctx context.Context, arguments []string) error {
 	settings, err := config.Load(env.ToMap(os.Environ()))
 	if err != nil {
 		return err
+	}
+	if settings.MetricsAddr == "" {
+		runtime.MemProfileRate = 0 // Nothing can read the heap profile, whose tables take about 2 MB.
 	}
 	server, err := app.New(ctx, settings, app.Options{})
 	if err != nil {

@@ -13,7 +13,7 @@ const (
 	maxGCPercent = 200
 	// minHeapGoalBytes is about the heap's size under load. Collecting a smaller heap would save no
 	// memory at the peak, and would slow more requests.
-	minHeapGoalBytes = 24 << 20
+	minHeapGoalBytes = 22 << 20
 )
 
 // tuneGC sets the GC percentage now and after each collection.

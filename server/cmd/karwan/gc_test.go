@@ -7,7 +7,7 @@ import (
 )
 
 func TestComputeGCPercent_LetsASmallHeapReachTheMinimumGoal(t *testing.T) {
-	require.Equal(t, 100, computeGCPercent(11<<20, 2<<20))
+	require.Equal(t, 100, computeGCPercent(10<<20, 2<<20))
 }
 
 func TestComputeGCPercent_KeepsTheMinimumForALargeHeap(t *testing.T) {
