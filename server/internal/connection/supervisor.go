@@ -102,11 +102,7 @@ func (s *supervisor) listExpectedChannels(ctx context.Context) (map[uuid.UUID]mo
 	var rows []model.Channel
 	err := s.service.DB.WithContext(ctx).Select("id", "organization_id", "credentials_updated_at").
 		Where("(type IN ? AND (status = 'connected' OR last_error IN ?)) OR id IN ?", types, channel.OutageCodes, pairingIDs).Find(&rows).Error
-	expected := make(map[uuid.UUID]model.Channel, len(rows))
-	for _, row := range rows {
-		expected[row.ID] = row
-	}
-	return expected, err
+	return api.ToMap(rows, func(row model.Channel) uuid.UUID { return row.ID }), err
 }
 
 // cancelOutdated cancels each listener that is no longer expected, or whose credentials were replaced.

@@ -41,10 +41,7 @@ func loadChatStates(db *gorm.DB, organization model.Organization, stages pipelin
 		return nil, err
 	}
 
-	contactsByID := map[uuid.UUID]model.Contact{}
-	for _, contact := range contacts {
-		contactsByID[contact.ID] = contact
-	}
+	contactsByID := api.ToMap(contacts, func(contact model.Contact) uuid.UUID { return contact.ID })
 	states := map[uuid.UUID]*chatState{}
 	for _, conversation := range conversations {
 		states[conversation.ID] = &chatState{organization: organization, stages: stages, contact: contactsByID[conversation.ContactID]}

@@ -170,11 +170,7 @@ func loadPipeline(db *gorm.DB, organizationID uuid.UUID) (pipeline, error) {
 func loadStagesByID(db *gorm.DB, organizationID uuid.UUID) (map[uuid.UUID]model.Stage, error) {
 	var stages []model.Stage
 	err := db.Where("organization_id = ?", organizationID).Find(&stages).Error
-	stagesByID := map[uuid.UUID]model.Stage{}
-	for _, stage := range stages {
-		stagesByID[stage.ID] = stage
-	}
-	return stagesByID, err
+	return api.ToMap(stages, func(stage model.Stage) uuid.UUID { return stage.ID }), err
 }
 
 func (p pipeline) getStage(stageID uuid.UUID) (model.Stage, error) {

@@ -171,8 +171,7 @@ func TestAds_DeletingEntryUnlinksAd(t *testing.T) {
 
 func TestGuards_CountRepliesOfTheirOwnBatchTowardTheMailLimit(t *testing.T) {
 	shop := startShop(t, api.ChannelTypeEmail, func(settings *testserver.Settings) { settings.Options.BurstDelay = new(time.Minute) })
-	entry := api.KnowledgeEntryInput{Title: "Hours", Questions: []string{hoursQuestion}, Answers: api.LocalizedText{"en": hoursAnswer}}
-	shop.Manager.Post("/knowledge", entry).RequireSuccess()
+	shop.createEntry("Hours", hoursAnswer, hoursQuestion)
 	for range 8 {
 		shop.ReceiveText(shop.channel, "responder@example.com", hoursQuestion)
 	}

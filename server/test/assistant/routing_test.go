@@ -217,10 +217,8 @@ func TestRouting_GivesModelNoNoteAndNoAnsweredMessage(t *testing.T) {
 
 func TestRouting_GivesEachCustomerOfABatchTheirOwnReply(t *testing.T) {
 	shop := startShop(t, api.ChannelTypeTelegram, func(settings *testserver.Settings) { settings.Options.BurstDelay = new(time.Minute) })
-	for question, answer := range map[string]string{hoursQuestion: hoursAnswer, deliveryQuestion: deliveryAnswer} {
-		entry := api.KnowledgeEntryInput{Title: question, Questions: []string{question}, Answers: api.LocalizedText{"en": answer}}
-		shop.Manager.Post("/knowledge", entry).RequireSuccess()
-	}
+	shop.createEntry(hoursQuestion, hoursAnswer, hoursQuestion)
+	shop.createEntry(deliveryQuestion, deliveryAnswer, deliveryQuestion)
 	hours := shop.ReceiveText(shop.channel, "Dara", hoursQuestion)
 	unknown := shop.ReceiveText(shop.channel, "Nino", "Do you repair pianos?")
 	delivery := shop.ReceiveText(shop.channel, "Omar", deliveryQuestion)

@@ -6,7 +6,6 @@ import (
 	"encoding/json"
 	"net/http"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/require"
 
@@ -124,7 +123,6 @@ func TestWebhook_OfADisconnectedChannelIsNotFound(t *testing.T) {
 
 func TestWebhook_IsNotFoundAfterADisconnectOnAnotherInstance(t *testing.T) {
 	f := startConnectedFixture(t, api.ChannelTypeInstagram)
-	f.Clock.Freeze(time.Now()) // No cached channel expires.
 	f.receiveQuestion()
 
 	_, err := f.StartOtherInstance().Connections.DisconnectChannel(t.Context(), model.Actor{OrganizationID: f.channel.OrgID}, f.channel.ID)
