@@ -31,8 +31,8 @@ type section func(tx *gorm.DB, current period, report *api.Report) error
 
 // The slowest come first.
 var sections = []section{
-	addFirstResponse, addReplyTimes, addTeammates, addPreviousFirstResponse, addPreviousReplyTimes,
-	addMessageVolume, addPreviousMessageVolume, addFunnel, addPreviousFunnel, addAICounts,
+	addMessageVolume, addReplyTimes, addFirstResponse, addTeammates,
+	addPreviousMessageVolume, addPreviousReplyTimes, addPreviousFirstResponse, addFunnel, addPreviousFunnel, addAICounts,
 	addStageMovements, addPreviousStageMovements, addRevenue, addAds,
 }
 

@@ -96,10 +96,13 @@ func addTeammates(tx *gorm.DB, current period, report *api.Report) error {
 	if err != nil {
 		return err
 	}
+	// Collecting each user's samples in an array avoids a sort of all samples by user.
 	rows, err := queryRows[medianRow](tx, current, `
 		SELECT users.id AS user_id, median_seconds, COALESCE(sample_count, 0) AS sample_count
 		FROM users LEFT JOIN (
-			SELECT user_id, `+medianColumns+` FROM (`+selectSamples+`) AS samples WHERE author = 'user' GROUP BY user_id
+			SELECT user_id, median.* FROM (
+				SELECT user_id, array_agg(seconds) AS all_seconds FROM (`+selectSamples+`) AS samples WHERE author = 'user' GROUP BY user_id
+			) AS collected, LATERAL (SELECT `+medianColumns+` FROM (SELECT unnest(all_seconds) AS seconds) AS own_samples) AS median
 		) AS medians ON medians.user_id = users.id
 		WHERE organization_id = @organizationID ORDER BY sample_count DESC, users.id`)
 	report.Teammates = []api.TeammateResult{}
