@@ -7,6 +7,7 @@ import (
 	"slices"
 	"strings"
 	"sync"
+	"unicode"
 
 	"karwan/api"
 )
@@ -106,12 +107,18 @@ func (v *vocabulary) findDefinition(phrase string) definition {
 }
 
 func (v *vocabulary) matchesPattern(name, text string) bool {
-	for _, pattern := range v.patterns[name] {
-		if pattern.MatchString(text) {
-			return true
+	for _, script := range scripts {
+		for _, locale := range script.locales {
+			if pattern := v.patterns[name][locale]; pattern != nil && hasLetterOf(script.letters, text) && pattern.MatchString(text) {
+				return true
+			}
 		}
 	}
 	return false
+}
+
+func hasLetterOf(letters *unicode.RangeTable, text string) bool {
+	return strings.ContainsFunc(text, func(character rune) bool { return unicode.Is(letters, character) })
 }
 
 func (d *definition) merge(other definition) {

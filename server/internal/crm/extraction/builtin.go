@@ -57,14 +57,17 @@ func (b *Builtin) ExtractDetails(_ context.Context, input Input) (Result, error)
 }
 
 // parseMessage tries every language of the text's scripts, because short messages mix languages
-// and defeat detection. The first vocabulary also serves a text that has no letters.
+// and defeat detection. The first vocabulary serves a text in none of their scripts.
 func (b *Builtin) parseMessage(text string) message {
 	parsed := message{text: language.TruncateText(text, maxTextLength)}
 	parsed.tokens = splitTokens(parsed.text)
-	for index, vocabulary := range b.vocabularies {
-		if index == 0 || vocabulary.hasScriptOf(parsed.text) {
+	for _, vocabulary := range b.vocabularies {
+		if vocabulary.hasScriptOf(parsed.text) {
 			parsed.matchers = append(parsed.matchers, matcher{vocabulary: vocabulary, tokens: parsed.tokens})
 		}
+	}
+	if len(parsed.matchers) == 0 {
+		parsed.matchers = []matcher{{vocabulary: b.vocabularies[0], tokens: parsed.tokens}}
 	}
 	parsed.hasAddressBlocker = sync.OnceValue(func() bool {
 		return parsed.hasMatch(func(v *vocabulary) []pattern { return v.addressBlockers })
