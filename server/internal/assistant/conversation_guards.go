@@ -3,6 +3,9 @@ package assistant
 import (
 	"time"
 
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
 	"karwan/api"
 	"karwan/internal/database"
 	"karwan/internal/inbox"
@@ -26,39 +29,44 @@ func findConversationHold(change *inbox.Change, draft model.Draft) (api.HoldReas
 	if !change.IsReplyWindowOpen(api.MessageAuthorAI) {
 		return api.HoldReasonWindowClosed, nil
 	}
-	if isRepeated, err := isRepeatedAnswer(change, draft); err != nil || isRepeated {
-		return api.HoldReasonRepeatedAnswer, err
+	limit := chatReplyLimit
+	if change.Conversation.ChannelType == api.ChannelTypeEmail {
+		limit = mailReplyLimit
+		change.LockContactReplies()
 	}
-	if isLimited, err := isRateLimited(change); err != nil || isLimited {
-		return api.HoldReasonRateLimited, err
+	history, err := loadReplyHistory(change, limit.period)
+	switch {
+	case err != nil:
+		return "", err
+	case api.ToValue(history.LastText) == draft.Text, history.LastEntryID != nil && *history.LastEntryID == api.ToValue(draft.EntryID):
+		return api.HoldReasonRepeatedAnswer, nil
+	case history.AutomaticCount >= limit.count:
+		return api.HoldReasonRateLimited, nil
 	}
 	return "", nil
 }
 
-func isRepeatedAnswer(change *inbox.Change, draft model.Draft) (bool, error) {
-	previous, err := database.FindOne[model.Message](change.Tx.Select("text", "details").
-		Where("conversation_id = ? AND direction = 'out' AND status <> 'failed' AND origin NOT IN ('campaign', 'away')", change.Conversation.ID).
-		Order("created_at DESC, sequence DESC"))
-	if previous == nil {
-		return false, err
-	}
-	previousEntryID := api.ToValue(previous.Details.Answer).EntryID
-	return previous.Text == draft.Text || (previousEntryID != nil && *previousEntryID == api.ToValue(draft.EntryID)), nil
+// replyHistory is a conversation's last response, and the number of its contact's recent automatic replies.
+type replyHistory struct {
+	LastText       *string
+	LastEntryID    *uuid.UUID
+	AutomaticCount int
 }
 
-// isRateLimited counts by contact, because a mail responder can open a new conversation with each answer.
-func isRateLimited(change *inbox.Change) (bool, error) {
-	conversation, limit := change.Conversation, chatReplyLimit
-	if conversation.ChannelType == api.ChannelTypeEmail {
-		limit = mailReplyLimit
-		if err := change.LockContactReplies(); err != nil {
-			return false, err
-		}
+// loadReplyHistory counts by contact, because a mail responder can open a new conversation with each answer.
+func loadReplyHistory(change *inbox.Change, period time.Duration) (*replyHistory, error) {
+	conversation := change.Conversation
+	rows, err := database.LoadRows[replyHistory](change.Pipeline, gorm.Expr(`
+		SELECT * FROM (
+			SELECT count(*) AS automatic_count FROM conversations JOIN messages ON messages.conversation_id = conversations.id
+			WHERE contact_id = ? AND channel_type = ? AND origin = 'automatic' AND NOT removed AND messages.created_at > ?
+		) AS counted LEFT JOIN (
+			SELECT text AS last_text, details -> 'answer' ->> 'entryId' AS last_entry_id FROM messages
+			WHERE conversation_id = ? AND direction = 'out' AND status <> 'failed' AND origin NOT IN ('campaign', 'away')
+			ORDER BY created_at DESC, sequence DESC LIMIT 1
+		) AS last_response ON true`, conversation.ContactID, conversation.ChannelType, change.Now.Add(-period), conversation.ID))
+	if err != nil {
+		return nil, err
 	}
-	var replyCount int
-	err := change.Tx.Raw(`
-		SELECT count(*) FROM conversations JOIN messages ON messages.conversation_id = conversations.id
-		WHERE contact_id = ? AND channel_type = ? AND origin = 'automatic' AND NOT removed AND messages.created_at > ?`,
-		conversation.ContactID, conversation.ChannelType, change.Now.Add(-limit.period)).Scan(&replyCount).Error
-	return replyCount >= limit.count, err
+	return rows[0], nil
 }

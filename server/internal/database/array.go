@@ -35,8 +35,12 @@ func FindByIDs[Row any](query *gorm.DB, ids []uuid.UUID) ([]Row, error) {
 // FindForEachID runs query with each of ids as its RequestedID, in one statement, and returns all their rows.
 func FindForEachID[Row any](query *gorm.DB, ids []uuid.UUID) ([]Row, error) {
 	rows := make([]Row, 0, len(ids))
-	// OFFSET 0 keeps the look-ups separate. As a join, planned while the table was small, they would scan it.
-	err := query.Session(&gorm.Session{NewDB: true}).
-		Raw("SELECT found.* FROM unnest(?) AS ?, LATERAL (? OFFSET 0) AS found", BuildUUIDArray(ids), RequestedID, query).Find(&rows).Error
+	err := query.Session(&gorm.Session{NewDB: true}).Raw("?", BuildQueryForEachID(query, ids)).Find(&rows).Error
 	return rows, err
+}
+
+// BuildQueryForEachID returns the statement of FindForEachID.
+func BuildQueryForEachID(query *gorm.DB, ids []uuid.UUID) clause.Expr {
+	// OFFSET 0 keeps the look-ups separate. As a join, planned while the table was small, they would scan it.
+	return gorm.Expr("SELECT found.* FROM unnest(?) AS ?, LATERAL (? OFFSET 0) AS found", BuildUUIDArray(ids), RequestedID, query)
 }

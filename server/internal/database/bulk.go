@@ -17,8 +17,9 @@ import (
 
 // bulkTable holds what the bulk statements of one GORM model need.
 type bulkTable struct {
-	insertSQL string
-	updateSQL string
+	insertSQL  string
+	updateSQL  string
+	selectList string
 	// jsonRowType points to a copy of the model's struct whose JSON keys are the column names.
 	jsonRowType reflect.Type
 }
@@ -38,24 +39,9 @@ func BuildUpdate[Row any](rows []*Row) clause.Expr {
 	return gorm.Expr(getBulkTable[Row]().updateSQL, jsonRows[Row]{rows})
 }
 
-// UpdateRows runs BuildUpdate's statement.
-func UpdateRows[Row any](tx *gorm.DB, rows []*Row) error {
-	if len(rows) == 0 {
-		return nil
-	}
-	return tx.Exec("?", BuildUpdate(rows)).Error
-}
-
-// ExecWrites runs writes in one round trip. None of them sees what another writes.
-func ExecWrites(db *gorm.DB, writes []clause.Expr) error {
-	if len(writes) == 0 {
-		return nil
-	}
-	definitions, arguments := make([]string, len(writes)), make([]any, len(writes))
-	for index, write := range writes {
-		definitions[index], arguments[index] = fmt.Sprintf("write_%d AS (?)", index), write
-	}
-	return db.Exec("WITH "+strings.Join(definitions, ", ")+" SELECT", arguments...).Error
+// ListColumns returns the SELECT list of the columns that Row stores.
+func ListColumns[Row any]() string {
+	return getBulkTable[Row]().selectList
 }
 
 // getBulkTable panics when Row is not a GORM model.
@@ -96,6 +82,7 @@ func newBulkTable(model *schema.Schema) bulkTable {
 	return bulkTable{
 		insertSQL:   buildInsertSQL(newRowColumns),
 		updateSQL:   buildInsertSQL(storedRowColumns) + " ON CONFLICT (id) DO UPDATE SET " + strings.Join(assignments, ", "),
+		selectList:  model.Table + "." + strings.Join(storedRowColumns, ", "+model.Table+"."),
 		jsonRowType: reflect.PointerTo(reflect.StructOf(jsonFields)),
 	}
 }

@@ -44,8 +44,13 @@ func GetByID[Row any](db *gorm.DB, resource string, organizationID, id uuid.UUID
 
 // LockKeys takes an advisory lock on each key, in sorted order, until the transaction ends.
 func LockKeys(tx *gorm.DB, keys ...string) error {
+	return tx.Exec("?", BuildKeyLocks(keys...)).Error
+}
+
+// BuildKeyLocks returns the statement of LockKeys.
+func BuildKeyLocks(keys ...string) clause.Expr {
 	sorted := slices.Sorted(slices.Values(keys))
-	return tx.Exec("SELECT pg_advisory_xact_lock(hashtextextended(key, 0)) FROM unnest(?) AS key", BuildTextArray(sorted)).Error
+	return gorm.Expr("SELECT pg_advisory_xact_lock(hashtextextended(key, 0)) FROM unnest(?) AS key", BuildTextArray(sorted))
 }
 
 // IsUniqueViolation reports whether err is a violation of a unique index.

@@ -84,9 +84,7 @@ func (p closedPeriod) queueAwayMessage(change *inbox.Change, locale api.Locale) 
 	if conversation.WaitingSince == nil || isActiveChat || !change.IsReplyWindowOpen(api.MessageAuthorAI) {
 		return nil
 	}
-	if err := change.LockContactReplies(); err != nil {
-		return err
-	}
+	change.LockContactReplies()
 	var eligibleIDs []uuid.UUID
 	if err := p.selectEligible(change.Tx, conversation.ID).Scan(&eligibleIDs).Error; err != nil || len(eligibleIDs) == 0 {
 		return err

@@ -13,14 +13,14 @@ import (
 )
 
 // ConversationColumns selects a model.Conversation with its ContactName.
-const ConversationColumns = `conversations.*,
+var ConversationColumns = database.ListColumns[model.Conversation]() + `,
 	COALESCE((SELECT display_name FROM contacts WHERE contacts.id = conversations.contact_id), '') AS contact_name`
 
 // Change is a write to one conversation, under its row lock. Fields of Conversation that
-// differ at the end are written and published. Run every query on Tx: a second connection taken
+// differ at the end are written and published. Run every query on the Pipeline: a second connection taken
 // from the pool meanwhile can deadlock it.
 type Change struct {
-	Tx           *gorm.DB
+	*database.Pipeline
 	Conversation *model.Conversation
 	Now          time.Time
 
@@ -31,8 +31,8 @@ type Change struct {
 
 // ChangeConversation runs apply in a Change and returns the conversation as it was committed.
 func (s *Service) ChangeConversation(ctx context.Context, organizationID, conversationID uuid.UUID, apply func(*Change) error) (api.Conversation, error) {
-	return s.runChange(ctx, organizationID, func(tx *gorm.DB) (*model.Conversation, error) {
-		return lockConversation(tx, organizationID, conversationID)
+	return s.runChange(ctx, organizationID, func(t *transaction) (*model.Conversation, error) {
+		return t.lockConversation(conversationID)
 	}, apply)
 }
 
@@ -65,8 +65,8 @@ func (c *Change) AfterCommit(action func(context.Context)) {
 }
 
 // LockContactReplies serializes the Changes that decide on an automatic message by all of the contact's conversations.
-func (c *Change) LockContactReplies() error {
-	return database.LockKeys(c.Tx, "automatic-replies:"+c.Conversation.ContactID.String())
+func (c *Change) LockContactReplies() {
+	c.QueueStatement(database.BuildKeyLocks("automatic-replies:" + c.Conversation.ContactID.String()))
 }
 
 func (s *Service) changeMessage(ctx context.Context, unlocked *model.Message, apply func(*Change, *model.Message) error) error {
@@ -80,10 +80,10 @@ func (s *Service) changeMessage(ctx context.Context, unlocked *model.Message, ap
 	return err
 }
 
-func (s *Service) runChange(ctx context.Context, organizationID uuid.UUID, lock func(*gorm.DB) (*model.Conversation, error), apply func(*Change) error) (api.Conversation, error) {
+func (s *Service) runChange(ctx context.Context, organizationID uuid.UUID, lock func(*transaction) (*model.Conversation, error), apply func(*Change) error) (api.Conversation, error) {
 	var conversation *model.Conversation
 	err := s.runTransaction(ctx, organizationID, func(t *transaction) (err error) {
-		if conversation, err = lock(t.tx); err != nil {
+		if conversation, err = lock(t); err != nil {
 			return err
 		}
 		return apply(t.startChange(conversation))
@@ -104,10 +104,6 @@ func getLaterTime(first, second time.Time) time.Time {
 // SelectConversations starts a query for conversations with their ContactName.
 func SelectConversations(db *gorm.DB) *gorm.DB {
 	return db.Model(&model.Conversation{}).Select(ConversationColumns)
-}
-
-func lockConversation(tx *gorm.DB, organizationID, conversationID uuid.UUID) (*model.Conversation, error) {
-	return getConversation(tx.Clauses(database.UpdateLock), organizationID, conversationID)
 }
 
 func getConversation(db *gorm.DB, organizationID, conversationID uuid.UUID) (*model.Conversation, error) {

@@ -81,8 +81,7 @@ func (b *changeBatcher[Value]) commitBatch(ctx context.Context, requests []*batc
 	conversationIDs := api.ToArray(requests, func(requested *batchedChange[Value]) uuid.UUID { return requested.conversationID })
 	var accepted []*batchedChange[Value]
 	err := b.service.runTransaction(ctx, organizationID, func(t *transaction) error {
-		locked, err := database.FindByIDs[*model.Conversation](
-			SelectConversations(t.tx).Clauses(database.UpdateLockOrSkip).Where("organization_id = ?", organizationID), conversationIDs)
+		locked, err := t.lockConversations(database.UpdateLockOrSkip, conversationIDs...)
 		if len(locked) == 0 || err != nil {
 			return err
 		}

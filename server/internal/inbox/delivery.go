@@ -73,7 +73,7 @@ func selectQueuedMessages(db *gorm.DB, conversationID any) *gorm.DB {
 // claimMessages sets the value of each request to its conversation's claim, or to nil. A claim is
 // committed before the platform is called, so a crash mid-call cannot send a message twice.
 func (t *transaction) claimMessages(requests []*batchedChange[*claim]) error {
-	firstQueued, err := database.FindForEachID[*model.Message](selectQueuedMessages(t.tx, database.RequestedID).Limit(1),
+	firstQueued, err := database.FindForEachID[*model.Message](selectQueuedMessages(t.Tx, database.RequestedID).Limit(1),
 		api.ToArray(requests, func(requested *batchedChange[*claim]) uuid.UUID { return requested.conversationID }))
 	if err != nil {
 		return err
@@ -91,7 +91,8 @@ func (t *transaction) claimMessages(requests []*batchedChange[*claim]) error {
 			requested.value, claimed = &claim{conversation: *requested.change.Conversation, message: *message}, append(claimed, message)
 		}
 	}
-	return database.UpdateRows(t.tx, claimed)
+	t.QueueStatement(database.BuildUpdate(claimed))
+	return nil
 }
 
 // findSendableMessage starts at the conversation's first queued message, and settles each that can no

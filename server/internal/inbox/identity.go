@@ -18,28 +18,30 @@ var returnDisplayName = clause.Returning{Columns: []clause.Column{{Name: "displa
 
 // lockIdentity serializes concurrent first messages of one customer. It returns the stored identity
 // of the customer's first known identifier, or nil.
-func lockIdentity(tx *gorm.DB, source model.Channel, customer channel.Customer) (*model.Identity, error) {
+func (t *transaction) lockIdentity(source model.Channel, customer channel.Customer) (*model.Identity, error) {
 	lockKeys := api.ToArray(customer.ExternalIDs, func(externalID string) string { return "identity:" + source.OrganizationID.String() + ":" + externalID })
-	if err := database.LockKeys(tx, lockKeys...); err != nil {
-		return nil, err
-	}
+	t.QueueStatement(database.BuildKeyLocks(lockKeys...))
 	for _, externalID := range customer.ExternalIDs {
-		identity, err := database.FindOne[model.Identity](tx.Where("channel_id = ? AND external_id = ?", source.ID, externalID))
-		if identity != nil || err != nil {
-			return identity, err
+		identities, err := database.LoadRows[model.Identity](t.Pipeline,
+			gorm.Expr("SELECT external_id, contact_id, conversation_id FROM identities WHERE channel_id = ? AND external_id = ?", source.ID, externalID))
+		if err != nil {
+			return nil, err
+		}
+		if len(identities) > 0 {
+			return identities[0], nil
 		}
 	}
 	return nil, nil
 }
 
 // saveIdentities links each new identifier of customer to the conversation, and refreshes the known ones' profile.
-func saveIdentities(tx *gorm.DB, conversation *model.Conversation, customer channel.Customer) error {
+func (t *transaction) saveIdentities(conversation *model.Conversation, customer channel.Customer) {
 	var conversationID *uuid.UUID
 	if !channel.GetCapabilities(conversation.ChannelType).HasThreads {
 		conversationID = &conversation.ID
 	}
-	identities := api.ToArray(customer.ExternalIDs, func(externalID string) model.Identity {
-		return model.Identity{
+	identities := api.ToArray(customer.ExternalIDs, func(externalID string) *model.Identity {
+		return &model.Identity{
 			ChannelID:      conversation.ChannelID,
 			ExternalID:     externalID,
 			ChannelType:    conversation.ChannelType,
@@ -49,13 +51,9 @@ func saveIdentities(tx *gorm.DB, conversation *model.Conversation, customer chan
 			Handle:         customer.Handle,
 		}
 	})
-	return tx.Clauses(clause.OnConflict{
-		Columns: []clause.Column{{Name: "channel_id"}, {Name: "external_id"}},
-		DoUpdates: clause.Assignments(map[string]any{
-			"profile_name": gorm.Expr("COALESCE(NULLIF(excluded.profile_name, ''), identities.profile_name)"),
-			"handle":       gorm.Expr("COALESCE(NULLIF(excluded.handle, ''), identities.handle)"),
-		}),
-	}).Create(&identities).Error
+	t.QueueStatement(gorm.Expr(`? ON CONFLICT (channel_id, external_id) DO UPDATE SET
+		profile_name = COALESCE(NULLIF(excluded.profile_name, ''), identities.profile_name),
+		handle = COALESCE(NULLIF(excluded.handle, ''), identities.handle)`, database.BuildInsert(identities)))
 }
 
 // syncContact returns the customer's contact, created or updated from what the platform says.

@@ -69,7 +69,7 @@ func (t *transaction) storeInboundMessages(batch []*ingestion) error {
 	var messages []*model.Message
 	ingestionsByMessageID := map[uuid.UUID]*ingestion{}
 	for _, received := range batch {
-		message, err := received.change.prepareInboundMessage(received.inbound)
+		message, err := received.change.prepareInboundMessage(received)
 		if err != nil {
 			return err
 		}
@@ -77,7 +77,7 @@ func (t *transaction) storeInboundMessages(batch []*ingestion) error {
 			messages, ingestionsByMessageID[message.ID] = append(messages, message), received
 		}
 	}
-	if err := insertMessages(t.tx, messages...); err != nil {
+	if err := t.insertMessages(messages...); err != nil {
 		return err
 	}
 	for _, message := range messages {
@@ -89,28 +89,24 @@ func (t *transaction) storeInboundMessages(batch []*ingestion) error {
 	return nil
 }
 
-// prepareInboundMessage returns the row to insert, or nil for the echo of a message that Karwan sent.
-func (c *Change) prepareInboundMessage(inbound channel.InboundMessage) (*model.Message, error) {
-	if inbound.IsEcho {
-		if isOwn, err := c.matchOwnEcho(inbound); isOwn || err != nil {
+// prepareInboundMessage returns the row to insert, or nil for a redelivery or the echo of a message that Karwan sent.
+func (c *Change) prepareInboundMessage(received *ingestion) (*model.Message, error) {
+	if received.inbound.IsEcho {
+		if isOwn, err := c.matchOwnEcho(received.inbound); isOwn || err != nil {
 			return nil, err
 		}
 	}
-	message, err := c.buildInboundMessage(inbound)
+	message, err := c.buildInboundMessage(received.inbound)
 	if err != nil {
 		return nil, err
+	}
+	if received.isRedelivery {
+		return nil, c.replacePlaceholder(received.source, message)
 	}
 	return message, c.applyResponseExemptions(message)
 }
 
-func (c *Change) applyInboundMessage(source model.Channel, inbound channel.InboundMessage, message *model.Message) error {
-	if isRedelivered := message.Sequence == 0; isRedelivered {
-		return c.replacePlaceholder(source, message)
-	}
-	err := c.publishMessage(api.RealtimeEventTypeMessageNew, message)
-	if err != nil {
-		return err
-	}
+func (c *Change) applyInboundMessage(source model.Channel, inbound channel.InboundMessage, message *model.Message) (err error) {
 	switch {
 	case inbound.IsHistory:
 		c.applyHistoryMessage(message)
@@ -147,7 +143,7 @@ func (c *Change) applyCustomerMessage(source model.Channel, customer channel.Cus
 	if conversation.Deleted {
 		// Whoever deleted the conversation chose not to answer its earlier messages.
 		conversation.Deleted = false
-		if err := c.clearWait(message.Sequence); err != nil {
+		if err := c.clearWait(message.ID); err != nil {
 			return err
 		}
 	}

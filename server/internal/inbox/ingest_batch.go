@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"karwan/internal/channel"
+	"karwan/internal/database"
 	"karwan/internal/model"
 )
 
@@ -16,8 +17,9 @@ type ingestion struct {
 	source  model.Channel
 	inbound channel.InboundMessage
 	// change is set once the message's conversation is locked.
-	change      *Change
-	isCommitted bool
+	change       *Change
+	isRedelivery bool
+	isCommitted  bool
 }
 
 // commitMessage stores a message in a transaction that it shares with the channel's concurrent
@@ -30,40 +32,40 @@ func (s *Service) commitMessage(ctx context.Context, source model.Channel, inbou
 			return err
 		}
 	}
-	err := s.runIngestTransaction(ctx, source.OrganizationID, func(t *transaction) error {
-		conversation, err := s.lockThread(t.tx, source, inbound)
-		if err != nil {
-			return err
-		}
-		received.change = t.startChange(conversation)
-		return t.storeInboundMessages([]*ingestion{received})
-	})
+	err := s.runIngestTransaction(ctx, source.OrganizationID, received.storeAlone)
+	if database.IsUniqueViolation(err) {
+		// A concurrent delivery of the same message committed first, so this one is now a redelivery.
+		err = s.runIngestTransaction(ctx, source.OrganizationID, received.storeAlone)
+	}
 	if errors.Is(err, errDuplicateMessage) {
 		return nil
 	}
 	return err
 }
 
-// commitKnownChatMessages stores those of one channel's messages whose customer is known. It takes
-// only the first message of each conversation.
-func (s *Service) commitKnownChatMessages(ctx context.Context, batch []*ingestion) {
-	source := batch[0].source
-	var externalIDs []string
-	for _, received := range batch {
-		externalIDs = append(externalIDs, received.inbound.Customer.ExternalIDs...)
+func (i *ingestion) storeAlone(t *transaction) error {
+	locked, err := t.lockKnownChats([]*ingestion{i}, "")
+	if err != nil {
+		return err
 	}
-	var accepted []*ingestion
-	err := s.runIngestTransaction(ctx, source.OrganizationID, func(t *transaction) error {
-		// A batch that waited for a locked conversation would delay its other messages, and could deadlock.
-		chatsByExternalID, err := lockKnownChats(t.tx, source.ID, externalIDs, clause.LockingOptionsSkipLocked)
+	if len(locked) == 0 {
+		conversation, err := t.lockThread(i.source, i.inbound)
 		if err != nil {
 			return err
 		}
-		for _, received := range batch {
-			if conversation := findKnownChat(chatsByExternalID, received.inbound.Customer); conversation != nil && t.findChange(conversation.ID) == nil {
-				received.change = t.startChange(conversation)
-				accepted = append(accepted, received)
-			}
+		i.change = t.startChange(conversation)
+	}
+	return t.storeInboundMessages([]*ingestion{i})
+}
+
+// commitKnownChatMessages stores those of one channel's messages whose customer is known.
+func (s *Service) commitKnownChatMessages(ctx context.Context, batch []*ingestion) {
+	source := batch[0].source
+	var accepted []*ingestion
+	err := s.runIngestTransaction(ctx, source.OrganizationID, func(t *transaction) (err error) {
+		// A batch that waited for a locked conversation would delay its other messages, and could deadlock.
+		if accepted, err = t.lockKnownChats(batch, clause.LockingOptionsSkipLocked); err != nil {
+			return err
 		}
 		return t.storeInboundMessages(accepted)
 	})

@@ -1,7 +1,6 @@
 package inbox
 
 import (
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"karwan/api"
@@ -17,17 +16,48 @@ type knownChat struct {
 	ProfileName string
 }
 
-// lockKnownChats locks the conversations of those of externalIDs that are stored, and returns them by external ID.
-func lockKnownChats(tx *gorm.DB, channelID uuid.UUID, externalIDs []string, lockOptions string) (map[string]*knownChat, error) {
+// lockKnownChats starts a Change for the first message of each known customer in one channel's batch,
+// and returns those messages. It sets isRedelivery on all of batch.
+func (t *transaction) lockKnownChats(batch []*ingestion, lockOptions string) ([]*ingestion, error) {
+	var customerIDs []string
+	for _, received := range batch {
+		customerIDs = append(customerIDs, received.inbound.Customer.ExternalIDs...)
+	}
 	var chats []*knownChat
-	err := tx.Raw(`
+	database.QueueQuery(t.Pipeline, gorm.Expr(`
 		SELECT chats.* FROM unnest(?) AS requested_id, LATERAL (
 			SELECT `+ConversationColumns+`, external_id, profile_name
 			FROM identities JOIN conversations ON conversations.id = identities.conversation_id
 			WHERE identities.channel_id = ? AND external_id = requested_id
 			FOR NO KEY UPDATE OF conversations `+lockOptions+`
-		) AS chats`, database.BuildTextArray(externalIDs), channelID).Scan(&chats).Error
-	return api.ToMap(chats, func(chat *knownChat) string { return chat.ExternalID }), err
+		) AS chats`, database.BuildTextArray(customerIDs), batch[0].source.ID), &chats)
+	if err := t.markRedeliveries(batch); err != nil {
+		return nil, err
+	}
+
+	chatsByExternalID := api.ToMap(chats, func(chat *knownChat) string { return chat.ExternalID })
+	var locked []*ingestion
+	for _, received := range batch {
+		if conversation := findKnownChat(chatsByExternalID, received.inbound.Customer); conversation != nil && t.findChange(conversation.ID) == nil {
+			received.change = t.startChange(conversation)
+			locked = append(locked, received)
+		}
+	}
+	return locked, nil
+}
+
+// markRedeliveries flushes the pipeline. Its query follows the locks, so it sees what their previous holders committed.
+func (t *transaction) markRedeliveries(batch []*ingestion) error {
+	externalIDs := api.ToArray(batch, func(received *ingestion) string { return received.inbound.ExternalID })
+	stored, err := database.LoadRows[model.Message](t.Pipeline, gorm.Expr(`
+		SELECT stored.* FROM unnest(?) AS requested_id, LATERAL (
+			SELECT external_id FROM messages WHERE channel_id = ? AND external_id = requested_id OFFSET 0
+		) AS stored`, database.BuildTextArray(externalIDs), batch[0].source.ID))
+	storedByExternalID := api.ToMap(stored, func(message *model.Message) string { return *message.ExternalID })
+	for _, received := range batch {
+		received.isRedelivery = storedByExternalID[received.inbound.ExternalID] != nil
+	}
+	return err
 }
 
 // findKnownChat returns nil unless every identifier of customer is stored for one conversation, with its profile name.

@@ -44,6 +44,14 @@ func PresentConversation(conversation model.Conversation) api.Conversation {
 
 // PresentMessage converts a timeline item of the locked conversation to its API form.
 func (c *Change) PresentMessage(message *model.Message) (api.Message, error) {
+	// A new item has no Sequence until its insert has run.
+	if err := c.Flush(); err != nil {
+		return api.Message{}, err
+	}
+	return c.presentItem(message)
+}
+
+func (c *Change) presentItem(message *model.Message) (api.Message, error) {
 	presented, err := c.service.presentMessages(c.Tx, c.Conversation.ChannelType, []model.Message{*message})
 	if err != nil {
 		return api.Message{}, err

@@ -43,7 +43,7 @@ func newMessagePart(message *model.Message, externalID string) messagePart {
 
 // recordSendResults records the parts whose send calls have returned.
 func (t *transaction) recordSendResults(requests []*batchedChange[messagePart]) error {
-	messages, err := database.FindByIDs[*model.Message](t.tx.Table("messages").Where("NOT removed"),
+	messages, err := database.FindByIDs[*model.Message](t.Tx.Table("messages").Where("NOT removed"),
 		api.ToArray(requests, func(requested *batchedChange[messagePart]) uuid.UUID { return requested.value.MessageID }))
 	if len(messages) == 0 || err != nil {
 		return err
@@ -62,7 +62,7 @@ func (c *Change) recordNextPart(message *model.Message, externalID string) error
 
 // recordSentParts stores parts of different conversations, whether the send call, an echo or a receipt brought each first.
 func (t *transaction) recordSentParts(parts []*sentPart) error {
-	receipts, err := insertParts(t.tx, api.ToArray(parts, func(part *sentPart) *messagePart { return &part.messagePart }))
+	receipts, err := t.insertParts(api.ToArray(parts, func(part *sentPart) *messagePart { return &part.messagePart }))
 	if err != nil {
 		return err
 	}
@@ -88,17 +88,13 @@ func (t *transaction) recordSentParts(parts []*sentPart) error {
 }
 
 // insertParts also removes and returns the receipts that arrived before the parts.
-func insertParts(tx *gorm.DB, parts []*messagePart) ([]earlyReceipt, error) {
+func (t *transaction) insertParts(parts []*messagePart) ([]*earlyReceipt, error) {
 	lockKeys := api.ToArray(parts, func(part *messagePart) string { return buildExternalIDLockKey(part.ChannelID, part.ExternalID) })
-	if err := database.LockKeys(tx, lockKeys...); err != nil {
-		return nil, err
-	}
-	var receipts []earlyReceipt
-	err := tx.Raw(`
+	t.QueueStatement(database.BuildKeyLocks(lockKeys...))
+	return database.LoadRows[earlyReceipt](t.Pipeline, gorm.Expr(`
 		WITH inserted AS (? ON CONFLICT DO NOTHING RETURNING channel_id, external_id)
-		DELETE FROM early_receipts WHERE (channel_id, external_id) IN (SELECT * FROM inserted) RETURNING *`,
-		database.BuildInsert(parts)).Scan(&receipts).Error
-	return receipts, err
+		DELETE FROM early_receipts WHERE (channel_id, external_id) IN (SELECT * FROM inserted)
+		RETURNING channel_id, external_id, status, failure_code`, database.BuildInsert(parts)))
 }
 
 func (p *sentPart) advanceMessage() {
@@ -113,12 +109,12 @@ func (p *sentPart) advanceMessage() {
 	}
 }
 
-func (p *sentPart) applyEarlyReceipts(receipts []earlyReceipt) error {
+func (p *sentPart) applyEarlyReceipts(receipts []*earlyReceipt) error {
 	for _, receipt := range receipts {
 		if receipt.ChannelID != p.ChannelID || receipt.ExternalID != p.ExternalID {
 			continue
 		}
-		if err := p.change.applyReceipt(p.message, receipt); err != nil {
+		if err := p.change.applyReceipt(p.message, *receipt); err != nil {
 			return err
 		}
 	}

@@ -5,7 +5,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"karwan/api"
 	"karwan/internal/apperror"
@@ -38,39 +37,38 @@ func (s *Service) ChangeContactConversation(ctx context.Context, source model.Ch
 	if !channel.GetCapabilities(source.Type).HasThreads {
 		subject = ""
 	}
-	return s.runChange(ctx, source.OrganizationID, func(tx *gorm.DB) (*model.Conversation, error) {
-		contact, err := database.GetByID[model.Contact](tx, "contact", source.OrganizationID, contactID)
+	return s.runChange(ctx, source.OrganizationID, func(t *transaction) (*model.Conversation, error) {
+		contact, err := database.GetByID[model.Contact](t.Tx, "contact", source.OrganizationID, contactID)
 		if err != nil {
 			return nil, err
 		}
 		// A conversation that nobody answered may have gone to a phone or address that was corrected since.
 		customer, _ := channel.BuildCustomer(source.Type, *contact)
-		conversation, err := database.FindOne[model.Conversation](SelectConversations(tx).Clauses(database.UpdateLock).
+		conversation, err := database.FindOne[model.Conversation](SelectConversations(t.Tx).Clauses(database.UpdateLock).
 			Where("contact_id = ? AND channel_id = ? AND subject = ?", contactID, source.ID, subject).
 			Where("last_inbound_at IS NOT NULL OR recipient_id IN ?", customer.ExternalIDs).Order("last_message_at DESC"))
 		if conversation != nil || err != nil {
 			return conversation, err
 		}
-		return s.createContactConversation(tx, source, *contact, subject)
+		return t.createContactConversation(source, *contact, subject)
 	}, apply)
 }
 
-func (s *Service) createContactConversation(tx *gorm.DB, source model.Channel, contact model.Contact, subject string) (*model.Conversation, error) {
+func (t *transaction) createContactConversation(source model.Channel, contact model.Contact, subject string) (*model.Conversation, error) {
 	customer, ok := channel.BuildCustomer(source.Type, contact)
 	if !ok {
 		return nil, apperror.New(api.ErrorCodeAddressMissing, "contact %s has no address on a %s channel", contact.ID, source.Type)
 	}
-	identity, err := lockIdentity(tx, source, customer)
+	identity, err := t.lockIdentity(source, customer)
 	if err != nil {
 		return nil, err
 	}
 	if identity != nil && identity.ConversationID != nil {
-		return lockConversation(tx, source.OrganizationID, *identity.ConversationID)
+		return t.lockConversation(*identity.ConversationID)
 	}
-	conversation := s.newConversation(source, contact.ID, customer, s.Clock.Now().Truncate(time.Second))
+	conversation := t.service.newConversation(source, contact.ID, customer, t.service.Clock.Now().Truncate(time.Second))
 	conversation.ContactName, conversation.Subject, conversation.Deleted = contact.DisplayName, subject, true
-	if err := tx.Create(conversation).Error; err != nil {
-		return nil, err
-	}
-	return conversation, saveIdentities(tx, conversation, customer)
+	t.QueueStatement(database.BuildInsert([]*model.Conversation{conversation}))
+	t.saveIdentities(conversation, customer)
+	return conversation, nil
 }

@@ -18,53 +18,51 @@ import (
 var errDuplicateMessage = errors.New("the message is already stored")
 
 // lockThread returns the locked conversation that inbound belongs to, creating it when it is new.
-func (s *Service) lockThread(tx *gorm.DB, source model.Channel, inbound channel.InboundMessage) (*model.Conversation, error) {
-	chatsByExternalID, err := lockKnownChats(tx, source.ID, inbound.Customer.ExternalIDs, "")
-	if conversation := findKnownChat(chatsByExternalID, inbound.Customer); conversation != nil || err != nil {
-		return conversation, err
-	}
-	identity, err := lockIdentity(tx, source, inbound.Customer)
+func (t *transaction) lockThread(source model.Channel, inbound channel.InboundMessage) (*model.Conversation, error) {
+	identity, err := t.lockIdentity(source, inbound.Customer)
 	if err != nil {
 		return nil, err
 	}
-	conversation, err := lockExistingThread(tx, source, identity, inbound)
+	conversation, err := t.lockExistingThread(source, identity, inbound)
 	if err != nil {
 		return nil, err
 	}
-	contact, err := s.syncContact(tx, source.OrganizationID, identity, inbound.Customer)
+	contact, err := t.service.syncContact(t.Tx, source.OrganizationID, identity, inbound.Customer)
 	if err != nil {
 		return nil, err
 	}
 	if conversation == nil {
-		if conversation, err = s.createThread(tx, source, contact.ID, inbound); err != nil {
+		if conversation, err = t.createThread(source, contact.ID, inbound); err != nil {
 			return nil, err
 		}
 	}
 	conversation.ContactName = contact.DisplayName
-	return conversation, saveIdentities(tx, conversation, inbound.Customer)
+	t.saveIdentities(conversation, inbound.Customer)
+	return conversation, nil
 }
 
-func lockExistingThread(tx *gorm.DB, source model.Channel, identity *model.Identity, inbound channel.InboundMessage) (*model.Conversation, error) {
+func (t *transaction) lockExistingThread(source model.Channel, identity *model.Identity, inbound channel.InboundMessage) (*model.Conversation, error) {
 	if identity == nil {
 		return nil, nil
 	}
 	if identity.ConversationID != nil {
-		return lockConversation(tx, source.OrganizationID, *identity.ConversationID)
+		return t.lockConversation(*identity.ConversationID)
 	}
 	// A reference joins only a thread with the same sender: many customers can answer one campaign mail.
-	return database.FindOne[model.Conversation](SelectConversations(tx).Clauses(database.UpdateLock).
+	return database.FindOne[model.Conversation](SelectConversations(t.Tx).Clauses(database.UpdateLock).
 		Where("recipient_id = ? AND id IN (?)", identity.ExternalID,
-			selectByExternalIDs(tx, source.ID, inbound.ThreadExternalIDs...).Select("conversation_id")).
+			selectByExternalIDs(t.Tx, source.ID, inbound.ThreadExternalIDs...).Select("conversation_id")).
 		Order("last_message_at DESC"))
 }
 
-func (s *Service) createThread(tx *gorm.DB, source model.Channel, contactID uuid.UUID, inbound channel.InboundMessage) (*model.Conversation, error) {
-	if stored, err := findByExternalID(tx, source.ID, inbound.ExternalID); stored != nil || err != nil {
+func (t *transaction) createThread(source model.Channel, contactID uuid.UUID, inbound channel.InboundMessage) (*model.Conversation, error) {
+	if stored, err := findByExternalID(t.Tx, source.ID, inbound.ExternalID); stored != nil || err != nil {
 		return nil, cmp.Or(err, errDuplicateMessage)
 	}
-	conversation := s.newConversation(source, contactID, inbound.Customer, inbound.SentAt)
+	conversation := t.service.newConversation(source, contactID, inbound.Customer, inbound.SentAt)
 	conversation.Subject = inbound.Subject
-	return conversation, tx.Create(conversation).Error
+	t.QueueStatement(database.BuildInsert([]*model.Conversation{conversation}))
+	return conversation, nil
 }
 
 func (s *Service) newConversation(source model.Channel, contactID uuid.UUID, customer channel.Customer, startedAt time.Time) *model.Conversation {

@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 	"gorm.io/gorm"
 
 	"karwan/api"
@@ -31,14 +32,14 @@ func (c *Change) UpdateMessage(message *model.Message) error {
 
 func (t *transaction) updateMessages(messages ...*model.Message) error {
 	for _, message := range messages {
-		change := t.findChange(message.ConversationID)
 		message.SearchText = buildSearchText(message)
-		message.UpdatedAt = database.GetNextUpdateTime(change.Now, message.UpdatedAt)
-		if err := change.publishMessage(api.RealtimeEventTypeMessageUpdated, message); err != nil {
+		message.UpdatedAt = database.GetNextUpdateTime(t.findChange(message.ConversationID).Now, message.UpdatedAt)
+		if _, err := t.publishMessage(api.RealtimeEventTypeMessageUpdated, message); err != nil {
 			return err
 		}
 	}
-	return database.UpdateRows(t.tx, messages)
+	t.QueueStatement(database.BuildUpdate(messages))
+	return nil
 }
 
 // newItem returns an unsaved item at the end of the timeline.
@@ -64,37 +65,38 @@ func (c *Change) getTimelineEnd() time.Time {
 
 // addItem stores and publishes a timeline item that has no external ID.
 func (c *Change) addItem(item *model.Message) error {
-	if err := insertMessages(c.Tx, item); err != nil {
-		return err
-	}
-	return c.publishMessage(api.RealtimeEventTypeMessageNew, item)
+	return c.transaction.insertMessages(item)
 }
 
-// insertMessages sets the Sequence of each message, except one whose external ID is already stored.
-func insertMessages(tx *gorm.DB, messages ...*model.Message) error {
+// insertMessages stores and publishes messages. The next flush sets the Sequence of each and of its event.
+func (t *transaction) insertMessages(messages ...*model.Message) (err error) {
 	if len(messages) == 0 {
 		return nil
 	}
+	messagesByID, publishedByID := map[uuid.UUID]*model.Message{}, map[uuid.UUID]*api.Message{}
 	for _, message := range messages {
-		message.SearchText = buildSearchText(message)
+		message.SearchText, messagesByID[message.ID] = buildSearchText(message), message
+		if publishedByID[message.ID], err = t.publishMessage(api.RealtimeEventTypeMessageNew, message); err != nil {
+			return err
+		}
 	}
-	var inserted []struct {
-		ID       uuid.UUID
-		Sequence int64
-	}
-	err := tx.Raw("? ON CONFLICT (channel_id, external_id) WHERE external_id IS NOT NULL DO NOTHING RETURNING id, sequence",
-		database.BuildInsert(messages)).Scan(&inserted).Error
-	messagesByID := api.ToMap(messages, func(message *model.Message) uuid.UUID { return message.ID })
-	for _, row := range inserted {
-		messagesByID[row.ID].Sequence = row.Sequence
-	}
-	return err
+	t.QueueStatement(gorm.Expr("? RETURNING id, sequence", database.BuildInsert(messages))).Query(func(rows pgx.Rows) error {
+		var id uuid.UUID
+		var sequence int64
+		_, err := pgx.ForEachRow(rows, []any{&id, &sequence}, func() error {
+			messagesByID[id].Sequence, publishedByID[id].Sequence = sequence, sequence
+			return nil
+		})
+		return err
+	})
+	return nil
 }
 
-func (c *Change) publishMessage(eventType api.RealtimeEventType, message *model.Message) error {
-	presented, err := c.PresentMessage(message)
-	c.Publish(api.RealtimeEvent{Type: eventType, Message: &presented})
-	return err
+func (t *transaction) publishMessage(eventType api.RealtimeEventType, message *model.Message) (*api.Message, error) {
+	change := t.findChange(message.ConversationID)
+	presented, err := change.presentItem(message)
+	change.Publish(api.RealtimeEvent{Type: eventType, Message: &presented})
+	return &presented, err
 }
 
 // eraseContent removes everything that a deleted or removed message said, and writes the message.

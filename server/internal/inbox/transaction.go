@@ -1,15 +1,16 @@
 package inbox
 
 import (
+	"cmp"
 	"context"
 	"reflect"
 	"time"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"karwan/api"
+	"karwan/internal/apperror"
 	"karwan/internal/database"
 	"karwan/internal/jobs"
 	"karwan/internal/model"
@@ -17,9 +18,10 @@ import (
 
 // transaction holds the Changes of one organization that are committed together.
 type transaction struct {
-	service *Service
-	tx      *gorm.DB
-	changes []*Change
+	*database.Pipeline
+	service        *Service
+	organizationID uuid.UUID
+	changes        []*Change
 
 	tasks       []*messageTask
 	taskJobs    []jobs.Type
@@ -32,13 +34,14 @@ type transaction struct {
 }
 
 func (s *Service) runTransaction(ctx context.Context, organizationID uuid.UUID, apply func(*transaction) error) error {
-	t := &transaction{service: s}
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		t.tx = tx
+	t := &transaction{service: s, organizationID: organizationID}
+	err := database.RunPipeline(ctx, s.DB, func(pipeline *database.Pipeline) error {
+		t.Pipeline = pipeline
 		if err := apply(t); err != nil {
 			return err
 		}
-		return t.writeChanges()
+		t.queueChanges()
+		return nil
 	})
 	if err != nil {
 		return err
@@ -56,9 +59,22 @@ func (s *Service) runTransaction(ctx context.Context, organizationID uuid.UUID, 
 	return nil
 }
 
+func (t *transaction) lockConversation(conversationID uuid.UUID) (*model.Conversation, error) {
+	locked, err := t.lockConversations(database.UpdateLock, conversationID)
+	if len(locked) == 0 || err != nil {
+		return nil, cmp.Or[error](err, apperror.NewNotFound("conversation", conversationID))
+	}
+	return locked[0], nil
+}
+
+func (t *transaction) lockConversations(lock clause.Locking, conversationIDs ...uuid.UUID) ([]*model.Conversation, error) {
+	query := SelectConversations(t.Tx).Clauses(lock).Where("organization_id = ? AND id = ?", t.organizationID, database.RequestedID)
+	return database.LoadRows[model.Conversation](t.Pipeline, database.BuildQueryForEachID(query, conversationIDs))
+}
+
 // startChange starts the Change of a conversation whose row lock the transaction holds.
 func (t *transaction) startChange(locked *model.Conversation) *Change {
-	change := &Change{Tx: t.tx, Conversation: locked, Now: t.service.Clock.Now(), service: t.service, transaction: t, original: *locked}
+	change := &Change{Pipeline: t.Pipeline, Conversation: locked, Now: t.service.Clock.Now(), service: t.service, transaction: t, original: *locked}
 	t.changes = append(t.changes, change)
 	return change
 }
@@ -73,22 +89,20 @@ func (t *transaction) findChange(conversationID uuid.UUID) *Change {
 	return nil
 }
 
-// writeChanges writes the changed conversations, and the new tasks, drafts and AI events, in one statement.
-func (t *transaction) writeChanges() error {
-	var writes []clause.Expr
+// queueChanges writes the changed conversations, and the new tasks, drafts and AI events, with one statement for each table.
+func (t *transaction) queueChanges() {
 	if changed := t.prepareConversationUpdates(); len(changed) > 0 {
-		writes = append(writes, database.BuildUpdate(changed))
+		t.QueueStatement(database.BuildUpdate(changed))
 	}
 	if len(t.tasks) > 0 {
-		writes = append(writes, buildTaskInsert(t.tasks))
+		t.QueueStatement(buildTaskInsert(t.tasks))
 	}
 	if len(t.drafts) > 0 {
-		writes = append(writes, database.BuildInsert(t.drafts))
+		t.QueueStatement(database.BuildInsert(t.drafts))
 	}
 	if len(t.aiEvents) > 0 {
-		writes = append(writes, database.BuildInsert(t.aiEvents))
+		t.QueueStatement(database.BuildInsert(t.aiEvents))
 	}
-	return database.ExecWrites(t.tx, writes)
 }
 
 // prepareConversationUpdates publishes a new version of each conversation that differs from its original, and returns them.

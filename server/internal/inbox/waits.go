@@ -2,8 +2,9 @@ package inbox
 
 import (
 	"cmp"
-	"math"
 	"time"
+
+	"github.com/google/uuid"
 
 	"karwan/api"
 	"karwan/internal/model"
@@ -85,19 +86,19 @@ func (c *Change) DismissWait() error {
 	if _, err := c.CloseDraft(api.DraftStateDiscarded, nil); err != nil {
 		return err
 	}
-	return c.clearWait(math.MaxInt64)
+	return c.clearWait(uuid.Nil)
 }
 
-// clearWait ends the wait, with no sample, for the unanswered messages stored before endSequence.
-func (c *Change) clearWait(endSequence int64) error {
+// clearWait ends the wait, with no sample, for the unanswered messages other than keptMessageID.
+func (c *Change) clearWait(keptMessageID uuid.UUID) error {
 	if waitingSince := c.Conversation.WaitingSince; waitingSince != nil {
 		err := c.Tx.Exec(`
 			UPDATE messages SET awaits_response = false
-			WHERE conversation_id = ? AND created_at >= ? AND sequence < ? AND awaits_response AND NOT EXISTS (
+			WHERE conversation_id = ? AND created_at >= ? AND id <> ? AND awaits_response AND NOT EXISTS (
 				SELECT FROM messages AS response
 				WHERE response.conversation_id = messages.conversation_id AND response.waiting_since IS NOT NULL
 					AND (response.created_at, response.sequence) > (messages.created_at, messages.sequence)
-			)`, c.Conversation.ID, *waitingSince, endSequence).Error
+			)`, c.Conversation.ID, *waitingSince, keptMessageID).Error
 		if err != nil {
 			return err
 		}

@@ -16,7 +16,10 @@ import (
 	"karwan/internal/clock"
 )
 
-const publishTimeout = 2 * time.Second
+const (
+	publishTimeout    = 2 * time.Second
+	typicalEventBytes = 1024
+)
 
 // audience selects sockets. Nil UserIDs or a zero SessionID match any.
 type audience struct {
@@ -81,6 +84,7 @@ func (b *Bus) send(ctx context.Context, first header, events ...api.RealtimeEven
 	defer cancel()
 	first.BusID = b.id
 	var payload bytes.Buffer
+	payload.Grow(typicalEventBytes * len(events))
 	encoder := json.NewEncoder(&payload)
 	err := encoder.Encode(first)
 	for _, event := range events {
