@@ -101,6 +101,7 @@ func (a *App) wireServices() (err error) {
 	maps.Copy(a.Registry.Connectors, a.options.Connectors)
 
 	a.CheckHealth = a.pingStores
+	a.Throttle = a.Resources.Throttle
 	a.UserLimiter = &ratelimit.UserLimiter{RequestsPerMinute: a.config.UserRequestsPerMinute}
 	if err := a.wireMetrics(); err != nil {
 		return err

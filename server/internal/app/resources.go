@@ -6,6 +6,8 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"runtime"
+	"time"
 
 	"github.com/redis/go-redis/v9"
 
@@ -19,6 +21,9 @@ import (
 	"karwan/internal/secret"
 )
 
+// workPerCoreSecond is one organization's share of each core for its transactions, while another is active.
+const workPerCoreSecond = time.Second / 4
+
 // connectResources fills a.Resources.
 func (a *App) connectResources(ctx context.Context) (err error) {
 	a.Resources = infra.Resources{
@@ -26,6 +31,7 @@ func (a *App) connectResources(ctx context.Context) (err error) {
 		Logger:    cmp.Or(a.options.Logger, slog.Default()),
 		Mailer:    a.options.Mailer,
 		PublicURL: a.config.PublicURL,
+		Throttle:  &ratelimit.Throttle{WorkPerSecond: time.Duration(runtime.GOMAXPROCS(0)) * workPerCoreSecond},
 	}
 	if a.Resources.Keys, err = secret.NewKeys(a.config.SecretKey); err != nil {
 		return err

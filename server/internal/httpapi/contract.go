@@ -95,6 +95,7 @@ func (h *Handlers) authorizeRequest(c *gin.Context, route *routers.Route) error 
 		return apperror.New(api.ErrorCodeForbidden, "role must be one of %v, got %s", roles, actor.Role)
 	}
 	c.Request = c.Request.WithContext(context.WithValue(ctx, actorKey{}, actor))
+	h.Throttle.RecordActivity(actor.OrganizationID)
 	return h.UserLimiter.Check(actor.UserID)
 }
 

@@ -36,6 +36,7 @@ type Handlers struct {
 	Reports     *report.Service
 	Hub         SocketHub
 	UserLimiter *ratelimit.UserLimiter
+	Throttle    *ratelimit.Throttle
 	Metrics     *prometheus.Registry
 	CheckHealth func(context.Context) error
 }

@@ -22,14 +22,15 @@ import (
 // The parts that use Redis are interfaces for the sake of build time: the compiler spends seconds on
 // go-redis's method wrappers in every package that can reach the client's type.
 type Resources struct {
-	DB      *gorm.DB
-	Clock   clock.Clock
-	Jobs    JobQueue
-	Events  EventBus
-	Limiter RateLimiter
-	Mailer  mail.Mailer
-	Keys    *secret.Keys
-	Logger  *slog.Logger
+	DB       *gorm.DB
+	Clock    clock.Clock
+	Jobs     JobQueue
+	Events   EventBus
+	Limiter  RateLimiter
+	Throttle *ratelimit.Throttle
+	Mailer   mail.Mailer
+	Keys     *secret.Keys
+	Logger   *slog.Logger
 	// PublicURL is PUBLIC_URL without a trailing slash.
 	PublicURL string
 }

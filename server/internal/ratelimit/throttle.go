@@ -1,0 +1,61 @@
+package ratelimit
+
+import (
+	"context"
+	"sync"
+	"time"
+
+	"github.com/google/uuid"
+	"golang.org/x/time/rate"
+)
+
+const (
+	// activityPeriod is how long an organization counts as active after its last request or work.
+	activityPeriod = 5 * time.Second
+	// burstDuration is the work that an organization may do at once, and the most that one call is charged.
+	// A longer call has mostly waited for a lock.
+	burstDuration = 50 * time.Millisecond
+)
+
+// Throttle limits how long one organization's work runs on this instance while another is active,
+// so that its flood leaves cores to the others. An organization that is alone is never limited.
+type Throttle struct {
+	// WorkPerSecond is an organization's share: the sum of its calls' durations in each second.
+	WorkPerSecond time.Duration
+
+	limitersByID sync.Map
+
+	mutex        sync.Mutex
+	lastActiveID uuid.UUID
+	lastActiveAt time.Time
+	// otherActiveAt is the last activity of an organization other than lastActiveID.
+	otherActiveAt time.Time
+}
+
+// RecordActivity marks the organization as active, and reports whether another one is too.
+func (t *Throttle) RecordActivity(organizationID uuid.UUID) (isOtherActive bool) {
+	t.mutex.Lock()
+	defer t.mutex.Unlock()
+	if organizationID != t.lastActiveID {
+		t.lastActiveID, t.otherActiveAt = organizationID, t.lastActiveAt
+	}
+	t.lastActiveAt = time.Now()
+	return t.lastActiveAt.Sub(t.otherActiveAt) < activityPeriod
+}
+
+// Run waits until the organization is within its share, runs work, and charges it for the duration.
+func (t *Throttle) Run(ctx context.Context, organizationID uuid.UUID, work func() error) error {
+	if !t.RecordActivity(organizationID) {
+		return work()
+	}
+	// A token is a nanosecond of work.
+	stored, _ := t.limitersByID.LoadOrStore(organizationID, rate.NewLimiter(rate.Limit(t.WorkPerSecond), int(burstDuration)))
+	limiter := stored.(*rate.Limiter)
+	if err := limiter.Wait(ctx); err != nil {
+		return err
+	}
+	startedAt := time.Now()
+	err := work()
+	limiter.ReserveN(time.Now(), int(min(time.Since(startedAt), burstDuration)))
+	return err
+}
