@@ -53,6 +53,11 @@ func BuildKeyLocks(keys ...string) clause.Expr {
 	return gorm.Expr("SELECT pg_advisory_xact_lock(hashtextextended(key, 0)) FROM unnest(?) AS key", BuildTextArray(sorted))
 }
 
+// BuildKeyLockAttempts is BuildKeyLocks, but never waits. Its result is an array that says for each key whether it was locked.
+func BuildKeyLockAttempts(keys ...string) clause.Expr {
+	return gorm.Expr("SELECT ARRAY (SELECT pg_try_advisory_xact_lock(hashtextextended(key, 0)) FROM unnest(?) AS key)", BuildTextArray(keys))
+}
+
 // IsUniqueViolation reports whether err is a violation of a unique index.
 func IsUniqueViolation(err error) bool {
 	postgresError, ok := errors.AsType[*pgconn.PgError](err)

@@ -3,6 +3,7 @@ package inbox
 import (
 	"context"
 	"errors"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm/clause"
@@ -58,8 +59,13 @@ func (i *ingestion) storeAlone(t *transaction) error {
 	return t.storeInboundMessages([]*ingestion{i})
 }
 
-// commitKnownChatMessages stores those of one channel's messages whose customer is known.
-func (s *Service) commitKnownChatMessages(ctx context.Context, batch []*ingestion) {
+// mayStartChat is false for an echo, which can be a part of a stored message, and for a customer whom an e-mail address could match.
+func (i *ingestion) mayStartChat() bool {
+	return i.change == nil && !i.isRedelivery && !i.inbound.IsEcho && i.inbound.Customer.Email == ""
+}
+
+// commitIngestBatch stores those of one channel's messages whose customer is known or entirely new.
+func (s *Service) commitIngestBatch(ctx context.Context, batch []*ingestion) {
 	source := batch[0].source
 	var accepted []*ingestion
 	err := s.runIngestTransaction(ctx, source.OrganizationID, func(t *transaction) (err error) {
@@ -67,6 +73,11 @@ func (s *Service) commitKnownChatMessages(ctx context.Context, batch []*ingestio
 		if accepted, err = t.lockKnownChats(batch, clause.LockingOptionsSkipLocked); err != nil {
 			return err
 		}
+		created, err := t.createNewChats(slices.DeleteFunc(slices.Clone(batch), func(received *ingestion) bool { return !received.mayStartChat() }))
+		if err != nil {
+			return err
+		}
+		accepted = append(accepted, created...)
 		return t.storeInboundMessages(accepted)
 	})
 	if err != nil {

@@ -100,7 +100,7 @@ func NewService(resources infra.Resources, channels *channel.Registry, media *me
 		Resources: resources, channels: channels, media: media, burstDelay: burstDelay,
 		ingestSlots: ratelimit.Semaphores{Size: maxConcurrentIngests}, sendSlots: ratelimit.Semaphores{Size: maxConcurrentSends},
 	}
-	service.ingestBatches = batch.Runner[*ingestion]{MaxWorkers: maxIngestBatches, MaxItems: maxBatchedItems, Run: service.commitKnownChatMessages}
+	service.ingestBatches = batch.Runner[*ingestion]{MaxWorkers: maxIngestBatches, MaxItems: maxBatchedItems, Run: service.commitIngestBatch}
 	service.claimBatcher = newChangeBatcher(service, (*transaction).claimMessages)
 	service.sentPartBatcher = newChangeBatcher(service, (*transaction).recordSendResults)
 	resources.Jobs.Handle(deliveryJob, service.deliverMessages)

@@ -66,8 +66,8 @@ func (t *transaction) createContactConversation(source model.Channel, contact mo
 	if identity != nil && identity.ConversationID != nil {
 		return t.lockConversation(*identity.ConversationID)
 	}
-	conversation := t.service.newConversation(source, contact.ID, customer, t.service.Clock.Now().Truncate(time.Second))
-	conversation.ContactName, conversation.Subject, conversation.Deleted = contact.DisplayName, subject, true
+	conversation := t.service.newConversation(source, &contact, customer, t.service.Clock.Now().Truncate(time.Second))
+	conversation.Subject, conversation.Deleted = subject, true
 	t.QueueStatement(database.BuildInsert([]*model.Conversation{conversation}))
 	t.saveIdentities(conversation, customer)
 	return conversation, nil

@@ -27,12 +27,12 @@ func (t *transaction) lockThread(source model.Channel, inbound channel.InboundMe
 	if err != nil {
 		return nil, err
 	}
-	contact, err := t.service.syncContact(t.Tx, source.OrganizationID, identity, inbound.Customer)
+	contact, err := t.syncContact(identity, inbound.Customer)
 	if err != nil {
 		return nil, err
 	}
 	if conversation == nil {
-		if conversation, err = t.createThread(source, contact.ID, inbound); err != nil {
+		if conversation, err = t.createThread(source, contact, inbound); err != nil {
 			return nil, err
 		}
 	}
@@ -55,23 +55,24 @@ func (t *transaction) lockExistingThread(source model.Channel, identity *model.I
 		Order("last_message_at DESC"))
 }
 
-func (t *transaction) createThread(source model.Channel, contactID uuid.UUID, inbound channel.InboundMessage) (*model.Conversation, error) {
+func (t *transaction) createThread(source model.Channel, contact *model.Contact, inbound channel.InboundMessage) (*model.Conversation, error) {
 	if stored, err := findByExternalID(t.Tx, source.ID, inbound.ExternalID); stored != nil || err != nil {
 		return nil, cmp.Or(err, errDuplicateMessage)
 	}
-	conversation := t.service.newConversation(source, contactID, inbound.Customer, inbound.SentAt)
+	conversation := t.service.newConversation(source, contact, inbound.Customer, inbound.SentAt)
 	conversation.Subject = inbound.Subject
 	t.QueueStatement(database.BuildInsert([]*model.Conversation{conversation}))
 	return conversation, nil
 }
 
-func (s *Service) newConversation(source model.Channel, contactID uuid.UUID, customer channel.Customer, startedAt time.Time) *model.Conversation {
+func (s *Service) newConversation(source model.Channel, contact *model.Contact, customer channel.Customer, startedAt time.Time) *model.Conversation {
 	conversation := &model.Conversation{
 		ID:               model.NewID(),
 		OrganizationID:   source.OrganizationID,
 		ChannelID:        source.ID,
 		ChannelType:      source.Type,
-		ContactID:        contactID,
+		ContactID:        contact.ID,
+		ContactName:      contact.DisplayName,
 		ExternalThreadID: customer.ExternalIDs[0],
 		RecipientID:      customer.ExternalIDs[0],
 		Mode:             api.ConversationModeAI,

@@ -5,6 +5,7 @@ import (
 	"slices"
 	"strconv"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -17,7 +18,10 @@ import (
 	"karwan/test/testserver"
 )
 
-const chatCount = 20
+const (
+	chatCount              = 20
+	countOrderTransactions = "SELECT count(DISTINCT xmin::text) FROM messages WHERE text LIKE 'Order%'"
+)
 
 // testInbox is a server with chatCount conversations, whose customers are named by their index.
 type testInbox struct {
@@ -75,9 +79,7 @@ func TestIngestBatch_SharesTransactions(t *testing.T) {
 
 	require.NoError(t, errors.Join(server.ingestConcurrently(server.newOrder)...))
 
-	var transactionCount int
-	require.NoError(t, server.DB.Raw("SELECT count(DISTINCT xmin::text) FROM messages WHERE text LIKE 'Order%'").Scan(&transactionCount).Error)
-	require.Less(t, transactionCount, chatCount)
+	require.Less(t, server.queryCount(countOrderTransactions), chatCount)
 }
 
 func TestIngestBatch_StoresEachMessageInItsSendersConversation(t *testing.T) {
@@ -131,6 +133,77 @@ func TestIngestBatch_DelaysOnlyTheMessageOfALockedConversation(t *testing.T) {
 
 	require.NoError(t, errors.Join(<-result...))
 	require.Equal(t, 2, server.listUnreadCounts()[0])
+}
+
+// newFirstOrder is newOrder for a customer who has not written before.
+func (i testInbox) newFirstOrder(number string) channel.InboundMessage {
+	return i.newOrder("New " + number)
+}
+
+func (i testInbox) queryCount(query string) (count int) {
+	require.NoError(i.t, i.DB.Raw(query).Scan(&count).Error)
+	return count
+}
+
+func TestIngestBatch_SharesTransactionsAmongNewCustomers(t *testing.T) {
+	server := startInbox(t)
+
+	require.NoError(t, errors.Join(server.ingestConcurrently(server.newFirstOrder)...))
+
+	require.Less(t, server.queryCount(countOrderTransactions), chatCount)
+}
+
+func TestIngestBatch_GivesEachNewCustomerTheirOwnConversation(t *testing.T) {
+	server := startInbox(t)
+
+	server.ingestConcurrently(server.newFirstOrder)
+
+	created := server.Agent.ListConversations("q=new")
+	require.Len(t, created, chatCount)
+	for _, conversation := range created {
+		require.Equal(t, []string{"Order " + conversation.ContactName}, listTexts(server.Agent.ListMessages(conversation.ID)))
+	}
+}
+
+func TestIngestBatch_GivesNewCustomersWithOnePhoneOneContact(t *testing.T) {
+	server := startInbox(t)
+
+	errs := server.ingestConcurrently(func(number string) channel.InboundMessage {
+		// The first batch holds a known customer alone, so the others meet in the second.
+		if number == "0" {
+			return server.newOrder(number)
+		}
+		time.Sleep(20 * time.Millisecond)
+		message := server.newFirstOrder(number)
+		message.Customer.Phone = "+9647501234567"
+		return message
+	})
+
+	require.NoError(t, errors.Join(errs...))
+	require.Equal(t, 1, server.queryCount("SELECT count(*) FROM contacts WHERE phone = '+9647501234567'"))
+}
+
+func TestIngestBatch_GivesANewCustomerOfSeveralChannelsOneContact(t *testing.T) {
+	server := startInbox(t)
+	sources := []model.Channel{server.channel, server.CreateChannel(api.ChannelTypeWhatsappCloud, false)}
+	message := server.newFirstOrder("0")
+	message.Customer.Phone = "+9647501234567"
+
+	runConcurrently(len(sources), func(index int) { server.Ingest(sources[index], message) })
+
+	require.Equal(t, 1, server.queryCount("SELECT count(*) FROM contacts WHERE phone = '+9647501234567'"))
+}
+
+func TestIngestBatch_PublishesEachMessageWithItsStoredSequence(t *testing.T) {
+	server := startInbox(t)
+	socket := server.Agent.OpenSocket()
+
+	server.ingestConcurrently(server.newOrder)
+
+	for range chatCount {
+		published := socket.WaitForEvent(api.RealtimeEventTypeMessageNew).Message
+		require.Equal(t, server.Agent.ListMessages(published.ConversationID)[1].Sequence, published.Sequence)
+	}
 }
 
 func (i testInbox) changeAll(organizationID uuid.UUID, apply func(*inbox.Change) error) error {
