@@ -1,4 +1,4 @@
-// Package batch groups concurrent calls, so that they share one transaction or query.
+// Package batch groups concurrent calls, so that they share a transaction, a query or a worker.
 package batch
 
 import (

@@ -23,7 +23,6 @@ const (
 	maxSendAttempts   = 10
 	maxRecordAttempts = 15
 	recordRetryDelay  = time.Second
-	busyChannelDelay  = time.Second
 	maxRetryDelay     = 5 * time.Minute
 )
 
@@ -37,32 +36,40 @@ func (c *Change) scheduleDelivery() {
 	c.AfterCommit(func(ctx context.Context) { c.service.Jobs.Enqueue(ctx, deliveryJob, c.Conversation.ID) })
 }
 
-// deliverMessages sends a conversation's queued messages in order, one part at a time.
-func (s *Service) deliverMessages(ctx context.Context, conversationID uuid.UUID) error {
-	for {
-		queued, err := database.FindOne[model.Message](selectQueuedMessages(s.DB.WithContext(ctx), conversationID).
-			Select("organization_id", "conversation_id", "channel_id"))
-		if queued == nil || err != nil {
-			return err
-		}
-		if isClaimed, err := s.deliverNextPart(ctx, queued); !isClaimed || err != nil {
-			return apperror.IgnoreNotFound(err)
-		}
+// runDeliveryJob passes a conversation with queued messages to the workers of its channel.
+func (s *Service) runDeliveryJob(ctx context.Context, conversationID uuid.UUID) error {
+	queued, err := s.findQueuedMessage(ctx, conversationID)
+	if queued == nil || err != nil {
+		return err
 	}
+	s.deliveryWorkers.Run(queued.ChannelID, conversationID, func(waitingID uuid.UUID) {
+		// enqueuePendingWork finds the messages that a failure or a shutdown leaves queued.
+		if err := apperror.IgnoreNotFound(s.deliverMessages(ctx, queued.OrganizationID, waitingID)); err != nil && ctx.Err() == nil {
+			s.Logger.Error("delivery failed", "conversationId", waitingID, "error", err)
+		}
+	})
+	return nil
 }
 
-func (s *Service) deliverNextPart(ctx context.Context, queued *model.Message) (isClaimed bool, err error) {
-	slots := s.sendSlots.GetSemaphore(queued.ChannelID)
-	if !slots.TryAcquire(1) {
-		s.Jobs.EnqueueIn(ctx, deliveryJob, queued.ConversationID, busyChannelDelay)
-		return false, nil
+// deliverMessages sends a conversation's queued messages in order, one part at a time.
+func (s *Service) deliverMessages(ctx context.Context, organizationID, conversationID uuid.UUID) error {
+	for ctx.Err() == nil {
+		claimed, err := s.claimBatcher.commitChange(ctx, organizationID, conversationID, nil)
+		if claimed == nil || err != nil {
+			return err
+		}
+		if err := s.deliverPart(ctx, claimed); err != nil {
+			return err
+		}
+		if next, err := s.findQueuedMessage(ctx, conversationID); next == nil || err != nil {
+			return err
+		}
 	}
-	defer slots.Release(1)
-	claimed, err := s.claimBatcher.commitChange(ctx, queued.OrganizationID, queued.ConversationID, nil)
-	if claimed == nil || err != nil {
-		return false, err
-	}
-	return true, s.deliverPart(ctx, claimed)
+	return ctx.Err()
+}
+
+func (s *Service) findQueuedMessage(ctx context.Context, conversationID uuid.UUID) (*model.Message, error) {
+	return database.FindOne[model.Message](selectQueuedMessages(s.DB.WithContext(ctx), conversationID).Select("organization_id", "channel_id"))
 }
 
 // selectQueuedMessages takes a UUID or database.RequestedID.

@@ -13,7 +13,7 @@ import (
 // lockIdentity serializes concurrent first messages of one customer. It returns the stored identity
 // of the customer's first known identifier, or nil.
 func (t *transaction) lockIdentity(source model.Channel, customer channel.Customer) (*model.Identity, error) {
-	t.QueueStatement(database.BuildKeyLocks(api.ToArray(customer.ExternalIDs, t.buildIdentityLockKey)...))
+	t.QueueStatement(database.BuildKeyLocks(api.ToArray(listAddresses(customer), t.buildIdentityLockKey)...))
 	for _, externalID := range customer.ExternalIDs {
 		identities, err := database.LoadRows[model.Identity](t.Pipeline,
 			gorm.Expr("SELECT external_id, contact_id, conversation_id FROM identities WHERE channel_id = ? AND external_id = ?", source.ID, externalID))
@@ -27,8 +27,16 @@ func (t *transaction) lockIdentity(source model.Channel, customer channel.Custom
 	return nil, nil
 }
 
-func (t *transaction) buildIdentityLockKey(externalID string) string {
-	return "identity:" + t.organizationID.String() + ":" + externalID
+func (t *transaction) buildIdentityLockKey(address string) string {
+	return "identity:" + t.organizationID.String() + ":" + address
+}
+
+// listAddresses returns the values by which a customer can match a stored identity or contact.
+func listAddresses(customer channel.Customer) []string {
+	if customer.Phone == "" {
+		return customer.ExternalIDs
+	}
+	return append([]string{customer.Phone}, customer.ExternalIDs...)
 }
 
 // saveIdentities links each new identifier of customer to the conversation, and refreshes the known ones' profile.

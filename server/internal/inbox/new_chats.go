@@ -5,7 +5,6 @@ import (
 	"gorm.io/gorm"
 
 	"karwan/api"
-	"karwan/internal/channel"
 	"karwan/internal/database"
 	"karwan/internal/model"
 )
@@ -71,12 +70,4 @@ func (t *transaction) lockNewCustomers(batch []*ingestion) ([]*ingestion, error)
 		}
 	}
 	return firstMessages, nil
-}
-
-// listAddresses returns the values by which a chat's customer can match a stored identity or contact.
-func listAddresses(customer channel.Customer) []string {
-	if customer.Phone == "" {
-		return customer.ExternalIDs
-	}
-	return append([]string{customer.Phone}, customer.ExternalIDs...)
 }

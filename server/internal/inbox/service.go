@@ -86,7 +86,7 @@ type Service struct {
 	// burstDelay is how long the AI waits for a customer's next message before it replies.
 	burstDelay      time.Duration
 	ingestSlots     ratelimit.Semaphores
-	sendSlots       ratelimit.Semaphores
+	deliveryWorkers batch.Workers
 	ingestBatches   batch.Runner[*ingestion]
 	claimBatcher    *changeBatcher[*claim]
 	sentPartBatcher *changeBatcher[messagePart]
@@ -98,12 +98,12 @@ type Service struct {
 func NewService(resources infra.Resources, channels *channel.Registry, media *media.Store, burstDelay time.Duration) *Service {
 	service := &Service{
 		Resources: resources, channels: channels, media: media, burstDelay: burstDelay,
-		ingestSlots: ratelimit.Semaphores{Size: maxConcurrentIngests}, sendSlots: ratelimit.Semaphores{Size: maxConcurrentSends},
+		ingestSlots: ratelimit.Semaphores{Size: maxConcurrentIngests}, deliveryWorkers: batch.Workers{MaxWorkers: maxConcurrentSends},
 	}
 	service.ingestBatches = batch.Runner[*ingestion]{MaxWorkers: maxIngestBatches, MaxItems: maxBatchedItems, Run: service.commitIngestBatch}
 	service.claimBatcher = newChangeBatcher(service, (*transaction).claimMessages)
 	service.sentPartBatcher = newChangeBatcher(service, (*transaction).recordSendResults)
-	resources.Jobs.Handle(deliveryJob, service.deliverMessages)
+	resources.Jobs.Handle(deliveryJob, service.runDeliveryJob)
 	resources.Jobs.Handle(observeJob, limitWorkers(maxObserveWorkers, observation{service, observeJob, &service.Observers}.observeMessages))
 	resources.Jobs.Handle(slowObserveJob, limitWorkers(maxSlowObserveWorkers, observation{service, slowObserveJob, &service.SlowObservers}.observeMessages))
 	resources.Jobs.Handle(draftObserveJob, limitWorkers(maxObserveWorkers, observation{service, draftObserveJob, &service.DraftObservers}.observeMessages))

@@ -230,6 +230,19 @@ func TestChangeConversations_CommitsEachOtherChangeOnceWhenOneFails(t *testing.T
 	require.Equal(t, append(slices.Repeat([]int{2}, chatCount-1), 1), server.listUnreadCounts())
 }
 
+func TestChangeConversations_AppliesInTheOrderOfTheContacts(t *testing.T) {
+	server := startInbox(t)
+	slices.Reverse(server.conversationIDs)
+	var contactIDs []string
+
+	require.NoError(t, server.changeAll(server.channel.OrganizationID, func(change *inbox.Change) error {
+		contactIDs = append(contactIDs, change.Conversation.ContactID.String())
+		return nil
+	}))
+
+	require.IsIncreasing(t, contactIDs)
+}
+
 func TestChangeConversations_StaysInsideTheOrganization(t *testing.T) {
 	server := startInbox(t)
 

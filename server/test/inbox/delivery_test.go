@@ -1,6 +1,7 @@
 package inbox_test
 
 import (
+	"context"
 	"net/http"
 	"strconv"
 	"strings"
@@ -176,6 +177,44 @@ func TestDelivery_CredentialErrorSetsTheChannelToError(t *testing.T) {
 	chat.sendAndWait("Hello")
 
 	require.Equal(t, api.ChannelStatusError, socket.WaitForEvent(api.RealtimeEventTypeChannelStatus).Channel.Status)
+}
+
+// backlogSize exceeds the number of a channel's concurrent sends.
+const backlogSize = 40
+
+// queueBacklog queues backlogSize messages on another channel, whose platform answers none until resume is called.
+func (c testChat) queueBacklog(t *testing.T) (resume func()) {
+	resumed, resume := context.WithCancel(t.Context())
+	c.Connector.SetSendHook(func(message channel.OutboundMessage) error {
+		if message.RecipientID != customerID {
+			<-resumed.Done()
+		}
+		return nil
+	})
+	silent := c.CreateChannel(api.ChannelTypeTelegram, false)
+	for index := range backlogSize {
+		c.Agent.SendText(c.ReceiveText(silent, strconv.Itoa(index), "Hello").ID, "Welcome")
+	}
+	return resume
+}
+
+func TestDelivery_SendsEachMessageOfABacklogOnce(t *testing.T) {
+	chat := startChat(t, api.ChannelTypeTelegram)
+	resume := chat.queueBacklog(t)
+
+	resume()
+	chat.WaitForIdle()
+
+	require.Len(t, chat.Connector.ListSent(), backlogSize)
+}
+
+func TestDelivery_IsNotHeldBackByAnotherChannelsBacklog(t *testing.T) {
+	chat := startChat(t, api.ChannelTypeTelegram)
+	chat.queueBacklog(t)
+
+	chat.Agent.SendText(chat.conversationID, "It is in stock")
+
+	chat.WaitUntil("the message is sent", func() bool { return *chat.getLastMessage().Status == api.MessageStatusSent })
 }
 
 func TestRetryMessage_SendsAFailedMessage(t *testing.T) {
