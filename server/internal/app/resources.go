@@ -21,8 +21,10 @@ import (
 	"karwan/internal/secret"
 )
 
-// workPerCoreSecond is one organization's share of each core for its transactions, while another is active.
-const workPerCoreSecond = time.Second / 4
+// getOrganizationShare returns the work per second that a Throttle allows: a quarter of the cores, and at least one.
+func getOrganizationShare() time.Duration {
+	return max(time.Duration(runtime.GOMAXPROCS(0))*time.Second/4, time.Second)
+}
 
 // connectResources fills a.Resources.
 func (a *App) connectResources(ctx context.Context) (err error) {
@@ -31,7 +33,7 @@ func (a *App) connectResources(ctx context.Context) (err error) {
 		Logger:    cmp.Or(a.options.Logger, slog.Default()),
 		Mailer:    a.options.Mailer,
 		PublicURL: a.config.PublicURL,
-		Throttle:  &ratelimit.Throttle{WorkPerSecond: time.Duration(runtime.GOMAXPROCS(0)) * workPerCoreSecond},
+		Throttle:  &ratelimit.Throttle{WorkPerSecond: getOrganizationShare()},
 	}
 	if a.Resources.Keys, err = secret.NewKeys(a.config.SecretKey); err != nil {
 		return err

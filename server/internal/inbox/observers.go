@@ -44,12 +44,11 @@ func (c *Change) ScheduleDraftObservers(draft model.Draft) {
 // observeMessages passes the organization's new customer messages to the observers.
 func (o observation) observeMessages(ctx context.Context, organizationID uuid.UUID) error {
 	for {
-		o.Throttle.RecordActivity(organizationID)
 		tasks, err := o.claimTasks(ctx, o.jobType, organizationID, observeBatchSize, taskLease)
 		if len(tasks) == 0 || err != nil {
 			return err
 		}
-		if err := o.observeBatch(ctx, tasks); err != nil {
+		if err := o.Throttle.Run(ctx, organizationID, func() error { return o.observeBatch(ctx, tasks) }); err != nil {
 			return errors.Join(err, o.observeSeparately(ctx, tasks))
 		}
 		if len(tasks) < observeBatchSize {
