@@ -51,14 +51,21 @@ func (s *Service) extractMessages(ctx context.Context, country string, messages 
 	ctx, cancel := context.WithTimeout(ctx, extractionTimeout)
 	defer cancel()
 	extracted := make([]extractedMessage, len(messages))
+	pending := make(chan *extractedMessage, len(messages))
+	for index, message := range messages {
+		extracted[index].CustomerMessage = message
+		pending <- &extracted[index]
+	}
+	close(pending)
 	var group errgroup.Group
-	for firstIndex := range min(maxConcurrentExtractions, len(messages)) {
+	for range min(maxConcurrentExtractions, len(messages)) {
 		group.Go(func() (err error) {
-			for index := firstIndex; index < len(messages) && err == nil; index += maxConcurrentExtractions {
-				extracted[index].CustomerMessage = messages[index]
-				extracted[index].Result, err = s.extractor.ExtractDetails(ctx, extraction.Input{Text: messages[index].Message.Text, Country: country})
+			for next := range pending {
+				if next.Result, err = s.extractor.ExtractDetails(ctx, extraction.Input{Text: next.Message.Text, Country: country}); err != nil {
+					return err
+				}
 			}
-			return err
+			return nil
 		})
 	}
 	err := group.Wait()
