@@ -1,6 +1,7 @@
 package inbox_test
 
 import (
+	"fmt"
 	"strconv"
 	"testing"
 	"time"
@@ -199,22 +200,64 @@ func TestIngest_KeepsTextThatHasAMeaningInJSONOrSQL(t *testing.T) {
 	require.Equal(t, []string{text, text}, listTexts(server.Agent.ListMessages(conversation.ID)))
 }
 
-func TestIngest_DuringAnErasureStartsANewConversation(t *testing.T) {
-	chat := startChat(t, api.ChannelTypeTelegram)
-	erasure := chat.DB.Begin()
-	require.NoError(t, erasure.Exec("DELETE FROM contacts").Error)
+// ingestDuring commits statements once the customer's next message waits for their locks.
+func (c testChat) ingestDuring(t *testing.T, statements, text string) {
+	tx := c.DB.Begin()
+	require.NoError(t, tx.Exec(statements).Error)
 	result := make(chan error)
-
-	go func() {
-		result <- chat.App.Inbox.IngestEvents(t.Context(), chat.channel, chat.NewInboundText(customerID, "Hello again"))
-	}()
-	chat.WaitUntil("the message waits for the erasure", func() (isWaiting bool) {
-		require.NoError(t, chat.DB.Raw("SELECT EXISTS (SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock')").
+	go func() { result <- c.App.Inbox.IngestEvents(t.Context(), c.channel, c.NewInboundText(customerID, text)) }()
+	c.WaitUntil("the message waits for a lock", func() (isWaiting bool) {
+		require.NoError(t, c.DB.Raw("SELECT EXISTS (SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock')").
 			Scan(&isWaiting).Error)
 		return isWaiting
 	})
-	require.NoError(t, erasure.Commit().Error)
-
+	require.NoError(t, tx.Commit().Error)
 	require.NoError(t, <-result)
+}
+
+func TestIngest_DuringAnErasureStartsANewConversation(t *testing.T) {
+	chat := startChat(t, api.ChannelTypeTelegram)
+
+	chat.ingestDuring(t, "DELETE FROM contacts", "Hello again")
+
 	require.Equal(t, []string{"Hello again"}, listTexts(chat.Agent.ListMessages(chat.Agent.ListConversations("")[0].ID)))
+}
+
+func TestIngest_DuringAMergeCreatesNoContact(t *testing.T) {
+	chat := startChat(t, api.ChannelTypeTelegram)
+	kept := testserver.Decode[api.Contact](chat.Agent.Post("/contacts", testserver.JSON{"name": "Dara Aziz"}))
+	merge := fmt.Sprintf(`
+		UPDATE conversations SET contact_id = '%[1]s';
+		UPDATE identities SET contact_id = '%[1]s';
+		DELETE FROM contacts WHERE id <> '%[1]s'`, kept.ID)
+
+	chat.ingestDuring(t, merge, "Hello again")
+
+	require.Len(t, testserver.Decode[api.ContactList](chat.Agent.Get("/contacts")).Items, 1)
+}
+
+func TestIngest_StoresConcurrentRedeliveriesOfAMailOnce(t *testing.T) {
+	chat := startChat(t, api.ChannelTypeEmail)
+	message := chat.NewInboundText(customerID, "Any news?")
+	message.ThreadExternalIDs = []string{chat.getLastMessage().ExternalID}
+
+	runConcurrently(8, func(int) { chat.Ingest(chat.channel, message) })
+
+	require.Equal(t, 2, chat.getConversation().UnreadCount)
+}
+
+func TestIngest_ObservesAReplacedPlaceholderWhoseTaskWasClaimed(t *testing.T) {
+	chat := startChat(t, api.ChannelTypeWhatsappCloud)
+	message := chat.NewInboundText(customerID, "My name is Dara Aziz")
+	placeholder := message
+	placeholder.ContentType, placeholder.Text = api.ContentTypeUnsupported, ""
+	chat.Ingest(chat.channel, placeholder)
+	chat.WaitForIdle()
+	require.NoError(t, chat.DB.Exec("INSERT INTO message_tasks VALUES (?, 'inbox:observe', ?, 1, 'infinity')",
+		chat.getLastMessage().ID, chat.channel.OrganizationID).Error)
+
+	chat.Ingest(chat.channel, message)
+	chat.WaitForIdle()
+
+	require.Equal(t, "Dara Aziz", chat.getConversation().ContactName)
 }

@@ -22,7 +22,7 @@ import (
 )
 
 // releasedVersions each have their rows in testdata.
-var releasedVersions = []int64{9}
+var releasedVersions = []int64{9, 10}
 
 // installation is a database at a released schema version.
 type installation struct {
