@@ -10,16 +10,16 @@ import { findNearestPoint, getMiddleValue, layOutPoints } from './geometry';
 import { TrendPlot } from './TrendPlot';
 
 const PLOT_SIZE = { height: 96, inset: 6 };
-// The characters that fit under the plot at 360 points. Three Sorani dates can exceed them.
-const MAX_AXIS_LENGTH = 42;
+// Three Sorani dates can be wider than the plot.
+const AXIS_CHARACTER_WIDTH = 7;
 const STEPS_BY_ACTION = { increment: 1, decrement: -1 };
 const ACCESSIBILITY_ACTIONS = Object.keys(STEPS_BY_ACTION).map((name) => ({ name }));
 
-function DateAxis({ days }) {
+function DateAxis({ days, width }) {
   const { formatDate } = useFormat();
   const labelledDays = new Set([days[0], days[Math.floor((days.length - 1) / 2)], days.at(-1)]);
   const labels = [...labelledDays].map(({ date }) => formatDate(date));
-  const fitsOneLine = labels.join('').length <= MAX_AXIS_LENGTH;
+  const fitsOneLine = labels.join('').length * AXIS_CHARACTER_WIDTH <= width;
   return (
     <View aria-hidden style={styles.labels}>
       {(fitsOneLine ? labels : [labels[0], labels.at(-1)]).map((label) => (
@@ -70,28 +70,34 @@ export function TrendChart({ days, formatValue }) {
           {selectedText}
         </Text>
       </View>
-      <View
-        accessible
-        role="slider"
-        accessibilityLabel={t('trendSummary', {
-          lowest: formatValue(Math.min(...values)),
-          highest,
-        })}
-        aria-valuetext={selectedText}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        style={styles.plot}
-        onAccessibilityAction={selectAdjacentDay}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        onStartShouldSetResponder={() => true}
-        onResponderMove={selectTouchedDay}
-        onResponderRelease={selectTouchedDay}
-      >
-        <TrendPlot points={points} markedPoint={selectedPoint} frame={frame} />
-        <Text aria-hidden variant="caption" color="textMuted" style={styles.middleLabel}>
-          {formatValue(getMiddleValue(frame.maxValue))}
-        </Text>
+      <View style={styles.body}>
+        <View aria-hidden style={styles.valueAxis}>
+          <Text variant="caption" color="textMuted">
+            {formatValue(getMiddleValue(frame.maxValue))}
+          </Text>
+        </View>
+        <View style={styles.plotColumn}>
+          <View
+            accessible
+            role="slider"
+            accessibilityLabel={t('trendSummary', {
+              lowest: formatValue(Math.min(...values)),
+              highest,
+            })}
+            aria-valuetext={selectedText}
+            accessibilityActions={ACCESSIBILITY_ACTIONS}
+            style={styles.plot}
+            onAccessibilityAction={selectAdjacentDay}
+            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+            onStartShouldSetResponder={() => true}
+            onResponderMove={selectTouchedDay}
+            onResponderRelease={selectTouchedDay}
+          >
+            <TrendPlot points={points} markedPoint={selectedPoint} frame={frame} />
+          </View>
+          <DateAxis days={days} width={width} />
+        </View>
       </View>
-      <DateAxis days={days} />
     </View>
   );
 }
@@ -101,11 +107,7 @@ const styles = StyleSheet.create({
   plot: { height: PLOT_SIZE.height, pointerEvents: 'box-only' },
   labels: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
   label: { flexShrink: 1 },
-  middleLabel: {
-    position: 'absolute',
-    start: 0,
-    bottom: '50%',
-    paddingEnd: spacing.xs,
-    backgroundColor: colors.surface,
-  },
+  body: { flexDirection: 'row', gap: spacing.xs },
+  valueAxis: { height: PLOT_SIZE.height, maxWidth: '20%', justifyContent: 'center' },
+  plotColumn: { flex: 1 },
 });
