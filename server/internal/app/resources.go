@@ -21,8 +21,8 @@ import (
 	"karwan/internal/secret"
 )
 
-// getOrganizationShare returns the work per second that a Throttle allows: a quarter of the cores, and at least one.
-func getOrganizationShare() time.Duration {
+// getOrganizationQuota returns the work per second that a Throttle allows: a quarter of the cores, and at least one.
+func getOrganizationQuota() time.Duration {
 	return max(time.Duration(runtime.GOMAXPROCS(0))*time.Second/4, time.Second)
 }
 
@@ -33,7 +33,7 @@ func (a *App) connectResources(ctx context.Context) (err error) {
 		Logger:    cmp.Or(a.options.Logger, slog.Default()),
 		Mailer:    a.options.Mailer,
 		PublicURL: a.config.PublicURL,
-		Throttle:  &ratelimit.Throttle{WorkPerSecond: getOrganizationShare()},
+		Throttle:  &ratelimit.Throttle{WorkPerSecond: getOrganizationQuota()},
 	}
 	if a.Resources.Keys, err = secret.NewKeys(a.config.SecretKey); err != nil {
 		return err

@@ -40,7 +40,7 @@ func findConversationHold(change *inbox.Change, draft model.Draft) (api.HoldReas
 		return "", err
 	case api.ToValue(history.LastText) == draft.Text, history.LastEntryID != nil && *history.LastEntryID == api.ToValue(draft.EntryID):
 		return api.HoldReasonRepeatedAnswer, nil
-	case history.AutomaticCount >= limit.count:
+	case history.AutomaticReplyCount >= limit.count:
 		return api.HoldReasonRateLimited, nil
 	}
 	return "", nil
@@ -48,9 +48,9 @@ func findConversationHold(change *inbox.Change, draft model.Draft) (api.HoldReas
 
 // replyHistory is a conversation's last response, and the number of its contact's recent automatic replies.
 type replyHistory struct {
-	LastText       *string
-	LastEntryID    *uuid.UUID
-	AutomaticCount int
+	LastText            *string
+	LastEntryID         *uuid.UUID
+	AutomaticReplyCount int
 }
 
 // loadReplyHistory counts by contact, because a mail responder can open a new conversation with each answer.
@@ -58,9 +58,9 @@ func loadReplyHistory(change *inbox.Change, period time.Duration) (*replyHistory
 	conversation := change.Conversation
 	rows, err := database.LoadRows[replyHistory](change.Pipeline, gorm.Expr(`
 		SELECT * FROM (
-			SELECT count(*) AS automatic_count FROM conversations JOIN messages ON messages.conversation_id = conversations.id
+			SELECT count(*) AS automatic_reply_count FROM conversations JOIN messages ON messages.conversation_id = conversations.id
 			WHERE contact_id = ? AND channel_type = ? AND origin = 'automatic' AND NOT removed AND messages.created_at > ?
-		) AS counted LEFT JOIN (
+		) AS reply_counts LEFT JOIN (
 			SELECT text AS last_text, details -> 'answer' ->> 'entryId' AS last_entry_id FROM messages
 			WHERE conversation_id = ? AND direction = 'out' AND status <> 'failed' AND origin NOT IN ('campaign', 'away')
 			ORDER BY created_at DESC, sequence DESC LIMIT 1

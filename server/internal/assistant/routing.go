@@ -52,6 +52,11 @@ func (s *Service) routeReplies(ctx context.Context, claimed []model.Conversation
 	})
 }
 
+// routeThrottledReplies is routeReplies for a model that uses this instance's CPU.
+func (s *Service) routeThrottledReplies(ctx context.Context, claimed []model.Conversation) error {
+	return s.Throttle.Run(ctx, claimed[0].OrganizationID, func() error { return s.routeReplies(ctx, claimed) })
+}
+
 // isClaimCurrent is false once the customer has written again, or a person has replied or taken over.
 func isClaimCurrent(claimed, current model.Conversation) bool {
 	return api.ToValue(current.ReplyDueAt).Equal(*claimed.ReplyDueAt) && api.ToValue(current.LastInboundID) == api.ToValue(claimed.LastInboundID)

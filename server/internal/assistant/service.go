@@ -33,7 +33,7 @@ func NewService(resources infra.Resources, inboxService *inbox.Service, knowledg
 	// In a batch, each reply would wait for all the calls to a slow model.
 	replier := inbox.Replier{RouteReplies: service.routeReplies, BatchSize: 1, MaxWorkers: maxConcurrentModelCalls}
 	if _, isBuiltin := replyModel.(BuiltinModel); isBuiltin {
-		replier.BatchSize, replier.MaxWorkers = builtinBatchSize, maxBuiltinBatches
+		replier = inbox.Replier{RouteReplies: service.routeThrottledReplies, BatchSize: builtinBatchSize, MaxWorkers: maxBuiltinBatches}
 	}
 	inboxService.SetReplier(replier)
 	return service

@@ -7,7 +7,7 @@ import (
 )
 
 // Workers lets at most MaxWorkers callers work for a key at a time. A further caller leaves its ID
-// to them and returns, so a backlog holds no goroutine and is not polled.
+// to them and returns, so a backlog holds no goroutine.
 type Workers struct {
 	MaxWorkers int
 

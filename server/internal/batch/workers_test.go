@@ -12,14 +12,14 @@ import (
 var busyKey, firstID, secondID, thirdID = uuid.New(), uuid.New(), uuid.New(), uuid.New()
 
 // runWhileBusy calls action while the only worker of busyKey works on firstID, and returns the IDs that this worker got.
-func runWhileBusy(action func(*batch.Workers)) (workedIDs []uuid.UUID) {
+func runWhileBusy(action func(*batch.Workers)) (processedIDs []uuid.UUID) {
 	workers := &batch.Workers{MaxWorkers: 1}
 	workers.Run(busyKey, firstID, func(id uuid.UUID) {
-		if workedIDs = append(workedIDs, id); len(workedIDs) == 1 {
+		if processedIDs = append(processedIDs, id); len(processedIDs) == 1 {
 			action(workers)
 		}
 	})
-	return workedIDs
+	return processedIDs
 }
 
 func addWhileBusy(t *testing.T, ids ...uuid.UUID) []uuid.UUID {

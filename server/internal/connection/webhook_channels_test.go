@@ -32,6 +32,6 @@ func TestChannelCache_QueriesEachTimeWhileDisabled(t *testing.T) {
 	require.Equal(t, 2, countQueries(t, false, func(*channelCache) {}))
 }
 
-func TestChannelCache_DropsAResultThatAChangeOvertook(t *testing.T) {
+func TestChannelCache_DiscardsAResultInvalidatedDuringTheQuery(t *testing.T) {
 	require.Equal(t, 2, countQueries(t, true, (*channelCache).clearLookups))
 }

@@ -39,8 +39,8 @@ func BuildUpdate[Row any](rows []*Row) clause.Expr {
 	return gorm.Expr(getBulkTable[Row]().updateSQL, jsonRows[Row]{rows})
 }
 
-// ListColumns returns the SELECT list of the columns that Row stores.
-func ListColumns[Row any]() string {
+// BuildSelectList returns the SELECT list of the columns that Row stores.
+func BuildSelectList[Row any]() string {
 	return getBulkTable[Row]().selectList
 }
 

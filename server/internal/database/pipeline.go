@@ -12,8 +12,9 @@ import (
 	"gorm.io/gorm/clause"
 )
 
-// endTimeout replaces the caller's context during a commit or a rollback. Cancelling a commit would hide whether it succeeded.
-const endTimeout = 30 * time.Second
+// transactionEndTimeout replaces the caller's context during a rollback, and during a commit with its queued statements.
+// Cancelling a commit would hide whether it succeeded.
+const transactionEndTimeout = 30 * time.Second
 
 // Pipeline is a transaction whose queued statements share a round trip. BEGIN is sent with the
 // first of them, and COMMIT with the last.
@@ -44,7 +45,7 @@ func RunPipeline(ctx context.Context, db *gorm.DB, apply func(*Pipeline) error) 
 		return err
 	}
 	pipeline.queued.Queue("COMMIT").Exec(checkCommit)
-	commitCtx, cancel := context.WithTimeout(context.Background(), endTimeout)
+	commitCtx, cancel := context.WithTimeout(context.Background(), transactionEndTimeout)
 	defer cancel()
 	return pipeline.sendQueued(commitCtx)
 }
@@ -58,6 +59,7 @@ func checkCommit(tag pgconn.CommandTag) error {
 }
 
 // QueueStatement leaves statement to the next flush, which reads its parameters and returns its error.
+// A result callback runs after the whole flush, so its error cannot prevent a COMMIT in that flush.
 func (p *Pipeline) QueueStatement(statement clause.Expr) *pgx.QueuedQuery {
 	built := p.Tx.Raw("?", statement).Statement
 	return p.queued.Queue(built.SQL.String(), built.Vars...)
@@ -87,7 +89,7 @@ func (p *Pipeline) sendQueued(ctx context.Context) error {
 	if p.queued.Len() == 0 {
 		return ctx.Err() // The driver would report a cancelled context as a bad connection.
 	}
-	err := p.useDriver(func(driver *pgx.Conn) error { return driver.SendBatch(ctx, p.queued).Close() })
+	err := p.runOnDriverConnection(func(driver *pgx.Conn) error { return driver.SendBatch(ctx, p.queued).Close() })
 	p.queued = &pgx.Batch{}
 	if err != nil {
 		p.releaseConnection()
@@ -97,12 +99,12 @@ func (p *Pipeline) sendQueued(ctx context.Context) error {
 
 // releaseConnection rolls back an open transaction. The pool discards a connection on which that fails.
 func (p *Pipeline) releaseConnection() {
-	_ = p.useDriver(func(driver *pgx.Conn) error {
+	_ = p.runOnDriverConnection(func(driver *pgx.Conn) error {
 		const idleStatus = 'I'
 		if driver.PgConn().TxStatus() == idleStatus {
 			return nil
 		}
-		ctx, cancel := context.WithTimeout(context.Background(), endTimeout)
+		ctx, cancel := context.WithTimeout(context.Background(), transactionEndTimeout)
 		defer cancel()
 		_, err := driver.Exec(ctx, "ROLLBACK")
 		return err
@@ -110,8 +112,8 @@ func (p *Pipeline) releaseConnection() {
 	_ = p.connection.Close()
 }
 
-func (p *Pipeline) useDriver(use func(*pgx.Conn) error) error {
-	return p.connection.Raw(func(driver any) error { return use(driver.(*stdlib.Conn).Conn()) })
+func (p *Pipeline) runOnDriverConnection(callback func(*pgx.Conn) error) error {
+	return p.connection.Raw(func(driver any) error { return callback(driver.(*stdlib.Conn).Conn()) })
 }
 
 // flushingConnection implements gorm.ConnPool. It has no BeginTx, so GORM refuses a nested transaction.

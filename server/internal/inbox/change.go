@@ -13,7 +13,7 @@ import (
 )
 
 // ConversationColumns selects a model.Conversation with its ContactName.
-var ConversationColumns = database.ListColumns[model.Conversation]() + `,
+var ConversationColumns = database.BuildSelectList[model.Conversation]() + `,
 	COALESCE((SELECT display_name FROM contacts WHERE contacts.id = conversations.contact_id), '') AS contact_name`
 
 // Change is a write to one conversation, under its row lock. Fields of Conversation that
@@ -65,6 +65,7 @@ func (c *Change) AfterCommit(action func(context.Context)) {
 }
 
 // LockContactReplies serializes the Changes that decide on an automatic message by all of the contact's conversations.
+// The lock is queued, so it is held from the next statement on.
 func (c *Change) LockContactReplies() {
 	c.QueueStatement(database.BuildKeyLocks("automatic-replies:" + c.Conversation.ContactID.String()))
 }

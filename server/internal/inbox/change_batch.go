@@ -36,7 +36,7 @@ type changeBatcher[Value any] struct {
 
 func newChangeBatcher[Value any](service *Service, apply func(*transaction, []*batchedChange[Value]) error) *changeBatcher[Value] {
 	batcher := &changeBatcher[Value]{service: service, apply: apply}
-	batcher.runner = batch.Runner[*batchedChange[Value]]{MaxWorkers: maxChangeBatches, MaxItems: maxBatchedItems, Run: batcher.commitBatch}
+	batcher.runner = batch.Runner[*batchedChange[Value]]{MaxWorkers: maxChangeBatches, MaxItems: maxBatchedItems, Run: batcher.commitThrottledBatch}
 	return batcher
 }
 
@@ -73,6 +73,14 @@ func (b *changeBatcher[Value]) commitChange(ctx context.Context, organizationID,
 		err = b.ensureCommitted(ctx, requested)
 	}
 	return requested.value, err
+}
+
+func (b *changeBatcher[Value]) commitThrottledBatch(ctx context.Context, requests []*batchedChange[Value]) {
+	// ensureCommitted covers the requests of a batch that does not start.
+	_ = b.service.Throttle.Run(ctx, requests[0].organizationID, func() error {
+		b.commitBatch(ctx, requests)
+		return nil
+	})
 }
 
 // commitBatch commits the first request of each conversation that no other transaction has locked.

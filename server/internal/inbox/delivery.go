@@ -98,7 +98,9 @@ func (t *transaction) claimMessages(requests []*batchedChange[*claim]) error {
 			requested.value, claimed = &claim{conversation: *requested.change.Conversation, message: *message}, append(claimed, message)
 		}
 	}
-	t.QueueStatement(database.BuildUpdate(claimed))
+	if len(claimed) > 0 {
+		t.QueueStatement(database.BuildUpdate(claimed))
+	}
 	return nil
 }
 

@@ -13,10 +13,10 @@ import (
 // lockIdentity serializes concurrent first messages of one customer. It returns the stored identity
 // of the customer's first known identifier, or nil.
 func (t *transaction) lockIdentity(source model.Channel, customer channel.Customer) (*model.Identity, error) {
-	t.QueueStatement(database.BuildKeyLocks(api.ToArray(listAddresses(customer), t.buildIdentityLockKey)...))
+	t.QueueStatement(database.BuildKeyLocks(api.ToArray(listIdentifiers(customer), t.buildIdentityLockKey)...))
 	for _, externalID := range customer.ExternalIDs {
 		identities, err := database.LoadRows[model.Identity](t.Pipeline,
-			gorm.Expr("SELECT external_id, contact_id, conversation_id FROM identities WHERE channel_id = ? AND external_id = ?", source.ID, externalID))
+			gorm.Expr("SELECT "+database.BuildSelectList[model.Identity]()+" FROM identities WHERE channel_id = ? AND external_id = ?", source.ID, externalID))
 		if err != nil {
 			return nil, err
 		}
@@ -27,12 +27,12 @@ func (t *transaction) lockIdentity(source model.Channel, customer channel.Custom
 	return nil, nil
 }
 
-func (t *transaction) buildIdentityLockKey(address string) string {
-	return "identity:" + t.organizationID.String() + ":" + address
+func (t *transaction) buildIdentityLockKey(identifier string) string {
+	return "identity:" + t.organizationID.String() + ":" + identifier
 }
 
-// listAddresses returns the values by which a customer can match a stored identity or contact.
-func listAddresses(customer channel.Customer) []string {
+// listIdentifiers returns the values by which a customer can match a stored identity or contact.
+func listIdentifiers(customer channel.Customer) []string {
 	if customer.Phone == "" {
 		return customer.ExternalIDs
 	}

@@ -31,7 +31,11 @@ func (s *Service) ingestEvent(ctx context.Context, source model.Channel, event c
 	if message, ok := event.(channel.InboundMessage); ok {
 		return s.ingestMessage(ctx, source, sanitizeMessage(message, s.Clock.Now()))
 	}
-	return s.ingestSlots.Run(ctx, source.OrganizationID, func() error { return s.ingestMessageUpdate(ctx, source, event) })
+	return s.runWithinIngestLimits(ctx, source.OrganizationID, func() error { return s.ingestMessageUpdate(ctx, source, event) })
+}
+
+func (s *Service) runWithinIngestLimits(ctx context.Context, organizationID uuid.UUID, work func() error) error {
+	return s.ingestSlots.Run(ctx, organizationID, func() error { return s.Throttle.Run(ctx, organizationID, work) })
 }
 
 func (s *Service) ingestMessageUpdate(ctx context.Context, source model.Channel, event channel.Event) error {

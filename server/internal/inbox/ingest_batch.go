@@ -9,7 +9,6 @@ import (
 	"gorm.io/gorm/clause"
 
 	"karwan/internal/channel"
-	"karwan/internal/database"
 	"karwan/internal/model"
 )
 
@@ -33,19 +32,16 @@ func (s *Service) commitMessage(ctx context.Context, source model.Channel, inbou
 			return err
 		}
 	}
-	err := s.runIngestTransaction(ctx, source.OrganizationID, received.storeAlone)
-	if database.IsUniqueViolation(err) {
-		// A concurrent delivery of the same message committed first, so this one is now a redelivery.
-		err = s.runIngestTransaction(ctx, source.OrganizationID, received.storeAlone)
-	}
+	err := s.runIngestTransaction(ctx, source.OrganizationID, received.storeInOwnTransaction)
 	if errors.Is(err, errDuplicateMessage) {
 		return nil
 	}
 	return err
 }
 
-func (i *ingestion) storeAlone(t *transaction) error {
-	locked, err := t.lockKnownChats([]*ingestion{i}, "")
+func (i *ingestion) storeInOwnTransaction(t *transaction) error {
+	batch := []*ingestion{i}
+	locked, err := t.lockKnownChats(batch, "")
 	if err != nil {
 		return err
 	}
@@ -55,12 +51,15 @@ func (i *ingestion) storeAlone(t *transaction) error {
 			return err
 		}
 		i.change = t.startChange(conversation)
+		if err := t.markRedeliveries(batch); err != nil {
+			return err
+		}
 	}
-	return t.storeInboundMessages([]*ingestion{i})
+	return t.storeInboundMessages(batch)
 }
 
-// mayStartChat is false for an echo, which can be a part of a stored message, and for a customer whom an e-mail address could match.
-func (i *ingestion) mayStartChat() bool {
+// canCreateConversation is false for an echo, which can be a part of a stored message, and for a customer whom an e-mail address could match.
+func (i *ingestion) canCreateConversation() bool {
 	return i.change == nil && !i.isRedelivery && !i.inbound.IsEcho && i.inbound.Customer.Email == ""
 }
 
@@ -73,7 +72,7 @@ func (s *Service) commitIngestBatch(ctx context.Context, batch []*ingestion) {
 		if accepted, err = t.lockKnownChats(batch, clause.LockingOptionsSkipLocked); err != nil {
 			return err
 		}
-		created, err := t.createNewChats(slices.DeleteFunc(slices.Clone(batch), func(received *ingestion) bool { return !received.mayStartChat() }))
+		created, err := t.createConversations(slices.DeleteFunc(slices.Clone(batch), func(received *ingestion) bool { return !received.canCreateConversation() }))
 		if err != nil {
 			return err
 		}
@@ -90,5 +89,5 @@ func (s *Service) commitIngestBatch(ctx context.Context, batch []*ingestion) {
 }
 
 func (s *Service) runIngestTransaction(ctx context.Context, organizationID uuid.UUID, apply func(*transaction) error) error {
-	return s.ingestSlots.Run(ctx, organizationID, func() error { return s.runTransaction(ctx, organizationID, apply) })
+	return s.runWithinIngestLimits(ctx, organizationID, func() error { return s.runTransaction(ctx, organizationID, apply) })
 }

@@ -31,6 +31,7 @@ func (t *transaction) lockKnownChats(batch []*ingestion, lockOptions string) ([]
 			WHERE identities.channel_id = ? AND external_id = requested_id
 			FOR NO KEY UPDATE OF conversations `+lockOptions+`
 		) AS chats`, database.BuildTextArray(customerIDs), batch[0].source.ID), &chats)
+	// This flush also fills chats.
 	if err := t.markRedeliveries(batch); err != nil {
 		return nil, err
 	}
@@ -46,7 +47,7 @@ func (t *transaction) lockKnownChats(batch []*ingestion, lockOptions string) ([]
 	return locked, nil
 }
 
-// markRedeliveries flushes the pipeline. Its query follows the locks, so it sees what their previous holders committed.
+// markRedeliveries flushes the pipeline. Call it after the conversations' locks, so that it sees what their previous holders committed.
 func (t *transaction) markRedeliveries(batch []*ingestion) error {
 	externalIDs := api.ToArray(batch, func(received *ingestion) string { return received.inbound.ExternalID })
 	stored, err := database.LoadRows[model.Message](t.Pipeline, gorm.Expr(`

@@ -1,6 +1,8 @@
 package inbox
 
 import (
+	"slices"
+
 	"github.com/jackc/pgx/v5"
 	"gorm.io/gorm"
 
@@ -9,9 +11,9 @@ import (
 	"karwan/internal/model"
 )
 
-// createNewChats starts a Change for the first message of each customer in one channel's batch who
+// createConversations starts a Change for the first message of each customer in one channel's batch who
 // has neither an identity nor a contact, and returns those messages. lockThread serves every other case.
-func (t *transaction) createNewChats(batch []*ingestion) ([]*ingestion, error) {
+func (t *transaction) createConversations(batch []*ingestion) ([]*ingestion, error) {
 	firstMessages, err := t.lockNewCustomers(batch)
 	if len(firstMessages) == 0 || err != nil {
 		return nil, err
@@ -37,36 +39,36 @@ func (t *transaction) lockNewCustomers(batch []*ingestion) ([]*ingestion, error)
 	if len(batch) == 0 {
 		return nil, nil
 	}
-	var addresses []string
+	var identifiers []string
 	for _, received := range batch {
-		addresses = append(addresses, listAddresses(received.inbound.Customer)...)
+		identifiers = append(identifiers, listIdentifiers(received.inbound.Customer)...)
 	}
-	var isLocked, isStored []bool
-	t.QueueStatement(database.BuildKeyLockAttempts(api.ToArray(addresses, t.buildIdentityLockKey)...)).
-		QueryRow(func(row pgx.Row) error { return row.Scan(&isLocked) })
+	var isLockAcquired, isStored []bool
+	t.QueueStatement(database.BuildKeyLockAttempts(api.ToArray(identifiers, t.buildIdentityLockKey)...)).
+		QueryRow(func(row pgx.Row) error { return row.Scan(&isLockAcquired) })
 	t.QueueStatement(gorm.Expr(`
 		SELECT ARRAY (
-			SELECT EXISTS (SELECT FROM identities WHERE channel_id = ? AND external_id = address OFFSET 0)
-				OR EXISTS (SELECT FROM contacts WHERE organization_id = ? AND phone = address AND phone <> '' OFFSET 0)
-			FROM unnest(?) AS address
-		)`, batch[0].source.ID, t.organizationID, database.BuildTextArray(addresses))).
+			SELECT EXISTS (SELECT FROM identities WHERE channel_id = ? AND external_id = identifier OFFSET 0)
+				OR EXISTS (SELECT FROM contacts WHERE organization_id = ? AND phone = identifier AND phone <> '' OFFSET 0)
+			FROM unnest(?) AS identifier
+		)`, batch[0].source.ID, t.organizationID, database.BuildTextArray(identifiers))).
 		QueryRow(func(row pgx.Row) error { return row.Scan(&isStored) })
 	if err := t.Flush(); err != nil {
 		return nil, err
 	}
 
-	isTaken := map[string]bool{}
-	for index, address := range addresses {
-		isTaken[address] = isStored[index] || !isLocked[index]
+	isUnavailable := map[string]bool{}
+	for index, identifier := range identifiers {
+		isUnavailable[identifier] = isStored[index] || !isLockAcquired[index]
 	}
 	var firstMessages []*ingestion
 	for _, received := range batch {
-		isNew := true
-		for _, address := range listAddresses(received.inbound.Customer) {
-			isNew, isTaken[address] = isNew && !isTaken[address], true
-		}
-		if isNew {
+		customerIdentifiers := listIdentifiers(received.inbound.Customer)
+		if !slices.ContainsFunc(customerIdentifiers, func(identifier string) bool { return isUnavailable[identifier] }) {
 			firstMessages = append(firstMessages, received)
+		}
+		for _, identifier := range customerIdentifiers {
+			isUnavailable[identifier] = true
 		}
 	}
 	return firstMessages, nil

@@ -48,13 +48,20 @@ func (o observation) observeMessages(ctx context.Context, organizationID uuid.UU
 		if len(tasks) == 0 || err != nil {
 			return err
 		}
-		if err := o.Throttle.Run(ctx, organizationID, func() error { return o.observeBatch(ctx, tasks) }); err != nil {
+		if err := o.observeThrottledBatch(ctx, organizationID, tasks); err != nil {
 			return errors.Join(err, o.observeSeparately(ctx, tasks))
 		}
 		if len(tasks) < observeBatchSize {
 			clock.Sleep(ctx, observeBatchInterval)
 		}
 	}
+}
+
+func (o observation) observeThrottledBatch(ctx context.Context, organizationID uuid.UUID, tasks []messageTask) error {
+	if o.jobType == slowObserveJob {
+		return o.observeBatch(ctx, tasks) // These observers mostly wait for another server.
+	}
+	return o.Throttle.Run(ctx, organizationID, func() error { return o.observeBatch(ctx, tasks) })
 }
 
 // observeSeparately keeps one message that makes an observer fail from holding back its batch.

@@ -58,7 +58,7 @@ func (s *Service) runDueReplies(ctx context.Context, organizationID uuid.UUID, r
 		if len(claimed) == replier.BatchSize {
 			s.Jobs.EnqueueOnce(ctx, replyJob, organizationID) // The next conversations must not wait for these.
 		}
-		if err := s.Throttle.Run(ctx, organizationID, func() error { return replier.RouteReplies(ctx, claimed) }); err != nil {
+		if err := replier.RouteReplies(ctx, claimed); err != nil {
 			return err
 		}
 	}

@@ -35,7 +35,7 @@ type Outbound struct {
 
 // QueueMessage stores outbound with status queued and delivers it after the commit. It returns a
 // window_closed error for free text outside the reply window. A person's message switches the
-// conversation to human mode, unless it belongs to a campaign.
+// conversation to human mode, unless it belongs to a campaign. The insert is queued, so the caller must not modify the result.
 func (c *Change) QueueMessage(outbound Outbound) (*model.Message, error) {
 	if err := c.checkReplyWindow(outbound.Author, outbound.Details); err != nil {
 		return nil, err

@@ -25,7 +25,7 @@ func (c *Change) AddCRMEvent(crmChange api.CRMChange) error {
 	return c.addItem(event)
 }
 
-// UpdateMessage writes and publishes a timeline item of the locked conversation.
+// UpdateMessage publishes a timeline item of the locked conversation, and writes it as it is at the next flush.
 func (c *Change) UpdateMessage(message *model.Message) error {
 	return c.transaction.updateMessages(message)
 }
@@ -38,7 +38,9 @@ func (t *transaction) updateMessages(messages ...*model.Message) error {
 			return err
 		}
 	}
-	t.QueueStatement(database.BuildUpdate(messages))
+	if len(messages) > 0 {
+		t.QueueStatement(database.BuildUpdate(messages))
+	}
 	return nil
 }
 

@@ -35,7 +35,14 @@ type transaction struct {
 
 func (s *Service) runTransaction(ctx context.Context, organizationID uuid.UUID, apply func(*transaction) error) error {
 	t := &transaction{service: s, organizationID: organizationID}
-	err := s.Throttle.Run(ctx, organizationID, func() error { return t.commitChanges(ctx, apply) })
+	err := database.RunPipeline(ctx, s.DB, func(pipeline *database.Pipeline) error {
+		t.Pipeline = pipeline
+		if err := apply(t); err != nil {
+			return err
+		}
+		t.queueChanges()
+		return nil
+	})
 	if err != nil {
 		return err
 	}
@@ -50,17 +57,6 @@ func (s *Service) runTransaction(ctx context.Context, organizationID uuid.UUID, 
 		action(ctx)
 	}
 	return nil
-}
-
-func (t *transaction) commitChanges(ctx context.Context, apply func(*transaction) error) error {
-	return database.RunPipeline(ctx, t.service.DB, func(pipeline *database.Pipeline) error {
-		t.Pipeline = pipeline
-		if err := apply(t); err != nil {
-			return err
-		}
-		t.queueChanges()
-		return nil
-	})
 }
 
 func (t *transaction) lockConversation(conversationID uuid.UUID) (*model.Conversation, error) {

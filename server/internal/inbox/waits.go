@@ -89,8 +89,8 @@ func (c *Change) DismissWait() error {
 	return c.clearWait(uuid.Nil)
 }
 
-// clearWait ends the wait, with no sample, for the unanswered messages other than keptMessageID.
-func (c *Change) clearWait(keptMessageID uuid.UUID) error {
+// clearWait ends the wait, with no sample, for the unanswered messages other than excludedMessageID.
+func (c *Change) clearWait(excludedMessageID uuid.UUID) error {
 	if waitingSince := c.Conversation.WaitingSince; waitingSince != nil {
 		err := c.Tx.Exec(`
 			UPDATE messages SET awaits_response = false
@@ -98,7 +98,7 @@ func (c *Change) clearWait(keptMessageID uuid.UUID) error {
 				SELECT FROM messages AS response
 				WHERE response.conversation_id = messages.conversation_id AND response.waiting_since IS NOT NULL
 					AND (response.created_at, response.sequence) > (messages.created_at, messages.sequence)
-			)`, c.Conversation.ID, *waitingSince, keptMessageID).Error
+			)`, c.Conversation.ID, *waitingSince, excludedMessageID).Error
 		if err != nil {
 			return err
 		}

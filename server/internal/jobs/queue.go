@@ -28,6 +28,8 @@ const (
 
 const (
 	enqueueTimeout = 2 * time.Second
+	// jobTimeout exceeds any backlog that a job drains. After it, a shutdown would no longer wait for the handler.
+	jobTimeout = 30 * 24 * time.Hour
 	// waitingMarkerTTL bounds how long a job that was lost after its marker was set blocks EnqueueOnce.
 	waitingMarkerTTL = 5 * time.Second
 )
@@ -128,7 +130,7 @@ func (q *Queue) enqueue(ctx context.Context, jobType Type, payload string, optio
 }
 
 func (q *Queue) newTask(jobType Type, payload string) *asynq.Task {
-	return asynq.NewTask(jobType.Name, []byte(payload), asynq.Queue(q.getQueueName(jobType.Priority)), asynq.MaxRetry(0))
+	return asynq.NewTask(jobType.Name, []byte(payload), asynq.Queue(q.getQueueName(jobType.Priority)), asynq.MaxRetry(0), asynq.Timeout(jobTimeout))
 }
 
 func (q *Queue) getQueueName(priority Priority) string {

@@ -12,15 +12,15 @@ import (
 const (
 	// activityPeriod is how long an organization counts as active after its last request or work.
 	activityPeriod = 5 * time.Second
-	// burstDuration is the work that an organization may do at once, and the most that one call is charged.
-	// A longer call has mostly waited for a lock.
-	burstDuration = 50 * time.Millisecond
+	// burstDuration is the work that an organization may do at once. It is also the most that one call
+	// is charged, so that a wait for a lock or for PostgreSQL does not block the organization afterwards.
+	burstDuration = 100 * time.Millisecond
 )
 
 // Throttle limits how long one organization's work runs on this instance while another is active,
-// so that its flood leaves cores to the others. An organization that is alone is never limited.
+// so that its load leaves cores to the others. The only active organization is never limited.
 type Throttle struct {
-	// WorkPerSecond is an organization's share: the sum of its calls' durations in each second.
+	// WorkPerSecond is an organization's quota: the sum of its calls' durations in each second.
 	WorkPerSecond time.Duration
 
 	limitersByID sync.Map
@@ -43,7 +43,8 @@ func (t *Throttle) RecordActivity(organizationID uuid.UUID) (isOtherActive bool)
 	return t.lastActiveAt.Sub(t.otherActiveAt) < activityPeriod
 }
 
-// Run waits until the organization is within its share, runs work, and charges it for the duration.
+// Run waits until the organization is within its quota, runs work, and charges it for the duration.
+// Waiting calls resume together, so the caller must bound their number.
 func (t *Throttle) Run(ctx context.Context, organizationID uuid.UUID, work func() error) error {
 	if !t.RecordActivity(organizationID) {
 		return work()

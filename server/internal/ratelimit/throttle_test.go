@@ -13,7 +13,7 @@ import (
 
 var busyID, otherID = uuid.New(), uuid.New()
 
-// runWithThrottle runs test on a fake clock, with a share of half a second in each second.
+// runWithThrottle runs test on a fake clock, with a quota of half a second in each second.
 func runWithThrottle(t *testing.T, test func(*testing.T, *ratelimit.Throttle)) {
 	synctest.Test(t, func(t *testing.T) { test(t, &ratelimit.Throttle{WorkPerSecond: time.Second / 2}) })
 }
@@ -34,13 +34,13 @@ func timeOneSecondOfWork(t *testing.T, throttle *ratelimit.Throttle) time.Durati
 	return timeCalls(t, throttle, busyID, 100, 10*time.Millisecond)
 }
 
-func TestThrottle_DoesNotLimitAnOrganizationThatIsAlone(t *testing.T) {
+func TestThrottle_DoesNotLimitTheOnlyActiveOrganization(t *testing.T) {
 	runWithThrottle(t, func(t *testing.T, throttle *ratelimit.Throttle) {
 		require.Equal(t, time.Second, timeOneSecondOfWork(t, throttle))
 	})
 }
 
-func TestThrottle_LimitsAnOrganizationToItsShareWhileAnotherIsActive(t *testing.T) {
+func TestThrottle_LimitsAnOrganizationToItsQuotaWhileAnotherIsActive(t *testing.T) {
 	runWithThrottle(t, func(t *testing.T, throttle *ratelimit.Throttle) {
 		throttle.RecordActivity(otherID)
 

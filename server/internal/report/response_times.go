@@ -102,7 +102,7 @@ func addTeammates(tx *gorm.DB, current period, report *api.Report) error {
 		FROM users LEFT JOIN (
 			SELECT user_id, median.* FROM (
 				SELECT user_id, array_agg(seconds) AS all_seconds FROM (`+selectSamples+`) AS samples WHERE author = 'user' GROUP BY user_id
-			) AS collected, LATERAL (SELECT `+medianColumns+` FROM (SELECT unnest(all_seconds) AS seconds) AS own_samples) AS median
+			) AS samples_by_user, LATERAL (SELECT `+medianColumns+` FROM (SELECT unnest(all_seconds) AS seconds) AS own_samples) AS median
 		) AS medians ON medians.user_id = users.id
 		WHERE organization_id = @organizationID ORDER BY sample_count DESC, users.id`)
 	report.Teammates = []api.TeammateResult{}

@@ -19,8 +19,8 @@ type number struct {
 	Value int
 }
 
-// openNumbers returns a pool of one connection, so a connection that is not released blocks the test.
-func openNumbers(t *testing.T) *gorm.DB {
+// openTestDatabase returns a pool of one connection, so a connection that is not released blocks the test.
+func openTestDatabase(t *testing.T) *gorm.DB {
 	t.Parallel()
 	db, err := database.Open(testdb.CreateEmptyDatabase(t), 1, clock.System{})
 	require.NoError(t, err)
@@ -39,7 +39,7 @@ func listValues(t *testing.T, db *gorm.DB) (values []int) {
 }
 
 func TestRunPipeline_CommitsQueuedStatements(t *testing.T) {
-	db := openNumbers(t)
+	db := openTestDatabase(t)
 
 	err := database.RunPipeline(t.Context(), db, func(pipeline *database.Pipeline) error {
 		pipeline.QueueStatement(buildInsert(1))
@@ -54,7 +54,7 @@ func TestRunPipeline_CommitsQueuedStatements(t *testing.T) {
 func TestRunPipeline_ShowsAQueuedWriteToAGORMQuery(t *testing.T) {
 	var actual []int
 
-	err := database.RunPipeline(t.Context(), openNumbers(t), func(pipeline *database.Pipeline) error {
+	err := database.RunPipeline(t.Context(), openTestDatabase(t), func(pipeline *database.Pipeline) error {
 		pipeline.QueueStatement(buildInsert(1))
 		actual = listValues(t, pipeline.Tx)
 		return nil
@@ -86,7 +86,7 @@ func TestRunPipeline_RollsBackAfterAFailure(t *testing.T) {
 	}
 	for name, causeFailure := range failuresByName {
 		t.Run(name, func(t *testing.T) {
-			db := openNumbers(t)
+			db := openTestDatabase(t)
 
 			err := database.RunPipeline(t.Context(), db, func(pipeline *database.Pipeline) error {
 				require.NoError(t, pipeline.Tx.Create(&number{1}).Error)
@@ -100,7 +100,7 @@ func TestRunPipeline_RollsBackAfterAFailure(t *testing.T) {
 }
 
 func TestRunPipeline_RollsBackAfterAPanic(t *testing.T) {
-	db := openNumbers(t)
+	db := openTestDatabase(t)
 
 	require.Panics(t, func() {
 		_ = database.RunPipeline(t.Context(), db, func(pipeline *database.Pipeline) error {
@@ -113,7 +113,7 @@ func TestRunPipeline_RollsBackAfterAPanic(t *testing.T) {
 }
 
 func TestRunPipeline_KeepsItsConnectionUsableAfterACancellation(t *testing.T) {
-	db := openNumbers(t)
+	db := openTestDatabase(t)
 	ctx, cancel := context.WithCancel(t.Context())
 	defer cancel()
 	var initialProcessID, processID int
@@ -131,7 +131,7 @@ func TestRunPipeline_KeepsItsConnectionUsableAfterACancellation(t *testing.T) {
 }
 
 func TestRunPipeline_FinishesItsCommitAfterACancellation(t *testing.T) {
-	db := openNumbers(t)
+	db := openTestDatabase(t)
 	ctx, cancel := context.WithCancel(t.Context())
 	defer cancel()
 

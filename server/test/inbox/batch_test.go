@@ -186,10 +186,12 @@ func TestIngestBatch_GivesNewCustomersWithOnePhoneOneContact(t *testing.T) {
 func TestIngestBatch_GivesANewCustomerOfSeveralChannelsOneContact(t *testing.T) {
 	server := startInbox(t)
 	sources := []model.Channel{server.channel, server.CreateChannel(api.ChannelTypeWhatsappCloud, false)}
-	message := server.newFirstOrder("0")
-	message.Customer.Phone = "+9647501234567"
 
-	runConcurrently(len(sources), func(index int) { server.Ingest(sources[index], message) })
+	runConcurrently(len(sources), func(index int) {
+		message := server.newFirstOrder(strconv.Itoa(index))
+		message.Customer.Phone = "+9647501234567"
+		server.Ingest(sources[index], message)
+	})
 
 	require.Equal(t, 1, server.queryCount("SELECT count(*) FROM contacts WHERE phone = '+9647501234567'"))
 }

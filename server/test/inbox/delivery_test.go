@@ -179,28 +179,33 @@ func TestDelivery_CredentialErrorSetsTheChannelToError(t *testing.T) {
 	require.Equal(t, api.ChannelStatusError, socket.WaitForEvent(api.RealtimeEventTypeChannelStatus).Channel.Status)
 }
 
-// backlogSize exceeds the number of a channel's concurrent sends.
-const backlogSize = 40
+const (
+	maxConcurrentSends = 32
+	backlogSize        = 40
+)
 
 // queueBacklog queues backlogSize messages on another channel, whose platform answers none until resume is called.
-func (c testChat) queueBacklog(t *testing.T) (resume func()) {
-	resumed, resume := context.WithCancel(t.Context())
+func (c testChat) queueBacklog(t *testing.T) (blockedCount *atomic.Int64, resume func()) {
+	resumeCtx, resume := context.WithCancel(t.Context())
+	blockedCount = &atomic.Int64{}
 	c.Connector.SetSendHook(func(message channel.OutboundMessage) error {
 		if message.RecipientID != customerID {
-			<-resumed.Done()
+			blockedCount.Add(1)
+			<-resumeCtx.Done()
 		}
 		return nil
 	})
-	silent := c.CreateChannel(api.ChannelTypeTelegram, false)
+	blockedChannel := c.CreateChannel(api.ChannelTypeTelegram, false)
 	for index := range backlogSize {
-		c.Agent.SendText(c.ReceiveText(silent, strconv.Itoa(index), "Hello").ID, "Welcome")
+		c.Agent.SendText(c.ReceiveText(blockedChannel, strconv.Itoa(index), "Hello").ID, "Welcome")
 	}
-	return resume
+	c.WaitUntil("the platform blocks the sends", func() bool { return blockedCount.Load() >= maxConcurrentSends })
+	return blockedCount, resume
 }
 
 func TestDelivery_SendsEachMessageOfABacklogOnce(t *testing.T) {
 	chat := startChat(t, api.ChannelTypeTelegram)
-	resume := chat.queueBacklog(t)
+	_, resume := chat.queueBacklog(t)
 
 	resume()
 	chat.WaitForIdle()
@@ -208,13 +213,14 @@ func TestDelivery_SendsEachMessageOfABacklogOnce(t *testing.T) {
 	require.Len(t, chat.Connector.ListSent(), backlogSize)
 }
 
-func TestDelivery_IsNotHeldBackByAnotherChannelsBacklog(t *testing.T) {
+func TestDelivery_LimitsOnlyTheBlockedChannelsConcurrentSends(t *testing.T) {
 	chat := startChat(t, api.ChannelTypeTelegram)
-	chat.queueBacklog(t)
+	blockedCount, _ := chat.queueBacklog(t)
 
 	chat.Agent.SendText(chat.conversationID, "It is in stock")
+	chat.WaitUntil("the other channel's message is sent", func() bool { return *chat.getLastMessage().Status == api.MessageStatusSent })
 
-	chat.WaitUntil("the message is sent", func() bool { return *chat.getLastMessage().Status == api.MessageStatusSent })
+	require.EqualValues(t, maxConcurrentSends, blockedCount.Load())
 }
 
 func TestRetryMessage_SendsAFailedMessage(t *testing.T) {

@@ -200,8 +200,8 @@ func TestIngest_KeepsTextThatHasAMeaningInJSONOrSQL(t *testing.T) {
 	require.Equal(t, []string{text, text}, listTexts(server.Agent.ListMessages(conversation.ID)))
 }
 
-// ingestDuring commits statements once the customer's next message waits for their locks.
-func (c testChat) ingestDuring(t *testing.T, statements, text string) {
+// ingestDuringTransaction commits statements once the customer's next message waits for their locks.
+func (c testChat) ingestDuringTransaction(t *testing.T, statements, text string) {
 	tx := c.DB.Begin()
 	require.NoError(t, tx.Exec(statements).Error)
 	result := make(chan error)
@@ -218,20 +218,20 @@ func (c testChat) ingestDuring(t *testing.T, statements, text string) {
 func TestIngest_DuringAnErasureStartsANewConversation(t *testing.T) {
 	chat := startChat(t, api.ChannelTypeTelegram)
 
-	chat.ingestDuring(t, "DELETE FROM contacts", "Hello again")
+	chat.ingestDuringTransaction(t, "DELETE FROM contacts", "Hello again")
 
 	require.Equal(t, []string{"Hello again"}, listTexts(chat.Agent.ListMessages(chat.Agent.ListConversations("")[0].ID)))
 }
 
 func TestIngest_DuringAMergeCreatesNoContact(t *testing.T) {
 	chat := startChat(t, api.ChannelTypeTelegram)
-	kept := testserver.Decode[api.Contact](chat.Agent.Post("/contacts", testserver.JSON{"name": "Dara Aziz"}))
+	targetContact := testserver.Decode[api.Contact](chat.Agent.Post("/contacts", testserver.JSON{"name": "Dara Aziz"}))
 	merge := fmt.Sprintf(`
 		UPDATE conversations SET contact_id = '%[1]s';
 		UPDATE identities SET contact_id = '%[1]s';
-		DELETE FROM contacts WHERE id <> '%[1]s'`, kept.ID)
+		DELETE FROM contacts WHERE id <> '%[1]s'`, targetContact.ID)
 
-	chat.ingestDuring(t, merge, "Hello again")
+	chat.ingestDuringTransaction(t, merge, "Hello again")
 
 	require.Len(t, testserver.Decode[api.ContactList](chat.Agent.Get("/contacts")).Items, 1)
 }

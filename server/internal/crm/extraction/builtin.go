@@ -27,9 +27,11 @@ type Builtin struct {
 
 // message is a text with a matcher for each language that it may be written in.
 type message struct {
-	text              string
-	tokens            []token
-	matchers          []matcher
+	text     string
+	tokens   []token
+	matchers []matcher
+	// defaultMatcher serves a text in no supported script, and reads amounts in digits in any text.
+	defaultMatcher    matcher
 	hasAddressBlocker func() bool
 }
 
@@ -57,17 +59,18 @@ func (b *Builtin) ExtractDetails(_ context.Context, input Input) (Result, error)
 }
 
 // parseMessage tries every language of the text's scripts, because short messages mix languages
-// and defeat detection. The first vocabulary serves a text in none of their scripts.
+// and defeat detection.
 func (b *Builtin) parseMessage(text string) message {
 	parsed := message{text: language.TruncateText(text, maxTextLength)}
 	parsed.tokens = splitTokens(parsed.text)
+	parsed.defaultMatcher = matcher{vocabulary: b.vocabularies[0], tokens: parsed.tokens}
 	for _, vocabulary := range b.vocabularies {
 		if vocabulary.hasScriptOf(parsed.text) {
 			parsed.matchers = append(parsed.matchers, matcher{vocabulary: vocabulary, tokens: parsed.tokens})
 		}
 	}
 	if len(parsed.matchers) == 0 {
-		parsed.matchers = []matcher{{vocabulary: b.vocabularies[0], tokens: parsed.tokens}}
+		parsed.matchers = []matcher{parsed.defaultMatcher}
 	}
 	parsed.hasAddressBlocker = sync.OnceValue(func() bool {
 		return parsed.hasMatch(func(v *vocabulary) []pattern { return v.addressBlockers })
@@ -132,7 +135,7 @@ func (m message) findSignal() model.StageSignal {
 // findAmount returns the largest reading: a language that lacks the word "bin" reads "2 bin 500 TL" as 500.
 func (m message) findAmount(country string) *api.Money {
 	var largest *api.Money
-	for _, languageMatcher := range m.matchers {
+	for _, languageMatcher := range append([]matcher{m.defaultMatcher}, m.matchers...) {
 		if amount := languageMatcher.findAmount(country); api.ToValue(amount).ValueMinor > api.ToValue(largest).ValueMinor {
 			largest = amount
 		}

@@ -63,11 +63,12 @@ func TestBuiltin_FindsNothingInLookalikes(t *testing.T) {
 
 func TestBuiltin_ReadsAmountsInMinorUnits(t *testing.T) {
 	for text, expected := range map[string]*api.Money{
-		"ميزانيتي 250 ألف دينار":   {Currency: "IQD", ValueMinor: 250_000_000},
-		"ميزانيتي مليون ونص دينار": {Currency: "IQD", ValueMinor: 1_500_000_000},
-		"bütçem 1.500 TL":          {Currency: "TRY", ValueMinor: 150_000},
-		"bütçem 2 bin 500 lira":    {Currency: "TRY", ValueMinor: 250_000},
-		"ბიუჯეტი 4 200 ლარი":       {Currency: "GEL", ValueMinor: 420_000},
+		"ميزانيتي 250 ألف دينار":     {Currency: "IQD", ValueMinor: 250_000_000},
+		"ميزانيتي مليون ونص دينار":   {Currency: "IQD", ValueMinor: 1_500_000_000},
+		"bütçem 1.500 TL":            {Currency: "TRY", ValueMinor: 150_000},
+		"bütçem 2 bin 500 lira":      {Currency: "TRY", ValueMinor: 250_000},
+		"ბიუჯეტი 4 200 ლარი":         {Currency: "GEL", ValueMinor: 420_000},
+		"მინდა ვიყიდო ორი 500 ლარად": {Currency: "GEL", ValueMinor: 50_000},
 		"budget $2k":                   {Currency: "USD", ValueMinor: 200_000},
 		"budget 1,299.99 usd":          {Currency: "USD", ValueMinor: 129_999},
 		"budget $200 or $300":          nil,
