@@ -24,7 +24,7 @@ const (
 // latency of a send, and costs a few percent of a core.
 var workerConfigs = map[Priority]asynq.Config{
 	PriorityDelivery: {Concurrency: 512, TaskCheckInterval: 6 * time.Millisecond, DelayedTaskCheckInterval: 250 * time.Millisecond},
-	PriorityLive:     {Concurrency: 128, TaskCheckInterval: 30 * time.Millisecond, DelayedTaskCheckInterval: 40 * time.Millisecond},
+	PriorityLive:     {Concurrency: 128, TaskCheckInterval: 20 * time.Millisecond, DelayedTaskCheckInterval: 25 * time.Millisecond},
 	PriorityBulk:     {Concurrency: 4, TaskCheckInterval: 200 * time.Millisecond, DelayedTaskCheckInterval: 500 * time.Millisecond},
 }
 
