@@ -14,7 +14,10 @@ const selectSamples = `
 	SELECT conversation_id, author, user_id, waiting_since, created_at, date_part('epoch', created_at - waiting_since) AS seconds
 	FROM messages WHERE organization_id = @organizationID AND waiting_since >= @start AND waiting_since < @end `
 
-const medianColumns = `percentile_cont(0.5) WITHIN GROUP (ORDER BY seconds) AS median_seconds, count(*) AS sample_count`
+const (
+	medianAggregate = "percentile_cont(0.5) WITHIN GROUP (ORDER BY seconds)"
+	medianColumns   = medianAggregate + " AS median_seconds, count(*) AS sample_count"
+)
 
 // A conversation's waits never overlap, so the one that started first also ended first.
 const withFirstSamples = `
@@ -26,7 +29,6 @@ const withFirstSamples = `
 // medianRow is the median of a group of samples. A query sets the field that it groups by.
 type medianRow struct {
 	Date          *time.Time
-	Author        api.MessageAuthor
 	UserID        uuid.UUID
 	MedianSeconds *float64
 	SampleCount   int
@@ -63,32 +65,34 @@ func addPreviousFirstResponse(tx *gorm.DB, current period, report *api.Report) e
 	return nil
 }
 
+type replyTimes struct {
+	AIMedianSeconds    *float64 `gorm:"column:ai_median_seconds"`
+	AISampleCount      int      `gorm:"column:ai_sample_count"`
+	HumanMedianSeconds *float64
+	HumanSampleCount   int
+}
+
 func addReplyTimes(tx *gorm.DB, current period, report *api.Report) error {
-	medians, err := queryReplyTimes(tx, current)
-	byAI, byPeople := medians[api.MessageAuthorAI], medians[api.MessageAuthorUser]
-	report.AIReplyTime.MedianSeconds, report.AIReplyTime.SampleCount = api.ToNullable(byAI.MedianSeconds), byAI.SampleCount
-	report.HumanReplyTime.MedianSeconds, report.HumanReplyTime.SampleCount = api.ToNullable(byPeople.MedianSeconds), byPeople.SampleCount
+	times, err := queryReplyTimes(tx, current)
+	report.AIReplyTime.MedianSeconds, report.AIReplyTime.SampleCount = api.ToNullable(times.AIMedianSeconds), times.AISampleCount
+	report.HumanReplyTime.MedianSeconds, report.HumanReplyTime.SampleCount = api.ToNullable(times.HumanMedianSeconds), times.HumanSampleCount
 	return err
 }
 
 func addPreviousReplyTimes(tx *gorm.DB, current period, report *api.Report) error {
-	medians, err := queryReplyTimes(tx, current.getPrevious())
-	report.AIReplyTime.PreviousMedianSeconds = api.ToNullable(medians[api.MessageAuthorAI].MedianSeconds)
-	report.HumanReplyTime.PreviousMedianSeconds = api.ToNullable(medians[api.MessageAuthorUser].MedianSeconds)
+	times, err := queryReplyTimes(tx, current.getPrevious())
+	report.AIReplyTime.PreviousMedianSeconds = api.ToNullable(times.AIMedianSeconds)
+	report.HumanReplyTime.PreviousMedianSeconds = api.ToNullable(times.HumanMedianSeconds)
 	return err
 }
 
-// queryReplyTimes scans once for each author, which is faster than sorting all samples by author.
-func queryReplyTimes(tx *gorm.DB, p period) (map[api.MessageAuthor]medianRow, error) {
-	rows, err := queryRows[medianRow](tx, p, `
-		SELECT * FROM (VALUES ('ai'), ('user')) AS authors (author), LATERAL (
-			SELECT `+medianColumns+` FROM (`+selectSamples+`) AS samples WHERE samples.author = authors.author
-		) AS medians`)
-	medians := map[api.MessageAuthor]medianRow{}
-	for _, row := range rows {
-		medians[row.Author] = row
-	}
-	return medians, err
+// queryReplyTimes filters each aggregate, because GROUP BY would sort all samples by author.
+func queryReplyTimes(tx *gorm.DB, p period) (times replyTimes, err error) {
+	err = tx.Raw(`
+		SELECT `+medianAggregate+` FILTER (WHERE author = 'ai') AS ai_median_seconds, count(*) FILTER (WHERE author = 'ai') AS ai_sample_count,
+			`+medianAggregate+` FILTER (WHERE author = 'user') AS human_median_seconds, count(*) FILTER (WHERE author = 'user') AS human_sample_count
+		FROM (`+selectSamples+`) AS samples`, p.getParameters()).Scan(&times).Error
+	return times, err
 }
 
 func addTeammates(tx *gorm.DB, current period, report *api.Report) error {

@@ -6,20 +6,20 @@ import (
 	"karwan/api"
 )
 
-// The last line of the count repeats the predicate of the index messages_volume.
+// With a direction, the last line repeats the predicate of messages_inbound_volume or messages_outbound_volume.
+const countMessages = `
+	SELECT count(*) FROM messages WHERE channel_id = channels.id AND created_at >= @start AND created_at < @end
+		AND origin <> 'history' AND failure_code IS NULL AND NOT removed `
+
 const selectVolume = `
 	WITH counts AS MATERIALIZED (
-		SELECT type, direction, (
-			SELECT count(*) FROM messages
-			WHERE channel_id = channels.id AND direction = directions.direction AND created_at >= @start AND created_at < @end
-				AND kind = 'message' AND origin <> 'history' AND failure_code IS NULL AND NOT removed
-		) AS message_count
-		FROM channels, (VALUES ('in'), ('out')) AS directions (direction) WHERE organization_id = @organizationID
+		SELECT type,
+			(` + countMessages + `AND direction = 'in') AS inbound_count,
+			(` + countMessages + `AND direction = 'out') AS outbound_count
+		FROM channels WHERE organization_id = @organizationID
 	)
-	SELECT type AS channel_type,
-		sum(message_count) FILTER (WHERE direction = 'in') AS inbound_count,
-		sum(message_count) FILTER (WHERE direction = 'out') AS outbound_count
-	FROM counts GROUP BY type HAVING sum(message_count) > 0 ORDER BY sum(message_count) DESC, type`
+	SELECT type AS channel_type, sum(inbound_count) AS inbound_count, sum(outbound_count) AS outbound_count FROM counts
+	WHERE inbound_count + outbound_count > 0 GROUP BY type ORDER BY sum(inbound_count + outbound_count) DESC, type`
 
 func addMessageVolume(tx *gorm.DB, current period, report *api.Report) (err error) {
 	report.MessagesByChannel, err = queryRows[api.ChannelVolume](tx, current, selectVolume)
