@@ -5,8 +5,10 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"time"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
@@ -29,7 +31,7 @@ func Open(databaseURL string, poolSize int, clock clock.Clock) (*gorm.DB, error)
 	}
 	// JIT compilation costs more than any query here takes.
 	config.RuntimeParams["jit"] = "off"
-	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(registerCodecs))
+	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(registerUTCCodec))
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)
 
@@ -43,6 +45,12 @@ func Open(databaseURL string, poolSize int, clock clock.Clock) (*gorm.DB, error)
 		return nil, errors.Join(fmt.Errorf("connect to DATABASE_URL: %w", err), pool.Close())
 	}
 	return db, nil
+}
+
+// registerUTCCodec makes a connection return times in UTC.
+func registerUTCCodec(_ context.Context, connection *pgx.Conn) error {
+	connection.TypeMap().RegisterType(&pgtype.Type{Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC}})
+	return nil
 }
 
 // Close closes the connection pool of db.
