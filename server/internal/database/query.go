@@ -33,9 +33,15 @@ func FindOne[Row any](query *gorm.DB) (*Row, error) {
 	return &row, nil
 }
 
+// FilterByID restricts query to the organization's row with id, which is a UUID or RequestedID.
+func FilterByID(query *gorm.DB, organizationID uuid.UUID, id any) *gorm.DB {
+	// No index serves this operator. With =, a plan that was cached while the table was small can read all of the organization's rows.
+	return query.Where("id = ? AND organization_id IS NOT DISTINCT FROM ?", id, organizationID)
+}
+
 // GetByID returns the organization's row with id, or a not_found error that names resource.
 func GetByID[Row any](db *gorm.DB, resource string, organizationID, id uuid.UUID) (*Row, error) {
-	row, err := FindOne[Row](db.Where("organization_id = ? AND id = ?", organizationID, id))
+	row, err := FindOne[Row](FilterByID(db, organizationID, id))
 	if err == nil && row == nil {
 		return nil, apperror.NewNotFound(resource, id)
 	}

@@ -68,7 +68,7 @@ func (t *transaction) lockConversation(conversationID uuid.UUID) (*model.Convers
 }
 
 func (t *transaction) lockConversations(lock clause.Locking, conversationIDs ...uuid.UUID) ([]*model.Conversation, error) {
-	query := SelectConversations(t.Tx).Clauses(lock).Where("organization_id = ? AND id = ?", t.organizationID, database.RequestedID)
+	query := database.FilterByID(SelectConversations(t.Tx).Clauses(lock), t.organizationID, database.RequestedID)
 	return database.LoadRows[model.Conversation](t.Pipeline, database.BuildQueryForEachID(query, conversationIDs))
 }
 
