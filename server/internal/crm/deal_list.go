@@ -23,6 +23,7 @@ type dealRow struct {
 var dealOrder = database.TimeOrder[dealRow]{
 	TimeColumn: "COALESCE(closed_at, stage_changed_at)",
 	IDColumn:   "id",
+	LoadRows:   database.LoadWithDriver[dealRow],
 	GetKey: func(deal dealRow) database.TimeKey {
 		return database.TimeKey{Time: *cmp.Or(deal.ClosedAt, &deal.StageChangedAt), ID: deal.ID}
 	},
@@ -112,7 +113,7 @@ func (s *Service) ListDealHistory(ctx context.Context, actor model.Actor, dealID
 }
 
 func selectDeals(db *gorm.DB) *gorm.DB {
-	return db.Table("deals").Select(`deals.*,
+	return db.Table("deals").Select(database.BuildSelectList[model.Deal]() + `,
 		(SELECT display_name FROM contacts WHERE contacts.id = deals.contact_id) AS contact_name,
 		(SELECT json_build_object('id', id, 'headline', headline, 'url', url) FROM ads WHERE ads.id = deals.ad_id) AS ad`)
 }

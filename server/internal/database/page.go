@@ -57,8 +57,13 @@ func DecodeCursor[Key any](page Page) (*Key, error) {
 
 // FindPage runs a sorted query that starts after page's cursor, and returns one page of its rows.
 func FindPage[Row, Key any](query *gorm.DB, page Page, getKey func(Row) Key) ([]Row, NextCursor, error) {
+	return LoadPage(loadWithGORM[Row], query, page, getKey)
+}
+
+// LoadPage is FindPage with another RowLoader.
+func LoadPage[Row, Key any](loadRows RowLoader[Row], query *gorm.DB, page Page, getKey func(Row) Key) ([]Row, NextCursor, error) {
 	rows := make([]Row, 0, page.Limit+1)
-	if err := query.Limit(page.Limit + 1).Find(&rows).Error; err != nil {
+	if err := loadRows(query.Limit(page.Limit+1), &rows); err != nil {
 		return nil, nil, err
 	}
 	if len(rows) <= page.Limit {
@@ -80,6 +85,8 @@ type TimeOrder[Row any] struct {
 	IDColumn    string
 	IsAscending bool
 	GetKey      func(Row) TimeKey
+	// LoadRows replaces GORM's scanner when it is set.
+	LoadRows RowLoader[Row]
 }
 
 // Apply sorts query and makes it start after key, unless key is nil.
@@ -99,6 +106,9 @@ func (o TimeOrder[Row]) FindPage(query *gorm.DB, page Page) ([]Row, NextCursor, 
 	key, err := DecodeCursor[TimeKey](page)
 	if err != nil {
 		return nil, nil, err
+	}
+	if o.LoadRows != nil {
+		return LoadPage(o.LoadRows, o.Apply(query, key), page, o.GetKey)
 	}
 	return FindPage(o.Apply(query, key), page, o.GetKey)
 }

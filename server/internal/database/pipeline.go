@@ -7,7 +7,6 @@ import (
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
-	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 )
@@ -28,11 +27,7 @@ type Pipeline struct {
 
 // RunPipeline commits the statements of apply, or rolls them back when it returns an error or panics.
 func RunPipeline(ctx context.Context, db *gorm.DB, apply func(*Pipeline) error) error {
-	pool, err := db.DB()
-	if err != nil {
-		return err
-	}
-	connection, err := pool.Conn(ctx)
+	connection, err := acquireConnection(ctx, db)
 	if err != nil {
 		return err
 	}
@@ -89,7 +84,7 @@ func (p *Pipeline) sendQueued(ctx context.Context) error {
 	if p.queued.Len() == 0 {
 		return ctx.Err() // The driver would report a cancelled context as a bad connection.
 	}
-	err := p.runOnDriverConnection(func(driver *pgx.Conn) error { return driver.SendBatch(ctx, p.queued).Close() })
+	err := runOnDriverConnection(p.connection, func(driver *pgx.Conn) error { return driver.SendBatch(ctx, p.queued).Close() })
 	p.queued = &pgx.Batch{}
 	if err != nil {
 		p.releaseConnection()
@@ -99,7 +94,7 @@ func (p *Pipeline) sendQueued(ctx context.Context) error {
 
 // releaseConnection rolls back an open transaction. The pool discards a connection on which that fails.
 func (p *Pipeline) releaseConnection() {
-	_ = p.runOnDriverConnection(func(driver *pgx.Conn) error {
+	_ = runOnDriverConnection(p.connection, func(driver *pgx.Conn) error {
 		const idleStatus = 'I'
 		if driver.PgConn().TxStatus() == idleStatus {
 			return nil
@@ -110,10 +105,6 @@ func (p *Pipeline) releaseConnection() {
 		return err
 	})
 	_ = p.connection.Close()
-}
-
-func (p *Pipeline) runOnDriverConnection(callback func(*pgx.Conn) error) error {
-	return p.connection.Raw(func(driver any) error { return callback(driver.(*stdlib.Conn).Conn()) })
 }
 
 // flushingConnection implements gorm.ConnPool. It has no BeginTx, so GORM refuses a nested transaction.

@@ -107,6 +107,14 @@ func SelectConversations(db *gorm.DB) *gorm.DB {
 	return db.Model(&model.Conversation{}).Select(ConversationColumns)
 }
 
+// loadConversations leaves out the conversations that do not exist. db must not be a transaction.
+func loadConversations(db *gorm.DB, conversationIDs []uuid.UUID) ([]model.Conversation, error) {
+	conversations := make([]model.Conversation, 0, len(conversationIDs))
+	query := database.BuildQueryForEachID(SelectConversations(db).Where("id = ?", database.RequestedID), conversationIDs)
+	err := database.LoadWithDriver(db.Raw("?", query), &conversations)
+	return conversations, err
+}
+
 func getConversation(db *gorm.DB, organizationID, conversationID uuid.UUID) (*model.Conversation, error) {
 	return database.GetByID[model.Conversation](SelectConversations(db), "conversation", organizationID, conversationID)
 }

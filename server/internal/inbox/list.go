@@ -23,18 +23,21 @@ const (
 var (
 	newestFirst = database.TimeOrder[model.Conversation]{
 		TimeColumn: "last_message_at", IDColumn: "id",
+		LoadRows: database.LoadWithDriver[model.Conversation],
 		GetKey: func(row model.Conversation) database.TimeKey {
 			return database.TimeKey{Time: row.LastMessageAt, ID: row.ID}
 		},
 	}
 	longestWaitFirst = database.TimeOrder[model.Conversation]{
 		TimeColumn: "needs_reply_since", IDColumn: "id", IsAscending: true,
+		LoadRows: database.LoadWithDriver[model.Conversation],
 		GetKey: func(row model.Conversation) database.TimeKey {
 			return database.TimeKey{Time: *row.NeedsReplySince(), ID: row.ID}
 		},
 	}
 	oldestChangeFirst = database.TimeOrder[model.Conversation]{
 		TimeColumn: "updated_at", IDColumn: "id", IsAscending: true,
+		LoadRows: database.LoadWithDriver[model.Conversation],
 		GetKey: func(row model.Conversation) database.TimeKey {
 			return database.TimeKey{Time: row.UpdatedAt, ID: row.ID}
 		},

@@ -100,8 +100,7 @@ func (s *Service) loadCustomerMessages(ctx context.Context, messageIDs []uuid.UU
 		return nil, err
 	}
 	slices.SortFunc(messages, func(first, second model.Message) int { return cmp.Compare(first.Sequence, second.Sequence) })
-	conversations, err := database.FindByIDs[model.Conversation](SelectConversations(db),
-		api.ToArray(messages, func(message model.Message) uuid.UUID { return message.ConversationID }))
+	conversations, err := loadConversations(db, api.ToArray(messages, func(message model.Message) uuid.UUID { return message.ConversationID }))
 	if err != nil {
 		return nil, err
 	}

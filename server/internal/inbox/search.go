@@ -153,7 +153,7 @@ func loadConversationsInOrder(db *gorm.DB, conversationIDs []uuid.UUID) ([]model
 	if len(conversationIDs) == 0 {
 		return nil, nil
 	}
-	conversations, err := database.FindByIDs[model.Conversation](SelectConversations(db), conversationIDs)
+	conversations, err := loadConversations(db, conversationIDs)
 	slices.SortFunc(conversations, func(first, second model.Conversation) int {
 		return slices.Index(conversationIDs, first.ID) - slices.Index(conversationIDs, second.ID)
 	})

@@ -14,7 +14,7 @@ import (
 
 // timelineColumns are the columns that presentMessage reads.
 const timelineColumns = `id, sequence, conversation_id, kind, direction, author, origin, user_id, client_id, external_id, content_type, text,
-	attachments, NULLIF(details, '{}') AS details, reactions, reply_to_id, status, failure_code,
+	attachments, COALESCE(details, '{}') AS details, reactions, reply_to_id, status, failure_code,
 	edited_at, deleted_at, removed, created_at, updated_at`
 
 // timelineRow is a message with the type of its conversation's channel.
@@ -49,7 +49,7 @@ func (s *Service) ListMessages(ctx context.Context, actor model.Actor, conversat
 	if after != nil {
 		query = query.Where("(created_at, sequence) < (?, ?)", after.CreatedAt, after.Sequence)
 	}
-	rows, cursor, err := database.FindPage(query, page, func(row timelineRow) timelineKey {
+	rows, cursor, err := database.LoadPage(database.LoadWithDriver[timelineRow], query, page, func(row timelineRow) timelineKey {
 		return timelineKey{CreatedAt: row.CreatedAt, Sequence: row.Sequence}
 	})
 	if err != nil {
