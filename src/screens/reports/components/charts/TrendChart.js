@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useIsRightToLeft } from '../../../../hooks/useIsRightToLeft';
-import { colors, spacing } from '../../../../theme';
+import { spacing } from '../../../../theme';
 import { findNearestPoint, getMiddleValue, layOutPoints } from './geometry';
 import { TrendPlot } from './TrendPlot';
 
