@@ -60,6 +60,13 @@ func (p *Pipeline) QueueStatement(statement clause.Expr) *pgx.QueuedQuery {
 	return p.queued.Queue(built.SQL.String(), built.Vars...)
 }
 
+// QueueWrite queues the statement that buildStatement returns for rows, unless rows is empty.
+func QueueWrite[Row any](pipeline *Pipeline, buildStatement func([]*Row) clause.Expr, rows []*Row) {
+	if len(rows) > 0 {
+		pipeline.QueueStatement(buildStatement(rows))
+	}
+}
+
 // QueueQuery makes the next flush store the rows of query in result. Each column needs a field of Row.
 func QueueQuery[Row any](pipeline *Pipeline, query clause.Expr, result *[]*Row) {
 	pipeline.QueueStatement(query).Query(func(rows pgx.Rows) (err error) {

@@ -50,10 +50,12 @@ func (t *transaction) insertContacts(contacts ...*model.Contact) error {
 // lockContact finds the identity's contact. A new identity joins a contact only through a phone or
 // address that the platform vouches for and that was not filled from chat, where anyone can claim it.
 func lockContact(tx *gorm.DB, organizationID uuid.UUID, identity *model.Identity, customer channel.Customer) (*model.Contact, error) {
-	query := tx.Clauses(database.UpdateLock).Where("organization_id = ?", organizationID)
+	query := tx.Clauses(database.UpdateLock)
+	if identity != nil {
+		return database.FindOne[model.Contact](database.FilterByID(query, organizationID, identity.ContactID))
+	}
+	query = query.Where("organization_id = ?", organizationID)
 	switch {
-	case identity != nil:
-		query = query.Where("id = ?", identity.ContactID)
 	case customer.Phone != "":
 		query = query.Where(`phone = ? AND phone <> '' AND (ai_fields @> '["phone"]') IS NOT TRUE`, customer.Phone)
 	case customer.Email != "":

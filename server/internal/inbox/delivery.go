@@ -98,9 +98,7 @@ func (t *transaction) claimMessages(requests []*batchedChange[*claim]) error {
 			requested.value, claimed = &claim{conversation: *requested.change.Conversation, message: *message}, append(claimed, message)
 		}
 	}
-	if len(claimed) > 0 {
-		t.QueueStatement(database.BuildUpdate(claimed))
-	}
+	database.QueueWrite(t.Pipeline, database.BuildUpdate, claimed)
 	return nil
 }
 

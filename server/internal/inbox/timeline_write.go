@@ -38,9 +38,7 @@ func (t *transaction) updateMessages(messages ...*model.Message) error {
 			return err
 		}
 	}
-	if len(messages) > 0 {
-		t.QueueStatement(database.BuildUpdate(messages))
-	}
+	database.QueueWrite(t.Pipeline, database.BuildUpdate, messages)
 	return nil
 }
 

@@ -91,18 +91,10 @@ func (t *transaction) findChange(conversationID uuid.UUID) *Change {
 
 // queueChanges writes the changed conversations, and the new tasks, drafts and AI events, with one statement for each table.
 func (t *transaction) queueChanges() {
-	if changed := t.prepareConversationUpdates(); len(changed) > 0 {
-		t.QueueStatement(database.BuildUpdate(changed))
-	}
-	if len(t.tasks) > 0 {
-		t.QueueStatement(buildTaskInsert(t.tasks))
-	}
-	if len(t.drafts) > 0 {
-		t.QueueStatement(database.BuildInsert(t.drafts))
-	}
-	if len(t.aiEvents) > 0 {
-		t.QueueStatement(database.BuildInsert(t.aiEvents))
-	}
+	database.QueueWrite(t.Pipeline, database.BuildUpdate, t.prepareConversationUpdates())
+	database.QueueWrite(t.Pipeline, buildTaskInsert, t.tasks)
+	database.QueueWrite(t.Pipeline, database.BuildInsert, t.drafts)
+	database.QueueWrite(t.Pipeline, database.BuildInsert, t.aiEvents)
 }
 
 // prepareConversationUpdates publishes a new version of each conversation that differs from its original, and returns them.

@@ -18,10 +18,7 @@ import (
 	"karwan/test/testserver"
 )
 
-const (
-	chatCount              = 20
-	countOrderTransactions = "SELECT count(DISTINCT xmin::text) FROM messages WHERE text LIKE 'Order%'"
-)
+const chatCount = 20
 
 // testInbox is a server with chatCount conversations, whose customers are named by their index.
 type testInbox struct {
@@ -75,11 +72,19 @@ func (i testInbox) lockConversation(index int) (unlock func()) {
 }
 
 func TestIngestBatch_SharesTransactions(t *testing.T) {
-	server := startInbox(t)
+	for name, buildOrder := range map[string]func(testInbox, string) channel.InboundMessage{
+		"known customers": testInbox.newOrder,
+		"new customers":   testInbox.newFirstOrder,
+	} {
+		t.Run(name, func(t *testing.T) {
+			server := startInbox(t)
 
-	require.NoError(t, errors.Join(server.ingestConcurrently(server.newOrder)...))
+			errs := server.ingestConcurrently(func(number string) channel.InboundMessage { return buildOrder(server, number) })
 
-	require.Less(t, server.queryCount(countOrderTransactions), chatCount)
+			require.NoError(t, errors.Join(errs...))
+			require.Less(t, server.queryCount("SELECT count(DISTINCT xmin::text) FROM messages WHERE text LIKE 'Order%'"), chatCount)
+		})
+	}
 }
 
 func TestIngestBatch_StoresEachMessageInItsSendersConversation(t *testing.T) {
@@ -143,14 +148,6 @@ func (i testInbox) newFirstOrder(number string) channel.InboundMessage {
 func (i testInbox) queryCount(query string) (count int) {
 	require.NoError(i.t, i.DB.Raw(query).Scan(&count).Error)
 	return count
-}
-
-func TestIngestBatch_SharesTransactionsAmongNewCustomers(t *testing.T) {
-	server := startInbox(t)
-
-	require.NoError(t, errors.Join(server.ingestConcurrently(server.newFirstOrder)...))
-
-	require.Less(t, server.queryCount(countOrderTransactions), chatCount)
 }
 
 func TestIngestBatch_GivesEachNewCustomerTheirOwnConversation(t *testing.T) {
